@@ -1,11 +1,20 @@
+const path = require('node:path');
+
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const defaultConfig = getDefaultConfig(__dirname);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+function matchDirectory(directoryName) {
+  const directoryPath = path.join(__dirname, directoryName, path.sep);
+  return new RegExp(`^${directoryPath.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')}`);
+}
+
+module.exports = mergeConfig(defaultConfig, {
+  resolver: {
+    // Metro neither watches nor bundles the server and the development tools.
+    blockList: [
+      defaultConfig.resolver.blockList,
+      ...['server', 'dev', 'e2e'].map(matchDirectory),
+    ].flat(),
+  },
+});
