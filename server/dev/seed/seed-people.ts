@@ -1,0 +1,6 @@
+import type { SeedContext } from './seed-context.js';
+
+export function seedPeople(context: SeedContext): Promise<void> {
+  context.clock.resumeSystemTime();
+  return Promise.resolve();
+}

@@ -1,0 +1,44 @@
+import type { DynamicModule } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import compression from 'compression';
+import helmet from 'helmet';
+
+import { AppModule } from './app.module.js';
+import { SECOND_MS } from './common/clock.js';
+import { LIMITS } from './config/limits.js';
+import type { Dependencies } from './core.module.js';
+import {
+  createNestLogger,
+  createRequestLogger,
+  createRootLogger,
+} from './logging/logging.js';
+
+/** Large enough for a Layer boundary with the maximum number of vertices. */
+const MAX_JSON_BODY_SIZE = '1mb';
+
+/** Builds the application that production, development and tests all run. */
+export async function createApplication(
+  dependencies: Dependencies,
+  extraModules: DynamicModule[] = [],
+): Promise<NestExpressApplication> {
+  const { config } = dependencies;
+  const logger = createRootLogger(config.LOG_LEVEL);
+  const app = await NestFactory.create<NestExpressApplication>(
+    AppModule.register(dependencies, extraModules),
+    {
+      logger: createNestLogger(logger),
+      abortOnError: false,
+      bodyParser: false,
+      routeResolutionStrategy: 'specificity',
+    },
+  );
+  app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
+  app.use(createRequestLogger(logger));
+  // Link previews embed our images from other origins.
+  app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
+  app.use(compression());
+  app.useBodyParser('json', { limit: MAX_JSON_BODY_SIZE });
+  app.getHttpServer().requestTimeout = LIMITS.uploadTimeoutSec * SECOND_MS;
+  return app;
+}

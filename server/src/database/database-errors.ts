@@ -1,0 +1,34 @@
+import pg from 'pg';
+
+const FOREIGN_KEY_VIOLATION = '23503';
+const UNIQUE_VIOLATION = '23505';
+/** SQLSTATE class 08 (connection), too many connections, and the 57P shutdown codes. */
+const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53300|57P)/;
+const SOCKET_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET', 'EPIPE'];
+/** node-postgres reports these without a code. */
+const LOST_CONNECTION_PATTERN =
+  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+
+export function isUniqueViolation(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION;
+}
+
+export function isForeignKeyViolation(error: unknown): boolean {
+  return (
+    error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_VIOLATION
+  );
+}
+
+export function isConnectionError(error: unknown): boolean {
+  if (error instanceof pg.DatabaseError) {
+    return UNAVAILABLE_SQLSTATE_PATTERN.test(error.code ?? '');
+  }
+  if (!(error instanceof Error)) {
+    return false;
+  }
+  const { code = '' } = error as NodeJS.ErrnoException;
+  return (
+    SOCKET_ERROR_CODES.includes(code) ||
+    LOST_CONNECTION_PATTERN.test(error.message)
+  );
+}

@@ -1,0 +1,112 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+
+import { Logger, type OnApplicationShutdown } from '@nestjs/common';
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+
+import type { DB } from './tables.generated.js';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+type CommitCallback = () => void | Promise<void>;
+
+interface TransactionContext {
+  transaction: Kysely<DB>;
+  commitCallbacks: CommitCallback[];
+}
+
+/** The connection pool, and the transaction that the current call chain runs in. */
+export class Database implements OnApplicationShutdown {
+  readonly pool: pg.Pool;
+  private readonly root: Kysely<DB>;
+  private readonly context = new AsyncLocalStorage<TransactionContext>();
+  private readonly logger = new Logger(Database.name);
+
+  constructor(connectionString: string, poolSize?: number) {
+    this.pool = new pg.Pool({
+      connectionString,
+      max: poolSize,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      // Compiling a query takes longer than running any of ours.
+      options: '-c jit=off',
+    });
+    // An `error` event without a listener ends the process. The pool discards a
+    // failed client and re-emits its error only while the client is idle.
+    this.pool.on('error', () => undefined);
+    this.pool.on('connect', client => {
+      client.on('error', error => {
+        this.logger.warn(`Database connection lost: ${error.message}`);
+      });
+    });
+    this.root = new Kysely<DB>({
+      dialect: new PostgresDialect({ pool: this.pool }),
+      plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    });
+  }
+
+  /** The query builder: bound to the current transaction, if there is one. */
+  get query(): Kysely<DB> {
+    return this.context.getStore()?.transaction ?? this.root;
+  }
+
+  /** Runs `operation` in a transaction. A nested call joins the outer transaction. */
+  async runInTransaction<Result>(
+    operation: () => Promise<Result>,
+  ): Promise<Result> {
+    if (this.context.getStore()) {
+      return operation();
+    }
+    const commitCallbacks: CommitCallback[] = [];
+    const result = await this.root
+      .transaction()
+      .execute(transaction =>
+        this.context.run({ transaction, commitCallbacks }, operation),
+      );
+    for (const callback of commitCallbacks) {
+      await this.runCommitCallback(callback);
+    }
+    return result;
+  }
+
+  /**
+   * Defers a side effect, such as a socket message, until the current transaction commits.
+   * Outside a transaction it runs at once. A failure is logged: the data is already stored.
+   */
+  async runAfterCommit(callback: CommitCallback): Promise<void> {
+    const context = this.context.getStore();
+    if (context) {
+      context.commitCallbacks.push(callback);
+    } else {
+      await this.runCommitCallback(callback);
+    }
+  }
+
+  async close(): Promise<void> {
+    await this.pool.end();
+  }
+
+  async onApplicationShutdown(): Promise<void> {
+    await this.close();
+  }
+
+  private async runCommitCallback(callback: CommitCallback): Promise<void> {
+    try {
+      await callback();
+    } catch (error) {
+      this.logger.error(error);
+    }
+  }
+}
+
+/** Opens a pool for the duration of `operation`, for code that runs outside the application. */
+export async function withDatabase<Result>(
+  connectionString: string,
+  operation: (database: Database) => Promise<Result>,
+): Promise<Result> {
+  const database = new Database(connectionString);
+  try {
+    return await operation(database);
+  } finally {
+    await database.close();
+  }
+}

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+
+import { AUTH_ERROR_STATUSES } from './codes/auth.js';
+import { CHAT_ERROR_STATUSES } from './codes/chat.js';
+import { EVENT_ERROR_STATUSES } from './codes/events.js';
+import { GENERAL_ERROR_STATUSES } from './codes/general.js';
+import { LAYER_ERROR_STATUSES } from './codes/layers.js';
+import { LIVE_ERROR_STATUSES } from './codes/live.js';
+import { PEOPLE_ERROR_STATUSES } from './codes/people.js';
+import { POST_ERROR_STATUSES } from './codes/posts.js';
+
+const ERROR_STATUSES = {
+  ...GENERAL_ERROR_STATUSES,
+  ...AUTH_ERROR_STATUSES,
+  ...POST_ERROR_STATUSES,
+  ...PEOPLE_ERROR_STATUSES,
+  ...LAYER_ERROR_STATUSES,
+  ...EVENT_ERROR_STATUSES,
+  ...CHAT_ERROR_STATUSES,
+  ...LIVE_ERROR_STATUSES,
+};
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+export const errorBodySchema = z
+  .object({
+    code: z
+      .enum(Object.keys(ERROR_STATUSES) as ErrorCode[])
+      .meta({ id: 'ErrorCode' }),
+    message: z.string(),
+    retryAfterSec: z.int().optional(),
+  })
+  .meta({ id: 'ErrorBody' });
+export type ErrorBody = z.infer<typeof errorBodySchema>;
+
+/** A refusal with a stable `code`. `message` is technical: the app shows its own text for each code. */
+export class ApiError extends Error {
+  readonly retryAfterSec: number | undefined;
+
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    options: ErrorOptions & { retryAfterSec?: number } = {},
+  ) {
+    super(message, options);
+    this.retryAfterSec = options.retryAfterSec;
+  }
+
+  get status(): number {
+    return ERROR_STATUSES[this.code];
+  }
+
+  toBody(): ErrorBody {
+    const { code, message, retryAfterSec } = this;
+    return { code, message, retryAfterSec };
+  }
+}
+
+/** Missing rows and rows that the viewer may not see get this same error. */
+export function createNotFoundError(resource: string, id: string): ApiError {
+  return new ApiError('not_found', `${resource} ${id} was not found`);
+}

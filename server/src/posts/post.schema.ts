@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+import {
+  idSchema,
+  timestampSchema,
+  visibilitySchema,
+} from '../common/common.schemas.js';
+import { createPageSchema } from '../common/pagination.js';
+import { userSummarySchema } from '../users/users.schemas.js';
+
+export const postKindSchema = z
+  .enum(['photo', 'voice', 'video', 'live'])
+  .meta({ id: 'PostKind' });
+
+export const postSchema = z
+  .object({
+    id: idSchema,
+    author: userSummarySchema,
+    kind: postKindSchema,
+    isLive: z
+      .boolean()
+      .describe('True while the stream with the same id has no replay yet.'),
+    mediaUrl: z.string().describe('Answers 404 while `isLive` is true.'),
+    thumbUrl: z.string().nullable(),
+    thumbhash: z.string().nullable().describe('Base64.'),
+    width: z.int().nullable(),
+    height: z.int().nullable(),
+    durationSec: z.number().nullable(),
+    waveform: z.array(z.int()).nullable().describe('Peaks from 0 to 100.'),
+    caption: z.string(),
+    lat: z.number(),
+    lng: z.number(),
+    accuracyM: z.number(),
+    fixAt: timestampSchema,
+    placeName: z.string().nullable(),
+    placeId: idSchema.nullable(),
+    visibility: visibilitySchema,
+    eventId: idSchema
+      .nullable()
+      .describe('Null too when the viewer may not see the event.'),
+    editorPick: z.boolean(),
+    isUnderReview: z.boolean(),
+    isSaved: z.boolean(),
+    createdAt: timestampSchema,
+    editedAt: timestampSchema.nullable(),
+  })
+  .meta({ id: 'Post' });
+export type Post = z.infer<typeof postSchema>;
+
+export const postPageSchema = createPageSchema(postSchema).meta({
+  id: 'PostPage',
+});
