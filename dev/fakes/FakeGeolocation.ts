@@ -7,12 +7,13 @@ export const DEFAULT_ACCURACY_M = 8;
 
 /** Gives each new watcher one fix, then one more after every `setFix` or `emitFix`. */
 export class FakeGeolocation implements Geolocation {
+  /** Without a signal, watchers receive nothing. */
+  hasSignal = true;
   private fix = {
     ...DEFAULT_POSITION,
     accuracyM: DEFAULT_ACCURACY_M,
     isMocked: false,
   };
-  private hasSignal = true;
   private readonly fixListeners = new Listeners<DeviceFix>();
   private readonly errorListeners = new Listeners<Error>();
 
@@ -39,7 +40,6 @@ export class FakeGeolocation implements Geolocation {
     this.emitFix();
   }
 
-  /** Without a signal, watchers receive nothing. */
   setHasSignal(hasSignal: boolean): void {
     this.hasSignal = hasSignal;
     this.emitFix();

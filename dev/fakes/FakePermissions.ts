@@ -14,17 +14,21 @@ export class FakePermissions implements Permissions {
 
   constructor(private readonly onActivity?: ActivityListener) {}
 
+  getStatus(name: PermissionName): PermissionStatus {
+    return this.statuses.get(name) ?? 'granted';
+  }
+
   setStatus(name: PermissionName, status: PermissionStatus): void {
     this.statuses.set(name, status);
   }
 
   checkPermission(name: PermissionName): Promise<PermissionStatus> {
-    return Promise.resolve(this.statuses.get(name) ?? 'granted');
+    return Promise.resolve(this.getStatus(name));
   }
 
   requestPermission(name: PermissionName): Promise<PermissionStatus> {
     this.requestedNames.push(name);
-    if (this.statuses.get(name) === 'requestable') {
+    if (this.getStatus(name) === 'requestable') {
       this.setStatus(name, this.promptAnswer);
     }
     return this.checkPermission(name);

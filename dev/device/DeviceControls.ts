@@ -1,0 +1,23 @@
+import type { DeviceState } from './deviceState';
+
+/** A file that replaces the next capture, or `cancel` to make the user dismiss the camera. */
+export type NextCapture =
+  { bytes: Uint8Array<ArrayBuffer>; mimeType: string } | 'cancel';
+
+/** What the panel and the end-to-end tests can do to the running phone. */
+export interface DeviceControls {
+  getState(): DeviceState;
+  updateState(changes: Partial<DeviceState>): void;
+  setNextCapture(capture: NextCapture): void;
+  setIsInBackground(isInBackground: boolean): void;
+  pressBackButton(): void;
+  openLink(url: string): void;
+  pressNotification(url: string): void;
+  listFilePaths(): Promise<string[]>;
+}
+
+declare global {
+  interface Window {
+    device: DeviceControls;
+  }
+}

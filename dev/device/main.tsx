@@ -1,0 +1,29 @@
+import '../fonts.css';
+import './device.css';
+
+import { AppRegistry } from 'react-native';
+
+import App from '../../App';
+import { name as appName } from '../../app.json';
+import { createBrowserDevice } from './createBrowserDevice';
+import { observeDeviceState } from './deviceStore';
+import { fetchPreviewConfig } from './previewClient';
+import { simulateNetwork } from './simulateNetwork';
+
+// Phones have their fonts before the first layout, and measurements depend on that.
+const fontLoads = [...document.fonts].map(font => font.load());
+const { apiUrl } = await fetchPreviewConfig();
+await Promise.all(fontLoads);
+
+simulateNetwork();
+observeDeviceState(({ textScale }) => {
+  document.documentElement.style.setProperty('--text-scale', String(textScale));
+});
+const { platform, controls } = createBrowserDevice(apiUrl);
+window.device = controls;
+
+AppRegistry.registerComponent(appName, () => App);
+AppRegistry.runApplication(appName, {
+  initialProps: { platform },
+  rootTag: document.getElementById('root'),
+});

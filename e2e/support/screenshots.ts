@@ -1,0 +1,65 @@
+import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import { PHONE_SIZES } from '../../dev/device/phoneSizes';
+import { DEFAULT_POSITION } from '../../dev/fakes/FakeGeolocation';
+import { signInAsTestLogin } from './api';
+import { expect, test as e2eTest } from './fixtures';
+import { PROJECT_DIRECTORY } from './paths';
+
+const VARIANTS = [
+  { colorScheme: 'light', size: PHONE_SIZES.standard },
+  { colorScheme: 'dark', size: PHONE_SIZES.standard },
+  { colorScheme: 'dark', size: PHONE_SIZES.small },
+  { colorScheme: 'light', size: PHONE_SIZES.small },
+] as const;
+
+/** Long enough for the app's transitions, which run in JavaScript and signal no end. */
+const TRANSITION_DURATION_MS = 450;
+
+/** Phones stand among the seeded posts, and `account` is the first test login. */
+export const test = e2eTest.extend({
+  location: DEFAULT_POSITION,
+  account: async ({}, provide) => provide(await signInAsTestLogin()),
+});
+
+export { expect };
+
+async function waitUntilDrawn(page: Page): Promise<void> {
+  await page.waitForTimeout(TRANSITION_DURATION_MS);
+  await page.waitForFunction(() => {
+    const busyMaps = [
+      ...document.querySelectorAll('.map-container[aria-busy="true"]'),
+    ];
+    return (
+      !busyMaps.some(map => map.checkVisibility()) &&
+      [...document.images].every(image => image.complete)
+    );
+  });
+}
+
+/**
+ * Saves the current screen as `screenshots/<name>.<variant>.png` in each variant, such as
+ * `dark-320`. `SCREENSHOT_VARIANTS` is a regular expression that narrows the variants.
+ */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  const variantPattern = new RegExp(process.env.SCREENSHOT_VARIANTS ?? '');
+  for (const { colorScheme, size } of VARIANTS) {
+    const variantName = `${colorScheme}-${size.width}`;
+    if (variantPattern.test(variantName)) {
+      await page.emulateMedia({ colorScheme });
+      await page.setViewportSize(size);
+      await waitUntilDrawn(page);
+      await page.screenshot({
+        path: path.join(
+          PROJECT_DIRECTORY,
+          'screenshots',
+          `${name}.${variantName}.png`,
+        ),
+      });
+    }
+  }
+  await page.emulateMedia({ colorScheme: 'light' });
+  await page.setViewportSize(PHONE_SIZES.standard);
+}
