@@ -4,7 +4,7 @@ import babel from '@rolldown/plugin-babel';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
-import { servePreviewRoutes } from './preview-server/servePreviewRoutes.ts';
+import { servePreviewRoutes } from './preview-server/servePreviewRoutes.mts';
 
 /** React Native libraries keep their browser implementation in `.web.*` files. */
 const extensions = [

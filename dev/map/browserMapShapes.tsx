@@ -8,7 +8,7 @@ import type {
   MapPolylineProps,
 } from '../../src/platform/types/map';
 import type { Coordinate } from '../../src/utils/geoTypes';
-import { unwrapLongitudes } from './longitudes';
+import { unwrapLongitudes } from './longitudes.mts';
 import { useMap } from './MapContext';
 
 const METERS_PER_DEGREE = 111_320;

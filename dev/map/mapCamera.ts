@@ -7,7 +7,7 @@ import type {
   MapViewport,
 } from '../../src/platform/types/map';
 import type { Coordinate } from '../../src/utils/geoTypes';
-import { wrapLongitude } from './longitudes';
+import { wrapLongitude } from './longitudes.mts';
 
 /** MapLibre's world is 512 points wide at zoom 0, and the app's is 256. */
 const ZOOM_OFFSET = 1;

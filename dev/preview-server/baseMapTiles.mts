@@ -9,7 +9,7 @@ import { PbfReader } from 'pbf';
 import { feature as convertTopology } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 
-import { unwrapLongitudes } from '../map/longitudes.ts';
+import { unwrapLongitudes } from '../map/longitudes.mts';
 
 const MODULE_DIRECTORY = path.join(import.meta.dirname, '../../node_modules');
 const COUNTRIES_PATH = path.join(

@@ -1,13 +1,13 @@
 import express from 'express';
 import type { Connect, Plugin } from 'vite';
 
-import { renderTile } from './baseMapTiles.ts';
+import { renderTile } from './baseMapTiles.mts';
 import {
   listPhotoNames,
   PHOTO_DIRECTORY,
   renderVideo,
   renderVoiceNote,
-} from './fakeCaptures.ts';
+} from './fakeCaptures.mts';
 
 const MAX_CAPTURE_SEC = 600;
 

@@ -1,4 +1,4 @@
-import type { Coordinate } from '../../src/utils/geoTypes';
+import type { Coordinate } from '../../src/utils/geoTypes.ts';
 
 /** Returns the longitude equivalent to `lng` that is within 180 degrees of `referenceLng`. */
 export function wrapLongitude(lng: number, referenceLng = 0): number {
