@@ -1,4 +1,10 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { NotificationsRepository } from './notifications.repository.js';
+import { NotificationsService } from './notifications.service.js';
+
+@Module({
+  providers: [NotificationsRepository, NotificationsService],
+  exports: [NotificationsService],
+})
 export class NotificationsModule {}

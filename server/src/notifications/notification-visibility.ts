@@ -1,0 +1,39 @@
+import { type RawBuilder, sql } from 'kysely';
+
+import type { NotificationType } from '../database/tables.generated.js';
+import { isEventVisible } from '../visibility/event-visibility.js';
+import { isPostVisible } from '../visibility/post-visibility.js';
+import { isNotBlocked } from '../visibility/relations.js';
+
+/**
+ * Types that say nothing without their post or event. The others report a decision about the
+ * recipient, such as a removal, and are shown without a target that the recipient may not see.
+ */
+const POST_ANNOUNCEMENTS: NotificationType[] = ['live_started', 'post_picked'];
+const EVENT_ANNOUNCEMENTS: NotificationType[] = [
+  'event_changed',
+  'event_cancelled',
+];
+
+const recipient = sql.ref('notifications.recipientId');
+
+export const visiblePostSource = sql`
+  FROM posts WHERE posts.id = notifications.post_id AND ${isPostVisible(recipient)}`;
+
+export const visibleEventSource = sql`
+  FROM events WHERE events.id = notifications.event_id AND ${isEventVisible(recipient)}`;
+
+export const visibleLayerSource = sql`
+  FROM layers WHERE layers.id = notifications.layer_id AND ${isNotBlocked(recipient, 'layers.ownerId')}`;
+
+/** The one rule for creating and for listing a notification. `notifications` must be in scope. */
+export const isNotificationVisible: RawBuilder<boolean> = sql`(
+  ${isNotBlocked(recipient, 'notifications.actorId')}
+  AND NOT EXISTS (
+    SELECT FROM users AS actors
+    WHERE actors.id = notifications.actor_id AND actors.suspended_at IS NOT NULL
+  )
+  AND (notifications.type <> ALL(${POST_ANNOUNCEMENTS}) OR EXISTS (SELECT ${visiblePostSource}))
+  AND (notifications.type <> ALL(${EVENT_ANNOUNCEMENTS}) OR EXISTS (SELECT ${visibleEventSource}))
+  AND (notifications.layer_id IS NULL OR EXISTS (SELECT ${visibleLayerSource}))
+)`;
