@@ -34,6 +34,13 @@ export class FakePushService implements PushService {
   }
 
   schedule(message: PushMessage, showAt: Date): Promise<void> {
+    if (showAt.getTime() <= Date.now()) {
+      return Promise.reject(
+        new Error(
+          `showAt is ${showAt.toISOString()}; it must be in the future`,
+        ),
+      );
+    }
     this.scheduledMessages.set(message.id, { message, showAt });
     this.onActivity?.({
       type: 'scheduledNotification',

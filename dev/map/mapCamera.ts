@@ -30,24 +30,29 @@ function getCenterOffset({
   return [(left - right) / 2, (top - bottom) / 2];
 }
 
+/** As on a phone, the centre and the bounds describe the area inside `padding`. */
 export function readViewport(
   map: MapLibreMap,
   padding: MapPadding,
 ): MapViewport {
   const [offsetX, offsetY] = getCenterOffset(padding);
   const viewCenter = map.project(map.getCenter());
-  const bounds = map.getBounds();
-  const spansWorld = bounds.getEast() - bounds.getWest() >= 360;
+  const northWest = map.unproject([padding.left, padding.top]);
+  const southEast = map.unproject([
+    2 * viewCenter.x - padding.right,
+    2 * viewCenter.y - padding.bottom,
+  ]);
+  const spansWorld = southEast.lng - northWest.lng >= 360;
   return {
     center: convertLngLat(
       map.unproject([viewCenter.x + offsetX, viewCenter.y + offsetY]),
     ),
     zoom: map.getZoom() + ZOOM_OFFSET,
     bounds: {
-      west: spansWorld ? -180 : wrapLongitude(bounds.getWest()),
-      south: bounds.getSouth(),
-      east: spansWorld ? 180 : wrapLongitude(bounds.getEast()),
-      north: bounds.getNorth(),
+      west: spansWorld ? -180 : wrapLongitude(northWest.lng),
+      south: southEast.lat,
+      east: spansWorld ? 180 : wrapLongitude(southEast.lng),
+      north: northWest.lat,
     },
   };
 }

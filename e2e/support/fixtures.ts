@@ -46,13 +46,13 @@ export const test = baseTest.extend<Fixtures>({
 
   account: async ({}, provide) => provide(await createAccount()),
 
-  openDevice: async ({ browser, baseURL = '', location }, provide) => {
+  openDevice: async ({ browser, baseURL, location }, provide) => {
     const contexts: BrowserContext[] = [];
     const errors: string[] = [];
 
     await provide(async ({ account, link, ...stateOverrides } = {}) => {
       const context = await browser.newContext({
-        storageState: buildStorageState(baseURL, {
+        storageState: buildStorageState(baseURL ?? '', {
           ...FRESH_INSTALL_STATE,
           ...(account && {
             sessionToken: account.token,
