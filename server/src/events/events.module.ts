@@ -1,4 +1,17 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { EventPostsRepository } from './event-posts.repository.js';
+import { EventPostsService } from './event-posts.service.js';
+import { EventsRepository } from './events.repository.js';
+import { EventsService } from './events.service.js';
+
+@Module({
+  providers: [
+    EventPostsRepository,
+    EventPostsService,
+    EventsRepository,
+    EventsService,
+  ],
+  exports: [EventPostsService, EventsService],
+})
 export class EventsModule {}

@@ -26,3 +26,25 @@ export function isEventVisible(viewer: UserRef): RawBuilder<boolean> {
     )
   )`;
 }
+
+/**
+ * The time after which `viewer` may see nothing of an event: the time of their ban from a
+ * private event, and otherwise infinity. The query must have `events` in scope.
+ */
+export function selectEventCutoff(viewer: UserRef): RawBuilder<Date> {
+  return sql<Date>`coalesce(
+    (
+      SELECT viewer_bans.banned_at FROM attendances AS viewer_bans
+      WHERE events.visibility = 'private'
+        AND viewer_bans.event_id = events.id
+        AND viewer_bans.user_id = ${viewer}
+        AND viewer_bans.state = 'banned'
+    ),
+    'infinity'
+  )`;
+}
+
+/** True when `viewer` may see the event as it is now. Lists, pins and live updates use this. */
+export function isCurrentEventVisible(viewer: UserRef): RawBuilder<boolean> {
+  return sql<boolean>`(${isEventVisible(viewer)} AND ${selectEventCutoff(viewer)} = 'infinity')`;
+}
