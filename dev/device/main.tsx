@@ -3,7 +3,6 @@ import './device.css';
 
 import { AppRegistry } from 'react-native';
 
-import App from '../../App';
 import { name as appName } from '../../app.json';
 import { createBrowserDevice } from './createBrowserDevice';
 import { observeDeviceState } from './deviceStore';
@@ -20,10 +19,12 @@ observeDeviceState(({ textScale }) => {
   document.documentElement.style.setProperty('--text-scale', String(textScale));
 });
 const { platform, controls } = createBrowserDevice(apiUrl);
-window.device = controls;
 
+// socket.io-client reads the WebSocket global when it loads, so the app loads after the simulation.
+const { default: App } = await import('../../App');
 AppRegistry.registerComponent(appName, () => App);
 AppRegistry.runApplication(appName, {
   initialProps: { platform },
   rootTag: document.getElementById('root'),
 });
+window.device = controls;

@@ -14,7 +14,7 @@ import { unwrapLongitudes } from '../map/longitudes.mts';
 const MODULE_DIRECTORY = path.join(import.meta.dirname, '../../node_modules');
 const COUNTRIES_PATH = path.join(
   MODULE_DIRECTORY,
-  'world-atlas/countries-50m.json',
+  'world-atlas/countries-10m.json',
 );
 /** Central San Francisco from OpenStreetMap, at zoom 15 only. Files are named `zoom-x-y.mvt`. */
 const STREET_TILE_DIRECTORY = path.join(
