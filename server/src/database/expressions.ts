@@ -1,4 +1,4 @@
-import { type Expression, type RawBuilder, sql } from 'kysely';
+import { type Expression, sql } from 'kysely';
 
 /** `count(*)` as a number. node-postgres returns the native bigint as a string. */
 export const rowCount = sql<number>`count(*)::integer`;
@@ -9,4 +9,17 @@ export function isAnyUuid(
   ids: readonly string[],
 ): Expression<boolean> {
   return sql<boolean>`${sql.ref(column)} = ANY(${ids}::uuid[])`;
+}
+
+/**
+ * True when `column` contains `text`, ignoring case and accents. A `gin_trgm_ops` index on
+ * `fold_text(column)` serves it.
+ */
+export function containsText(
+  column: string,
+  text: string,
+): Expression<boolean> {
+  // Escaped after folding, which can itself produce a wildcard from a full-width one.
+  const escapedText = sql`regexp_replace(fold_text(${text}), '([\\\\%_])', '\\\\\\1', 'g')`;
+  return sql<boolean>`fold_text(${sql.ref(column)}) LIKE '%' || ${escapedText} || '%'`;
 }

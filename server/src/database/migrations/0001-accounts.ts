@@ -6,6 +6,11 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     CREATE EXTENSION IF NOT EXISTS pg_trgm;
     CREATE EXTENSION IF NOT EXISTS unaccent;
 
+    -- The form in which text is searched. unaccent alone is not immutable, so it cannot be indexed.
+    CREATE FUNCTION fold_text(value text) RETURNS text
+      LANGUAGE sql IMMUTABLE PARALLEL SAFE
+      RETURN lower(public.unaccent('public.unaccent', value));
+
     CREATE TABLE users (
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
       email text NOT NULL UNIQUE,
