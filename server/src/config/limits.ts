@@ -31,6 +31,8 @@ export const LIMITS = {
   maxPrivacyZoneRadiusM: 5000,
 
   maxLayerNameLength: 60,
+  maxLayerThemeLength: 30,
+  maxLayerModeratorCount: 50,
   maxRulesLength: 2000,
   maxBoundaryVertexCount: 10_000,
   maxBulkDecisionCount: 200,

@@ -10,6 +10,7 @@ export interface DomainEventMap {
   'block.created': { blockerId: string; blockedId: string };
   'block.removed': { blockerId: string; blockedId: string };
   'follow.removed': { followerId: string; followeeId: string };
+  'followerApproval.disabled': { userId: string };
   'post.created': { postId: string };
   /** The visibility, status, review state or event of the posts changed. */
   'posts.audienceChanged': { postIds: string[] };

@@ -2,16 +2,27 @@ import { Injectable } from '@nestjs/common';
 
 import { Clock } from '../common/clock.js';
 import { isUniqueViolation } from '../database/database-errors.js';
+import { Database } from '../database/database.js';
+import { DomainEvents } from '../domain-events/domain-events.js';
 import { ApiError, createNotFoundError } from '../errors/api-error.js';
 import { UserMapper } from './user.mapper.js';
 import { UsersRepository } from './users.repository.js';
 import type { CurrentUser, UserUpdate } from './users.schemas.js';
+
+/** The handle is the only unique column that an update can change. */
+function rethrowAsTaken(error: unknown): never {
+  throw isUniqueViolation(error)
+    ? new ApiError('handle_taken', 'handle belongs to another user')
+    : error;
+}
 
 @Injectable()
 export class UsersService {
   constructor(
     private readonly repository: UsersRepository,
     private readonly mapper: UserMapper,
+    private readonly database: Database,
+    private readonly domainEvents: DomainEvents,
     private readonly clock: Clock,
   ) {}
 
@@ -31,17 +42,18 @@ export class UsersService {
     return this.mapper.toCurrentUser(row);
   }
 
-  async updateUser(userId: string, update: UserUpdate): Promise<CurrentUser> {
-    if (Object.keys(update).length > 0) {
-      await this.repository
-        .updateUser(userId, update)
-        .catch((error: unknown) => {
-          throw isUniqueViolation(error)
-            ? new ApiError('handle_taken', 'handle belongs to another user')
-            : error;
+  updateUser(userId: string, update: UserUpdate): Promise<CurrentUser> {
+    return this.database.runInTransaction(async () => {
+      if (Object.keys(update).length > 0) {
+        await this.repository.updateUser(userId, update).catch(rethrowAsTaken);
+      }
+      if (update.approvesFollowers === false) {
+        await this.domainEvents.publish('followerApproval.disabled', {
+          userId,
         });
-    }
-    return this.getCurrentUser(userId);
+      }
+      return this.getCurrentUser(userId);
+    });
   }
 
   async isHandleAvailable(handle: string, viewerId: string): Promise<boolean> {

@@ -30,3 +30,10 @@ export function isFollowing(
       AND viewer_follows.state = 'active'
   )`;
 }
+
+/** Selects each user who blocks `viewerId` or whom `viewerId` blocks, once. */
+export function selectBlockedUserIds(viewerId: string): RawBuilder<string> {
+  return sql<string>`
+    SELECT blocked_id FROM blocks WHERE blocker_id = ${viewerId}
+    UNION SELECT blocker_id FROM blocks WHERE blocked_id = ${viewerId}`;
+}
