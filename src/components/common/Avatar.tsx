@@ -1,0 +1,47 @@
+import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useTheme } from '../../styles/theme';
+import { sizes } from '../../styles/tokens';
+import { tones } from '../../styles/tones';
+import { AppText } from './AppText';
+
+const fallbackTones = [tones.action, tones.event, tones.verified, tones.warning];
+
+export interface AvatarUser {
+  handle: string | null;
+  avatarUrl: string | null;
+}
+
+interface AvatarProps {
+  user: AvatarUser;
+  size?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Decorative. The handle's initial shows until the photo loads, or in its place. */
+export function Avatar({ user, size = sizes.iconTile, style }: AvatarProps) {
+  const { colors } = useTheme();
+  const handle = user.handle ?? '';
+  const { fill, content } = fallbackTones[handle.length % fallbackTones.length] ?? tones.action;
+  const frame = { width: size, height: size, borderRadius: size / 2, backgroundColor: colors[fill] };
+
+  return (
+    <View aria-hidden style={[styles.avatar, frame, style]}>
+      <AppText
+        variant="label"
+        color={content}
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.4, lineHeight: size * 0.52 }}
+      >
+        {handle.charAt(0).toUpperCase()}
+      </AppText>
+      {user.avatarUrl !== null && (
+        <Image key={user.avatarUrl} source={{ uri: user.avatarUrl }} style={StyleSheet.absoluteFill} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { createThemedStyles } from '../../styles/theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { useConfirmationStore } from './confirmAction';
+import { ModalFrame } from './ModalFrame';
+
+/** Draws the pending `confirmAction` request. */
+export function ConfirmationDialog() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const confirmation = useConfirmationStore(state => state.confirmation);
+  const [isConfirmed, setIsConfirmed] = useState<boolean | null>(null);
+
+  if (!confirmation) {
+    return null;
+  }
+
+  const resolveConfirmation = () => {
+    useConfirmationStore.setState({ confirmation: null });
+    setIsConfirmed(null);
+    confirmation.resolve(isConfirmed === true);
+  };
+
+  return (
+    <ModalFrame
+      position="center"
+      isVisible={isConfirmed === null}
+      onClose={() => setIsConfirmed(answer => answer ?? false)}
+      onHidden={resolveConfirmation}
+    >
+      <View role="alertdialog" aria-label={confirmation.title} style={styles.dialog}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.group}>
+          <AppText role="heading" variant="subtitle" align="center">
+            {confirmation.title}
+          </AppText>
+          {Boolean(confirmation.message) && (
+            <AppText color="textMuted" align="center">
+              {confirmation.message}
+            </AppText>
+          )}
+        </ScrollView>
+        <View style={styles.group}>
+          <Button
+            label={confirmation.confirmLabel}
+            variant={confirmation.isDestructive ? 'danger' : 'filled'}
+            onPress={() => setIsConfirmed(true)}
+          />
+          <Button label={confirmation.cancelLabel ?? t('common.cancel')} variant="soft" onPress={() => setIsConfirmed(false)} />
+        </View>
+      </View>
+    </ModalFrame>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
+  dialog: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    gap: 20,
+    width: '86%',
+    maxWidth: 360,
+    marginBottom: spacing.xxxl,
+    padding: 20,
+    paddingTop: spacing.xl,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.elevated,
+  },
+  group: { gap: spacing.sm },
+}));

@@ -1,0 +1,45 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { spacing } from '../../styles/tokens';
+import type { Tone } from '../../styles/tones';
+import { AppText } from './AppText';
+import { Button, type ButtonAction } from './Button';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  action?: ButtonAction;
+  tone?: Tone;
+  /** Drops the padding and stretches the action, for use inside a card. */
+  isCompact?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function EmptyState({ icon, title, message, action, tone = 'action', isCompact = false, style }: EmptyStateProps) {
+  return (
+    <View style={[styles.state, !isCompact && styles.spacious, style]}>
+      <IconTile icon={icon} tone={tone} size={isCompact ? 52 : 64} isRound />
+      <AppText role="heading" variant={isCompact ? 'heading' : 'subtitle'} align="center" style={styles.title}>
+        {title}
+      </AppText>
+      {Boolean(message) && (
+        <AppText color="textMuted" align="center" style={styles.message}>
+          {message}
+        </AppText>
+      )}
+      {action && <Button {...action} style={isCompact ? styles.compactAction : styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  spacious: { flexGrow: 1, paddingHorizontal: spacing.xl, paddingVertical: spacing.xxxl },
+  title: { marginTop: spacing.xs },
+  message: { maxWidth: 320 },
+  action: { minWidth: 180, marginTop: spacing.md },
+  compactAction: { alignSelf: 'stretch', marginTop: spacing.xs },
+});

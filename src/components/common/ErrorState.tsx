@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { ApiError } from '../../api/ApiError';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  error: unknown;
+  onRetry: () => void;
+}
+
+/** A failed load. A 404 offers no retry, since the item is gone or hidden. */
+export function ErrorState({ error, onRetry }: ErrorStateProps) {
+  const { t } = useTranslation();
+  const message = getErrorMessage(error);
+
+  if (error instanceof ApiError && error.status === 404) {
+    return <EmptyState icon="eye-off-outline" tone="neutral" title={t('common.loadError.notFoundTitle')} message={message} />;
+  }
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="danger"
+      title={t('common.loadError.title')}
+      message={message}
+      action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
+    />
+  );
+}

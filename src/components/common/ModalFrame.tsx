@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '../../styles/theme';
+import { durationsMs, spacing } from '../../styles/tokens';
+import { useModalSlot } from './modalStack';
+import { ToastView } from './ToastView';
+
+const animations = {
+  bottom: { animationIn: 'slideInUp', animationOut: 'slideOutDown' },
+  center: { animationIn: 'fadeIn', animationOut: 'fadeOut' },
+} as const;
+
+/** react-native-animatable replaces a duration of 0 with one second. */
+const INSTANT_DURATION_MS = 1;
+
+interface ModalFrameProps {
+  isVisible: boolean;
+  position: keyof typeof animations;
+  /** Called for a press on the backdrop and for Android's back button. */
+  onClose: () => void;
+  onHidden?: () => void;
+  children: ReactNode;
+}
+
+/** The backdrop, motion and keyboard handling beneath `Sheet` and the confirmation dialog. */
+export function ModalFrame({ isVisible, position, onClose, onHidden, children }: ModalFrameProps) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  // On Android the window's height can exclude the system bars, which the modal covers.
+  const deviceHeight = Math.max(useSafeAreaFrame().height, useWindowDimensions().height);
+  const durationMs = useReducedMotion() ? INSTANT_DURATION_MS : durationsMs.medium;
+  const { isGranted, occupySlot, releaseSlot } = useModalSlot(isVisible);
+
+  return (
+    <Modal
+      {...animations[position]}
+      isVisible={isGranted}
+      animationInTiming={durationMs}
+      animationOutTiming={durationMs}
+      backdropTransitionInTiming={durationMs}
+      backdropTransitionOutTiming={durationMs}
+      backdropColor={colors.backdrop}
+      backdropOpacity={0.5}
+      deviceHeight={deviceHeight}
+      statusBarTranslucent
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalWillShow={occupySlot}
+      onModalHide={() => {
+        releaseSlot();
+        if (!isVisible) {
+          onHidden?.();
+        }
+      }}
+      style={styles.modal}
+    >
+      {/* A modal is a separate native window on Android, so it needs its own gesture root. */}
+      <GestureHandlerRootView style={styles.layer}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          onAccessibilityEscape={onClose}
+          style={[styles.layer, styles[position], { paddingTop: insets.top + spacing.xl }]}
+        >
+          {children}
+        </KeyboardAvoidingView>
+        {isGranted && <ToastView />}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  layer: { flex: 1, pointerEvents: 'box-none' },
+  bottom: { justifyContent: 'flex-end' },
+  center: { justifyContent: 'center' },
+});

@@ -1,0 +1,32 @@
+import { useEffect } from 'react';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { ConfirmationDialog } from './ConfirmationDialog';
+import { useModalStack } from './modalStack';
+import { hideToast, useToastStore } from './toast';
+import { ToastView } from './ToastView';
+
+const TOAST_DURATION_MS = 4500;
+
+/** Hosts the confirmation dialog and the toast. Mounted once, above every screen. */
+export function OverlayHost() {
+  const toast = useToastStore(state => state.toast);
+  // A modal covers this layer and draws the toast itself.
+  const isModalOpen = useModalStack(state => state.requestedIds.length > 0);
+  useAnnouncement(toast?.message);
+
+  useEffect(() => {
+    if (!toast) {
+      return undefined;
+    }
+    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <>
+      <ConfirmationDialog />
+      {!isModalOpen && <ToastView />}
+    </>
+  );
+}

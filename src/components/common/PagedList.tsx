@@ -1,0 +1,126 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTheme } from '../../styles/theme';
+import { spacing } from '../../styles/tokens';
+import { Banner } from './Banner';
+import { QueryState } from './QueryState';
+import { RowsSkeleton } from './Skeleton';
+import { Spinner } from './Spinner';
+import { showErrorToast } from './toast';
+
+export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
+
+export interface PagedListProps<Item>
+  extends Pick<FlashListProps<Item>, 'getItemType' | 'extraData' | 'onScroll' | 'scrollEnabled'> {
+  ref?: Ref<FlashListRef<Item>>;
+  /** The result of `usePagedQuery`. */
+  query: PagedQuery<Item>;
+  renderItem: (item: Item, index: number) => ReactElement;
+  getKey: (item: Item) => string;
+  emptyState: ReactNode;
+  /** Scrolls with the items and stays visible in every state. */
+  header?: ReactNode;
+  skeleton?: ReactNode;
+  columnCount?: number;
+  /** The space between rows and between columns. */
+  gap?: number;
+  /** The margin beside the header and items. */
+  horizontalPadding?: number;
+  /** Refreshes whatever `header` shows, along with the list. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+export function PagedList<Item>({
+  query,
+  renderItem,
+  getKey,
+  emptyState,
+  header,
+  skeleton = <RowsSkeleton />,
+  columnCount = 1,
+  gap = 0,
+  horizontalPadding = spacing.screen,
+  onRefresh,
+  ...listProps
+}: PagedListProps<Item>) {
+  const { colors } = useTheme();
+  const isOnline = useIsOnline();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  // Each cell carries half the gap on both sides, and the list's padding makes up the rest.
+  const inset = { paddingHorizontal: gap / 2 };
+
+  async function refreshList() {
+    setIsRefreshing(true);
+    const [{ error }] = await Promise.all([query.refetch(), onRefresh?.()]);
+    setIsRefreshing(false);
+    if (error) {
+      showErrorToast(error);
+    }
+  }
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
+      query.fetchNextPage({ cancelRefetch: false });
+    }
+  }
+
+  return (
+    <FlashList
+      {...listProps}
+      data={query.data}
+      keyExtractor={getKey}
+      numColumns={columnCount}
+      renderItem={({ item, index }) => <View style={[inset, { paddingBottom: gap }]}>{renderItem(item, index)}</View>}
+      ListHeaderComponent={<View style={inset}>{header}</View>}
+      ListEmptyComponent={
+        <View style={inset}>
+          <QueryState query={query} skeleton={skeleton}>
+            {() => emptyState}
+          </QueryState>
+        </View>
+      }
+      ListFooterComponent={<NextPageStatus query={query} />}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing && isOnline}
+          onRefresh={refreshList}
+          tintColor={colors.textMuted}
+          colors={[colors.action]}
+          progressBackgroundColor={colors.elevated}
+        />
+      }
+      // New items arrive at the top, where holding the scroll position would hide them.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingHorizontal: horizontalPadding - gap / 2 }}
+    />
+  );
+}
+
+function NextPageStatus<Item>({ query }: { query: PagedQuery<Item> }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.footer}>
+      {query.isFetchingNextPage && <Spinner />}
+      {query.isFetchNextPageError && !query.isFetching && (
+        <Banner
+          tone="danger"
+          title={t('common.loadError.nextPage')}
+          action={{ label: t('common.retry'), onPress: () => query.fetchNextPage() }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingVertical: spacing.md },
+});

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { usePlatform } from '../../platform/PlatformContext';
+import type { PermissionName } from '../../platform/types/permissions';
+import { EmptyState } from './EmptyState';
+import type { IconName } from './Icon';
+import { showErrorToast } from './toast';
+
+const permissionIcons: Record<PermissionName, IconName> = {
+  camera: 'camera-outline',
+  microphone: 'mic-off-outline',
+  location: 'location-outline',
+};
+
+interface PermissionDeniedStateProps {
+  permission: PermissionName;
+  isCompact?: boolean;
+}
+
+export function PermissionDeniedState({ permission, isCompact }: PermissionDeniedStateProps) {
+  const { t } = useTranslation();
+  const { permissions } = usePlatform();
+  return (
+    <EmptyState
+      icon={permissionIcons[permission]}
+      title={t(`common.permission.${permission}.title`)}
+      message={t(`common.permission.${permission}.message`)}
+      action={{
+        label: t('common.openSettings'),
+        onPress: () => permissions.openSettings().catch(showErrorToast),
+      }}
+      isCompact={isCompact}
+    />
+  );
+}

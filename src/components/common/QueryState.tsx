@@ -1,0 +1,52 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ApiError } from '../../api/ApiError';
+import { spacing } from '../../styles/tokens';
+import { EmptyState } from './EmptyState';
+import { ErrorState } from './ErrorState';
+import { Spinner } from './Spinner';
+
+interface QueryStateProps<Data> {
+  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'fetchStatus'> & { refetch: () => unknown };
+  /** Shown during the first load. Defaults to a spinner. */
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders a query's data, or its loading, offline or error state. */
+export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<Data>) {
+  const { t } = useTranslation();
+  // Cached data outlives a failed refresh, unless the server says that the viewer has lost access.
+  const isGone = query.error instanceof ApiError && query.error.status === 404;
+
+  if (query.data !== undefined && !isGone) {
+    return children(query.data);
+  }
+  if (query.fetchStatus === 'paused') {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        tone="neutral"
+        title={t('common.offline.title')}
+        message={t('common.offline.message')}
+      />
+    );
+  }
+  if (query.error) {
+    return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
+  }
+  return (
+    skeleton ?? (
+      <View style={styles.loading}>
+        <Spinner />
+      </View>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  loading: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxxl },
+});

@@ -1,0 +1,55 @@
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { createThemedStyles } from '../../styles/theme';
+import { AppText } from './AppText';
+import { CountBadge } from './CountBadge';
+import { Touchable } from './Touchable';
+
+interface UnderlineTabsProps<Value extends string> {
+  options: readonly { value: Value; label: string; badgeCount?: number }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function UnderlineTabs<Value extends string>({ options, value, onChange, style }: UnderlineTabsProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={[styles.tabs, style]}>
+      {options.map(({ value: optionValue, label, badgeCount = 0 }) => {
+        const isSelected = optionValue === value;
+        return (
+          <Touchable
+            key={optionValue}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(optionValue)}
+            style={[styles.tab, isSelected && styles.selectedTab]}
+          >
+            <AppText variant="label" color={isSelected ? 'text' : 'textMuted'} align="center" style={styles.label}>
+              {label}
+            </AppText>
+            {badgeCount > 0 && <CountBadge count={badgeCount} />}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, sizes }) => ({
+  tabs: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.border },
+  tab: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: sizes.touchTarget,
+    marginBottom: -1,
+    borderBottomWidth: 2,
+    borderColor: 'transparent',
+  },
+  selectedTab: { borderColor: colors.text },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,35 @@
+import { createContext, use } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+
+import { darkColors, lightColors, type Colors } from './colors';
+import { fonts, radius, shadow, sizes, spacing, typography } from './tokens';
+
+export type ColorScheme = 'light' | 'dark';
+
+const tokens = { fonts, radius, shadow, sizes, spacing, typography };
+
+export type Theme = typeof tokens & { scheme: ColorScheme; colors: Colors };
+
+const themes: Record<ColorScheme, Theme> = {
+  light: { ...tokens, scheme: 'light', colors: lightColors },
+  dark: { ...tokens, scheme: 'dark', colors: darkColors },
+};
+
+/** Overrides the system's scheme for a subtree, such as a full-screen video. */
+export const ColorSchemeOverride = createContext<ColorScheme | null>(null);
+
+export function useTheme(): Theme {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return themes[use(ColorSchemeOverride) ?? systemScheme];
+}
+
+/** Returns a hook that yields the style sheet of the current scheme. Each sheet is built once. */
+export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (theme: Theme) => Styles,
+): () => Styles {
+  const sheets: Partial<Record<ColorScheme, Styles>> = {};
+  return function useStyles() {
+    const theme = useTheme();
+    return (sheets[theme.scheme] ??= StyleSheet.create(buildStyles(theme)));
+  };
+}
