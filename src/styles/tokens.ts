@@ -35,6 +35,11 @@ export const shadow = {
   boxShadow: '0 4px 14px rgba(0, 0, 0, 0.12)',
 } as const satisfies ViewStyle;
 
+/** Tighter than `shadow`, to fit inside a marker's frame. */
+export const pinShadow = {
+  boxShadow: '0 2px 6px rgba(0, 0, 0, 0.22)',
+} as const satisfies ViewStyle;
+
 /** Caps text scaling where the frame cannot grow: tab bar, headers, badges on media. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;
 

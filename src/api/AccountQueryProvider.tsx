@@ -1,0 +1,29 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { usePlatform } from '../platform/PlatformContext';
+import { hasToken } from './axiosInstance';
+import { createQueryClient } from './queryClient';
+import { createPersistOptions } from './queryPersistence';
+
+interface AccountQueryProviderProps {
+  /** Null while signed out. Pass it as `key` too, so that each account gets its own client. */
+  token: string | null;
+  children: ReactNode;
+}
+
+export function AccountQueryProvider({ token, children }: AccountQueryProviderProps) {
+  const { appVersion } = usePlatform().deviceInfo;
+  const [queryClient] = useState(createQueryClient);
+  const [persistOptions] = useState(() =>
+    createPersistOptions(appVersion, () => token !== null && hasToken(token)),
+  );
+
+  useEffect(() => () => queryClient.clear(), [queryClient]);
+
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      {children}
+    </PersistQueryClientProvider>
+  );
+}

@@ -1,0 +1,44 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+
+const STORAGE_KEY = 'queryCache';
+
+/** Spread into a query's options to keep its data across restarts. Use it with a bounded set of keys. */
+export const persistedQueryOptions = { meta: { isPersisted: true }, gcTime: Infinity };
+
+/** `cacheVersion` discards a stored cache that another version of the app wrote. */
+export function createPersistOptions(
+  cacheVersion: string,
+  isSessionActive: () => boolean,
+): PersistQueryClientProviderProps['persistOptions'] {
+  const persister = createAsyncStoragePersister({
+    key: STORAGE_KEY,
+    storage: {
+      getItem: key => AsyncStorage.getItem(key),
+      removeItem: key => AsyncStorage.removeItem(key),
+      // Writes are throttled, so one can fall due after sign-out has erased the cache.
+      setItem: async (key, value) => {
+        if (isSessionActive()) {
+          await AsyncStorage.setItem(key, value);
+        }
+      },
+    },
+  });
+  return {
+    persister,
+    buster: cacheVersion,
+    maxAge: Infinity,
+    dehydrateOptions: {
+      // Data outlives a failed refresh, so the query's status is not checked.
+      shouldDehydrateQuery: ({ meta, state }) =>
+        meta?.isPersisted === true && state.data !== undefined && state.status !== 'pending',
+      shouldDehydrateMutation: () => false,
+    },
+    hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
+  };
+}
+
+export function erasePersistedQueries(): Promise<void> {
+  return AsyncStorage.removeItem(STORAGE_KEY);
+}

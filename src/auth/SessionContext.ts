@@ -1,0 +1,23 @@
+import { createContext, use } from 'react';
+
+export type SessionState =
+  | { status: 'restoring' }
+  | { status: 'signedOut'; hasExpired: boolean }
+  | { status: 'signedIn'; token: string };
+
+export interface Session {
+  state: SessionState;
+  signIn: (token: string) => Promise<void>;
+  /** Ends the session on this device at once, and revokes it on the server when that is reachable. */
+  signOut: () => Promise<void>;
+}
+
+export const SessionContext = createContext<Session | null>(null);
+
+export function useSession(): Session {
+  const session = use(SessionContext);
+  if (!session) {
+    throw new Error('useSession was called outside a SessionContext');
+  }
+  return session;
+}

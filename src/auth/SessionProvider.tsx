@@ -1,0 +1,64 @@
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+
+import { revokeSession } from '../api/authApi';
+import { setApiUrl, setCredentials } from '../api/axiosInstance';
+import { erasePersistedQueries } from '../api/queryPersistence';
+import { watchConnectivity } from '../api/watchConnectivity';
+import { usePlatform } from '../platform/PlatformContext';
+import type { PlatformServices } from '../platform/PlatformServices';
+import { logError } from '../utils/logError';
+import { SessionContext, type SessionState } from './SessionContext';
+
+function createSessionActions({ googleSignIn, tokenStorage }: PlatformServices, setState: (state: SessionState) => void) {
+  function startSession(token: string) {
+    setCredentials({ token, onRejected: () => endSession({ hasExpired: true }) });
+    setState({ status: 'signedIn', token });
+  }
+
+  async function endSession({ hasExpired }: { hasExpired: boolean }) {
+    setCredentials(null);
+    setState({ status: 'signedOut', hasExpired });
+    await Promise.all([tokenStorage.deleteToken(), erasePersistedQueries()]).catch(logError);
+  }
+
+  async function restoreSession() {
+    const token = await tokenStorage.readToken().catch(logError);
+    if (token) {
+      startSession(token);
+    } else {
+      setState({ status: 'signedOut', hasExpired: false });
+    }
+  }
+
+  async function signIn(token: string) {
+    // The app may have been killed before the previous account's cache was erased.
+    await erasePersistedQueries();
+    await tokenStorage.writeToken(token);
+    startSession(token);
+  }
+
+  async function signOut() {
+    // Neither failure may keep the user signed in: being offline is the usual cause.
+    Promise.allSettled([revokeSession(), googleSignIn.signOut()]);
+    await endSession({ hasExpired: false });
+  }
+
+  return { restoreSession, signIn, signOut };
+}
+
+export function SessionProvider({ children }: { children: ReactNode }) {
+  const platform = usePlatform();
+  const [state, setState] = useState<SessionState>({ status: 'restoring' });
+  const [{ restoreSession, signIn, signOut }] = useState(() => createSessionActions(platform, setState));
+  const { apiUrl } = platform.config;
+
+  useEffect(() => {
+    setApiUrl(apiUrl);
+    watchConnectivity(apiUrl);
+    restoreSession();
+    return () => setCredentials(null);
+  }, [apiUrl, restoreSession]);
+
+  const session = useMemo(() => ({ state, signIn, signOut }), [state, signIn, signOut]);
+  return <SessionContext value={session}>{children}</SessionContext>;
+}

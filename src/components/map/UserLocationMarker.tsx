@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+
+import { useCurrentPosition } from '../../location/position';
+import { DotMarker } from './DotMarker';
+
+/** Follows the user's position without rendering the map around it again. */
+export function UserLocationMarker() {
+  const { t } = useTranslation();
+  const position = useCurrentPosition();
+  return position && <DotMarker {...position} label={t('common.location.you')} />;
+}

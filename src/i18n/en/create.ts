@@ -1,0 +1,5 @@
+import type { ErrorMessages } from '../ErrorMessages';
+
+export const create = {} as const;
+
+export const createErrors = {} as const satisfies ErrorMessages;

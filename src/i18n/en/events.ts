@@ -1,0 +1,5 @@
+import type { ErrorMessages } from '../ErrorMessages';
+
+export const events = {} as const;
+
+export const eventsErrors = {} as const satisfies ErrorMessages;

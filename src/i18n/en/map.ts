@@ -1,0 +1,5 @@
+import type { ErrorMessages } from '../ErrorMessages';
+
+export const map = {} as const;
+
+export const mapErrors = {} as const satisfies ErrorMessages;

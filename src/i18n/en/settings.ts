@@ -1,0 +1,5 @@
+import type { ErrorMessages } from '../ErrorMessages';
+
+export const settings = {} as const;
+
+export const settingsErrors = {} as const satisfies ErrorMessages;

@@ -1,0 +1,31 @@
+import { AccountQueryProvider } from '../api/AccountQueryProvider';
+import { useSession } from '../auth/SessionContext';
+import { CodeEntryScreen } from '../screens/auth/CodeEntryScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { SplashScreen } from '../screens/auth/SplashScreen';
+import { NavigationFrame } from './NavigationFrame';
+import { useIncomingLinks } from './pendingLink';
+import { SignedInApp } from './SignedInApp';
+import { Stack } from './Stack';
+
+export function RootNavigator() {
+  const { state } = useSession();
+  useIncomingLinks();
+
+  if (state.status === 'restoring') {
+    return <SplashScreen />;
+  }
+  const token = state.status === 'signedIn' ? state.token : null;
+  return (
+    <AccountQueryProvider key={token} token={token}>
+      {token === null ? (
+        <NavigationFrame>
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
+        </NavigationFrame>
+      ) : (
+        <SignedInApp token={token} />
+      )}
+    </AccountQueryProvider>
+  );
+}

@@ -1,0 +1,67 @@
+import { useIsRestoring } from '@tanstack/react-query';
+import { Fragment } from 'react';
+
+import { useMeQuery } from '../api/meApi';
+import { LocationTracker } from '../location/LocationTracker';
+import { RealtimeProvider } from '../realtime/RealtimeProvider';
+import { AccountUnavailableScreen } from '../screens/auth/AccountUnavailableScreen';
+import { HandleChoiceScreen } from '../screens/auth/HandleChoiceScreen';
+import { useLocationPrompt } from '../screens/auth/hooks/useLocationPrompt';
+import { LocationPromptScreen } from '../screens/auth/LocationPromptScreen';
+import { SplashScreen } from '../screens/auth/SplashScreen';
+import { areas } from './areas';
+import { NavigationFrame } from './NavigationFrame';
+import { Stack } from './Stack';
+import { TabsScreen } from './TabsScreen';
+
+export function SignedInApp({ token }: { token: string }) {
+  return (
+    <>
+      <LocationTracker />
+      <SignedInScreens token={token} />
+    </>
+  );
+}
+
+/** Leads the account through the onboarding steps that it still lacks, then to the tabs. */
+function SignedInScreens({ token }: { token: string }) {
+  const isRestoring = useIsRestoring();
+  const meQuery = useMeQuery();
+  const { promptState, dismissPrompt } = useLocationPrompt();
+  const isLoadingUser = isRestoring || (!meQuery.data && meQuery.isFetching && meQuery.errorUpdateCount === 0);
+
+  if (isLoadingUser || promptState === 'unknown') {
+    return <SplashScreen />;
+  }
+  if (!meQuery.data) {
+    return <AccountUnavailableScreen isRetrying={meQuery.isFetching} onRetry={meQuery.refetch} />;
+  }
+  if (meQuery.data.handle === null) {
+    return (
+      <NavigationFrame>
+        <Stack.Screen name="HandleChoice" component={HandleChoiceScreen} />
+      </NavigationFrame>
+    );
+  }
+  if (promptState === 'due') {
+    return (
+      <NavigationFrame>
+        <Stack.Screen name="LocationPrompt">{() => <LocationPromptScreen onDone={dismissPrompt} />}</Stack.Screen>
+      </NavigationFrame>
+    );
+  }
+  return (
+    <RealtimeProvider token={token}>
+      <NavigationFrame
+        services={Object.entries(areas).map(([name, { services }]) => (
+          <Fragment key={name}>{services}</Fragment>
+        ))}
+      >
+        <Stack.Screen name="Tabs" component={TabsScreen} />
+        {Object.entries(areas).map(([name, { screens }]) => (
+          <Fragment key={name}>{screens}</Fragment>
+        ))}
+      </NavigationFrame>
+    </RealtimeProvider>
+  );
+}

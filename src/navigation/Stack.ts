@@ -1,0 +1,14 @@
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
+
+import type { RootParamList } from './routes';
+
+export const Stack = createNativeStackNavigator<RootParamList>();
+
+/**
+ * For composers and full-screen players. It is not a native modal presentation, which on iOS would
+ * cover the app's dialog and toast.
+ */
+export const slideUpOptions: NativeStackNavigationOptions = {
+  animation: 'slide_from_bottom',
+  gestureEnabled: false,
+};

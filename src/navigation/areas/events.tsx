@@ -1,0 +1,3 @@
+import type { TabArea } from '../Area';
+
+export const eventsArea: TabArea = { TabScreen: () => null };

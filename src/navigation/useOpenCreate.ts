@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { confirmAction } from '../components/common/confirmAction';
+import { useLocationPermission } from '../location/useLocationPermission';
+import type { RootParamList } from './routes';
+
+/** Returns a function that opens Create, or explains that it needs the location permission. */
+export function useOpenCreate() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { status, isDenied, enableLocation } = useLocationPermission();
+
+  return async function openCreate(params?: RootParamList['Create']): Promise<void> {
+    if (!isDenied) {
+      navigation.navigate('Create', params);
+      return;
+    }
+    const isConfirmed = await confirmAction({
+      title: t('common.tabs.locationTitle'),
+      message: t('common.tabs.locationMessage'),
+      confirmLabel: t(status === 'blocked' ? 'common.openSettings' : 'common.location.turnOn'),
+      cancelLabel: t('common.location.notNow'),
+    });
+    if (isConfirmed) {
+      await enableLocation();
+    }
+  };
+}

@@ -1,0 +1,21 @@
+/** The colours of the drawn scenes in onboarding. They stand for photographs, so both schemes share them. */
+export const illustrationColors = {
+  duskTop: '#5B4B9E',
+  duskMiddle: '#F0795B',
+  duskBottom: '#FFC86B',
+  sun: '#FFF1C2',
+  ridge: '#4A3563',
+  lake: '#2E3566',
+  dayTop: '#3E8EE0',
+  dayBottom: '#BFE4FA',
+  cloud: '#FFFFFF',
+  hillFar: '#7CBF7A',
+  hillNear: '#3E8F5A',
+  bridge: '#D9481F',
+  bay: '#1F6FA8',
+  nightTop: '#1B1040',
+  nightBottom: '#C2308A',
+  crowd: '#120A26',
+  kiteWarm: '#FFC53D',
+  kiteHot: '#E11D48',
+} as const;
