@@ -12,7 +12,10 @@ interface AccountQueryProviderProps {
   children: ReactNode;
 }
 
-export function AccountQueryProvider({ token, children }: AccountQueryProviderProps) {
+export function AccountQueryProvider({
+  token,
+  children,
+}: AccountQueryProviderProps) {
   const { appVersion } = usePlatform().deviceInfo;
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() =>
@@ -22,7 +25,10 @@ export function AccountQueryProvider({ token, children }: AccountQueryProviderPr
   useEffect(() => () => queryClient.clear(), [queryClient]);
 
   return (
-    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={persistOptions}
+    >
       {children}
     </PersistQueryClientProvider>
   );

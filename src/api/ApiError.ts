@@ -16,11 +16,15 @@ export class ApiError extends Error {
 
   /** True when the same request may succeed later. */
   get isTransient(): boolean {
-    const isServerBusy = this.status !== null && (this.status >= 500 || this.status === 429);
+    const isServerBusy =
+      this.status !== null && (this.status >= 500 || this.status === 429);
     return this.code === 'network' || this.code === 'timeout' || isServerBusy;
   }
 }
 
-export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {
+export function hasErrorCode(
+  error: unknown,
+  ...codes: ApiErrorCode[]
+): boolean {
   return error instanceof ApiError && codes.includes(error.code);
 }

@@ -1,4 +1,10 @@
-import axios, { AxiosError, isAxiosError, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import axios, {
+  AxiosError,
+  isAxiosError,
+  isCancel,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
 
 import { recordServerDate } from '../utils/serverClock';
 import { ApiError } from './ApiError';
@@ -40,19 +46,37 @@ function recordResponseDate(response: AxiosResponse | undefined): void {
   }
 }
 
-function toApiError({ code, message, response }: AxiosError<{ code?: ServerErrorCode; message?: string } | null>): ApiError {
+function toApiError({
+  code,
+  message,
+  response,
+}: AxiosError<{ code?: ServerErrorCode; message?: string } | null>): ApiError {
   if (!response) {
-    return new ApiError(code === AxiosError.ETIMEDOUT ? 'timeout' : 'network', message);
+    return new ApiError(
+      code === AxiosError.ETIMEDOUT ? 'timeout' : 'network',
+      message,
+    );
   }
-  return new ApiError(response.data?.code ?? 'unknown', response.data?.message ?? message, response.status);
+  return new ApiError(
+    response.data?.code ?? 'unknown',
+    response.data?.message ?? message,
+    response.status,
+  );
 }
 
 /** Resolves to the response body. Rejects with an `ApiError`, or with axios's `CanceledError` when aborted. */
-export async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
+export async function sendRequest<Body>(
+  config: AxiosRequestConfig,
+): Promise<Body> {
   const sentCredentials = credentials;
-  const authorization = sentCredentials && { Authorization: `Bearer ${sentCredentials.token}` };
+  const authorization = sentCredentials && {
+    Authorization: `Bearer ${sentCredentials.token}`,
+  };
   try {
-    const response = await axiosInstance.request<Body>({ ...config, headers: { ...config.headers, ...authorization } });
+    const response = await axiosInstance.request<Body>({
+      ...config,
+      headers: { ...config.headers, ...authorization },
+    });
     recordResponseDate(response);
     return response.data;
   } catch (error) {

@@ -1,4 +1,9 @@
-import { replaceEqualDeep, type Query, type QueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  replaceEqualDeep,
+  type Query,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 
 type JsonObject = Record<string, unknown>;
 
@@ -11,19 +16,29 @@ function isEntity(value: unknown, id: string): value is JsonObject {
 }
 
 /** Rebuilds `value` from the leaves up, passing each array and object through `transform`. */
-function mapDeep(value: unknown, transform: (node: unknown) => unknown): unknown {
+function mapDeep(
+  value: unknown,
+  transform: (node: unknown) => unknown,
+): unknown {
   if (Array.isArray(value)) {
     return transform(value.map(item => mapDeep(item, transform)));
   }
   if (isObject(value)) {
-    const entries = Object.entries(value).map(([key, child]) => [key, mapDeep(child, transform)]);
+    const entries = Object.entries(value).map(([key, child]) => [
+      key,
+      mapDeep(child, transform),
+    ]);
     return transform(Object.fromEntries(entries));
   }
   return value;
 }
 
 function containsEntity(value: unknown, id: string): boolean {
-  return isEntity(value, id) || (isObject(value) && Object.values(value).some(child => containsEntity(child, id)));
+  return (
+    isEntity(value, id) ||
+    (isObject(value) &&
+      Object.values(value).some(child => containsEntity(child, id)))
+  );
 }
 
 /** A filter for the queries whose data holds the entity, for `invalidateQueries` and the like. */
@@ -31,7 +46,10 @@ export function matchEntityQueries(id: string) {
   return { predicate: (query: Query) => containsEntity(query.state.data, id) };
 }
 
-function transformQueries(queries: Query[], transform: (node: unknown) => unknown): void {
+function transformQueries(
+  queries: Query[],
+  transform: (node: unknown) => unknown,
+): void {
   for (const query of queries) {
     const { data } = query.state;
     // Unlike `setQueryData`, this leaves a stale or invalidated query due for its refetch.
@@ -45,16 +63,31 @@ export function patchCachedEntity<Entity extends { id: string }>(
   id: string,
   patch: Partial<Entity>,
 ): void {
-  transformQueries(queryClient.getQueryCache().findAll(matchEntityQueries(id)), node =>
-    isEntity(node, id)
-      ? { ...node, ...Object.fromEntries(Object.entries(patch).filter(([key]) => key in node)) }
-      : node,
+  transformQueries(
+    queryClient.getQueryCache().findAll(matchEntityQueries(id)),
+    node =>
+      isEntity(node, id)
+        ? {
+            ...node,
+            ...Object.fromEntries(
+              Object.entries(patch).filter(([key]) => key in node),
+            ),
+          }
+        : node,
   );
 }
 
 /** Drops the entity from every cached list, or only from those under `queryKey`. */
-export function removeCachedEntity(queryClient: QueryClient, id: string, queryKey?: QueryKey): void {
-  transformQueries(queryClient.getQueryCache().findAll({ ...matchEntityQueries(id), queryKey }), node =>
-    Array.isArray(node) ? node.filter(item => !isEntity(item, id)) : node,
+export function removeCachedEntity(
+  queryClient: QueryClient,
+  id: string,
+  queryKey?: QueryKey,
+): void {
+  transformQueries(
+    queryClient
+      .getQueryCache()
+      .findAll({ ...matchEntityQueries(id), queryKey }),
+    node =>
+      Array.isArray(node) ? node.filter(item => !isEntity(item, id)) : node,
   );
 }

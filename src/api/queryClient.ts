@@ -11,7 +11,9 @@ export function createQueryClient(): QueryClient {
       queries: {
         staleTime: STALE_TIME_MS,
         retry: (failureCount, error) =>
-          failureCount < MAX_RETRY_COUNT && error instanceof ApiError && error.isTransient,
+          failureCount < MAX_RETRY_COUNT &&
+          error instanceof ApiError &&
+          error.isTransient,
       },
       // An action taken offline fails at once instead of running unexpectedly on reconnect.
       mutations: { networkMode: 'always' },

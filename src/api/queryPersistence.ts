@@ -5,7 +5,10 @@ import type { PersistQueryClientProviderProps } from '@tanstack/react-query-pers
 const STORAGE_KEY = 'queryCache';
 
 /** Spread into a query's options to keep its data across restarts. Use it with a bounded set of keys. */
-export const persistedQueryOptions = { meta: { isPersisted: true }, gcTime: Infinity };
+export const persistedQueryOptions = {
+  meta: { isPersisted: true },
+  gcTime: Infinity,
+};
 
 /** `cacheVersion` discards a stored cache that another version of the app wrote. */
 export function createPersistOptions(
@@ -32,7 +35,9 @@ export function createPersistOptions(
     dehydrateOptions: {
       // Data outlives a failed refresh, so the query's status is not checked.
       shouldDehydrateQuery: ({ meta, state }) =>
-        meta?.isPersisted === true && state.data !== undefined && state.status !== 'pending',
+        meta?.isPersisted === true &&
+        state.data !== undefined &&
+        state.status !== 'pending',
       shouldDehydrateMutation: () => false,
     },
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },

@@ -1,4 +1,9 @@
-import { keepPreviousData, useInfiniteQuery, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+} from '@tanstack/react-query';
 
 export interface Page<Item> {
   items: Item[];
@@ -7,7 +12,10 @@ export interface Page<Item> {
 
 interface PagedQueryOptions<Item> {
   queryKey: QueryKey;
-  fetchPage: (request: { cursor: string | undefined; signal: AbortSignal }) => Promise<Page<Item>>;
+  fetchPage: (request: {
+    cursor: string | undefined;
+    signal: AbortSignal;
+  }) => Promise<Page<Item>>;
   enabled?: boolean;
   staleTime?: number;
   /** Shows the previous key's items while a new key loads, as for a search. */
@@ -19,10 +27,21 @@ function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
 }
 
 /** An infinite query over a keyset-paged list. Its `data` is the items of all loaded pages. */
-export function usePagedQuery<Item>({ fetchPage, keepsPreviousItems = false, ...options }: PagedQueryOptions<Item>) {
-  return useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, string | undefined>({
+export function usePagedQuery<Item>({
+  fetchPage,
+  keepsPreviousItems = false,
+  ...options
+}: PagedQueryOptions<Item>) {
+  return useInfiniteQuery<
+    Page<Item>,
+    Error,
+    Item[],
+    QueryKey,
+    string | undefined
+  >({
     ...options,
-    queryFn: ({ pageParam, signal }) => fetchPage({ cursor: pageParam, signal }),
+    queryFn: ({ pageParam, signal }) =>
+      fetchPage({ cursor: pageParam, signal }),
     initialPageParam: undefined,
     getNextPageParam: page => page.nextCursor,
     select: flattenPages,

@@ -19,7 +19,9 @@ export function watchConnectivity(apiUrl: string): void {
   );
 
   focusManager.setEventListener(setFocused => {
-    const subscription = AppState.addEventListener('change', state => setFocused(state !== 'background'));
+    const subscription = AppState.addEventListener('change', state =>
+      setFocused(state !== 'background'),
+    );
     return () => subscription.remove();
   });
 }

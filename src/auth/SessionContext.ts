@@ -1,13 +1,15 @@
 import { createContext, use } from 'react';
 
+import type { CurrentUser, SignInResult } from '../api/types';
+
 export type SessionState =
   | { status: 'restoring' }
   | { status: 'signedOut'; hasExpired: boolean }
-  | { status: 'signedIn'; token: string };
+  | { status: 'signedIn'; token: string; initialUser?: CurrentUser };
 
 export interface Session {
   state: SessionState;
-  signIn: (token: string) => Promise<void>;
+  signIn: (result: SignInResult) => Promise<void>;
   /** Ends the session on this device at once, and revokes it on the server when that is reachable. */
   signOut: () => Promise<void>;
 }

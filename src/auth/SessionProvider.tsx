@@ -3,22 +3,32 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { revokeSession } from '../api/authApi';
 import { setApiUrl, setCredentials } from '../api/axiosInstance';
 import { erasePersistedQueries } from '../api/queryPersistence';
+import type { CurrentUser, SignInResult } from '../api/types';
 import { watchConnectivity } from '../api/watchConnectivity';
 import { usePlatform } from '../platform/PlatformContext';
 import type { PlatformServices } from '../platform/PlatformServices';
 import { logError } from '../utils/logError';
 import { SessionContext, type SessionState } from './SessionContext';
 
-function createSessionActions({ googleSignIn, tokenStorage }: PlatformServices, setState: (state: SessionState) => void) {
-  function startSession(token: string) {
-    setCredentials({ token, onRejected: () => endSession({ hasExpired: true }) });
-    setState({ status: 'signedIn', token });
+function createSessionActions(
+  { googleSignIn, tokenStorage }: PlatformServices,
+  setState: (state: SessionState) => void,
+) {
+  function startSession(token: string, initialUser?: CurrentUser) {
+    setCredentials({
+      token,
+      onRejected: () => endSession({ hasExpired: true }),
+    });
+    setState({ status: 'signedIn', token, initialUser });
   }
 
   async function endSession({ hasExpired }: { hasExpired: boolean }) {
     setCredentials(null);
     setState({ status: 'signedOut', hasExpired });
-    await Promise.all([tokenStorage.deleteToken(), erasePersistedQueries()]).catch(logError);
+    await Promise.all([
+      tokenStorage.deleteToken(),
+      erasePersistedQueries(),
+    ]).catch(logError);
   }
 
   async function restoreSession() {
@@ -30,11 +40,11 @@ function createSessionActions({ googleSignIn, tokenStorage }: PlatformServices, 
     }
   }
 
-  async function signIn(token: string) {
+  async function signIn({ token, user }: SignInResult) {
     // The app may have been killed before the previous account's cache was erased.
     await erasePersistedQueries();
     await tokenStorage.writeToken(token);
-    startSession(token);
+    startSession(token, user);
   }
 
   async function signOut() {
@@ -49,7 +59,9 @@ function createSessionActions({ googleSignIn, tokenStorage }: PlatformServices, 
 export function SessionProvider({ children }: { children: ReactNode }) {
   const platform = usePlatform();
   const [state, setState] = useState<SessionState>({ status: 'restoring' });
-  const [{ restoreSession, signIn, signOut }] = useState(() => createSessionActions(platform, setState));
+  const [{ restoreSession, signIn, signOut }] = useState(() =>
+    createSessionActions(platform, setState),
+  );
   const { apiUrl } = platform.config;
 
   useEffect(() => {
@@ -59,6 +71,9 @@ export function SessionProvider({ children }: { children: ReactNode }) {
     return () => setCredentials(null);
   }, [apiUrl, restoreSession]);
 
-  const session = useMemo(() => ({ state, signIn, signOut }), [state, signIn, signOut]);
+  const session = useMemo(
+    () => ({ state, signIn, signOut }),
+    [state, signIn, signOut],
+  );
   return <SessionContext value={session}>{children}</SessionContext>;
 }

@@ -3,5 +3,7 @@ import { useSyncExternalStore } from 'react';
 
 /** False while the app is in the background. */
 export function useIsForeground(): boolean {
-  return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  return useSyncExternalStore(focusManager.subscribe, () =>
+    focusManager.isFocused(),
+  );
 }

@@ -1,6 +1,3 @@
-// Hermes has no Intl.PluralRules, which i18next needs for `_one` and `_other` keys.
-import 'intl-pluralrules';
-
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 

@@ -4,7 +4,12 @@ import { AppState } from 'react-native';
 import { useIsForeground } from '../hooks/useIsForeground';
 import { usePlatform } from '../platform/PlatformContext';
 import { logError } from '../utils/logError';
-import { allowsLocation, recordPosition, setLocationPermission, useLocationStore } from './locationStore';
+import {
+  allowsLocation,
+  recordPosition,
+  setLocationPermission,
+  useLocationStore,
+} from './locationStore';
 
 /** Keeps the shared permission and position current while the app is in the foreground. */
 export function LocationTracker() {
@@ -14,10 +19,12 @@ export function LocationTracker() {
 
   useEffect(() => {
     function checkPermission() {
-      permissions.checkPermission('location').then(setLocationPermission, error => {
-        logError(error);
-        setLocationPermission('requestable');
-      });
+      permissions
+        .checkPermission('location')
+        .then(setLocationPermission, error => {
+          logError(error);
+          setLocationPermission('requestable');
+        });
     }
     checkPermission();
     // The user can change the permission in Settings at any time.

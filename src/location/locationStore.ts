@@ -26,11 +26,17 @@ export function allowsLocation(permission: PermissionStatus | null): boolean {
 
 export function setLocationPermission(permission: PermissionStatus): void {
   useLocationStore.setState(
-    allowsLocation(permission) ? { permission } : { permission, position: null, coarsePosition: null },
+    allowsLocation(permission)
+      ? { permission }
+      : { permission, position: null, coarsePosition: null },
   );
 }
 
-function advancePosition(previous: Coordinate | null, next: Coordinate, stepM: number): Coordinate {
+function advancePosition(
+  previous: Coordinate | null,
+  next: Coordinate,
+  stepM: number,
+): Coordinate {
   return previous && getDistanceM(previous, next) < stepM ? previous : next;
 }
 
@@ -38,6 +44,10 @@ function advancePosition(previous: Coordinate | null, next: Coordinate, stepM: n
 export function recordPosition({ lat, lng }: Coordinate): void {
   useLocationStore.setState(({ position, coarsePosition }) => ({
     position: advancePosition(position, { lat, lng }, POSITION_STEP_M),
-    coarsePosition: advancePosition(coarsePosition, { lat, lng }, COARSE_POSITION_STEP_M),
+    coarsePosition: advancePosition(
+      coarsePosition,
+      { lat, lng },
+      COARSE_POSITION_STEP_M,
+    ),
   }));
 }

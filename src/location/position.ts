@@ -20,9 +20,13 @@ export function useCoarsePosition(): Coordinate | null {
 }
 
 /** "420 m" from the user, or null without a position. Renders again only when the text changes. */
-export function useDistanceText(target: Coordinate | null | undefined): string | null {
+export function useDistanceText(
+  target: Coordinate | null | undefined,
+): string | null {
   const { usesMetricSystem } = usePlatform().deviceInfo;
   return useLocationStore(({ position }) =>
-    position && target ? formatDistance(getDistanceM(position, target), usesMetricSystem) : null,
+    position && target
+      ? formatDistance(getDistanceM(position, target), usesMetricSystem)
+      : null,
   );
 }

@@ -1,7 +1,11 @@
 import { showErrorToast } from '../components/common/toast';
 import { usePlatform } from '../platform/PlatformContext';
 import type { PermissionStatus } from '../platform/types/permissions';
-import { allowsLocation, setLocationPermission, useLocationStore } from './locationStore';
+import {
+  allowsLocation,
+  setLocationPermission,
+  useLocationStore,
+} from './locationStore';
 
 export function useLocationPermission() {
   const { permissions } = usePlatform();

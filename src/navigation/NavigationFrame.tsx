@@ -1,4 +1,8 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -17,12 +21,17 @@ export function NavigationFrame({ children, services }: NavigationFrameProps) {
   const animation = useReducedMotion() ? 'none' : 'default';
   const theme = useMemo(() => {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
-    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+    return {
+      ...baseTheme,
+      colors: { ...baseTheme.colors, background: colors.background },
+    };
   }, [colors, scheme]);
 
   return (
     <NavigationContainer theme={theme}>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>{children}</Stack.Navigator>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        {children}
+      </Stack.Navigator>
       {services}
     </NavigationContainer>
   );

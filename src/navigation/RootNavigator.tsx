@@ -18,13 +18,13 @@ export function RootNavigator() {
   const token = state.status === 'signedIn' ? state.token : null;
   return (
     <AccountQueryProvider key={token} token={token}>
-      {token === null ? (
+      {state.status === 'signedOut' ? (
         <NavigationFrame>
           <Stack.Screen name="SignIn" component={SignInScreen} />
           <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
         </NavigationFrame>
       ) : (
-        <SignedInApp token={token} />
+        <SignedInApp token={state.token} initialUser={state.initialUser} />
       )}
     </AccountQueryProvider>
   );

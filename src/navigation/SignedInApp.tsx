@@ -1,7 +1,8 @@
-import { useIsRestoring } from '@tanstack/react-query';
+import { useIsRestoring, useQuery } from '@tanstack/react-query';
 import { Fragment } from 'react';
 
-import { useMeQuery } from '../api/meApi';
+import { meQueryOptions } from '../api/meApi';
+import type { CurrentUser } from '../api/types';
 import { LocationTracker } from '../location/LocationTracker';
 import { RealtimeProvider } from '../realtime/RealtimeProvider';
 import { AccountUnavailableScreen } from '../screens/auth/AccountUnavailableScreen';
@@ -14,27 +15,40 @@ import { NavigationFrame } from './NavigationFrame';
 import { Stack } from './Stack';
 import { TabsScreen } from './TabsScreen';
 
-export function SignedInApp({ token }: { token: string }) {
+interface SignedInAppProps {
+  token: string;
+  /** Present right after sign-in. A restored session reads its account from the cache. */
+  initialUser?: CurrentUser;
+}
+
+export function SignedInApp(props: SignedInAppProps) {
   return (
     <>
       <LocationTracker />
-      <SignedInScreens token={token} />
+      <SignedInScreens {...props} />
     </>
   );
 }
 
 /** Leads the account through the onboarding steps that it still lacks, then to the tabs. */
-function SignedInScreens({ token }: { token: string }) {
+function SignedInScreens({ token, initialUser }: SignedInAppProps) {
   const isRestoring = useIsRestoring();
-  const meQuery = useMeQuery();
+  const meQuery = useQuery({ ...meQueryOptions, initialData: initialUser });
   const { promptState, dismissPrompt } = useLocationPrompt();
-  const isLoadingUser = isRestoring || (!meQuery.data && meQuery.isFetching && meQuery.errorUpdateCount === 0);
+  const isLoadingUser =
+    isRestoring ||
+    (!meQuery.data && meQuery.isFetching && meQuery.errorUpdateCount === 0);
 
   if (isLoadingUser || promptState === 'unknown') {
     return <SplashScreen />;
   }
   if (!meQuery.data) {
-    return <AccountUnavailableScreen isRetrying={meQuery.isFetching} onRetry={meQuery.refetch} />;
+    return (
+      <AccountUnavailableScreen
+        isRetrying={meQuery.isFetching}
+        onRetry={meQuery.refetch}
+      />
+    );
   }
   if (meQuery.data.handle === null) {
     return (
@@ -46,7 +60,9 @@ function SignedInScreens({ token }: { token: string }) {
   if (promptState === 'due') {
     return (
       <NavigationFrame>
-        <Stack.Screen name="LocationPrompt">{() => <LocationPromptScreen onDone={dismissPrompt} />}</Stack.Screen>
+        <Stack.Screen name="LocationPrompt">
+          {() => <LocationPromptScreen onDone={dismissPrompt} />}
+        </Stack.Screen>
       </NavigationFrame>
     );
   }

@@ -35,9 +35,22 @@ export function TabBar({ activeName, onSelect }: TabBarProps) {
     const color = isActive ? 'text' : 'textMuted';
     const label = t(`common.tabs.${name}`);
     return (
-      <Touchable role="tab" aria-label={label} aria-selected={isActive} onPress={() => onSelect(name)} style={styles.slot}>
-        <View collapsable={false} style={[styles.iconPill, isActive && styles.activeIconPill]}>
-          <Icon name={tabIcons[name][isActive ? 'active' : 'inactive']} size={22} color={color} />
+      <Touchable
+        role="tab"
+        aria-label={label}
+        aria-selected={isActive}
+        onPress={() => onSelect(name)}
+        style={styles.slot}
+      >
+        <View
+          collapsable={false}
+          style={[styles.iconPill, isActive && styles.activeIconPill]}
+        >
+          <Icon
+            name={tabIcons[name][isActive ? 'active' : 'inactive']}
+            size={22}
+            color={color}
+          />
         </View>
         <AppText
           variant="micro"
@@ -53,7 +66,13 @@ export function TabBar({ activeName, onSelect }: TabBarProps) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.sm) }]}>
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.sm) },
+      ]}
+    >
       {renderTab('Map')}
       {renderTab('Layers')}
       <CreateButton />
@@ -71,12 +90,18 @@ function CreateButton() {
   const openCreate = useOpenCreate();
   return (
     <Touchable
-      aria-label={t(isDenied ? 'common.tabs.createNeedsLocation' : 'common.tabs.create')}
+      aria-label={t(
+        isDenied ? 'common.tabs.createNeedsLocation' : 'common.tabs.create',
+      )}
       onPress={() => openCreate()}
       style={styles.slot}
     >
       <View style={[styles.createDisc, isDenied && styles.disabledDisc]}>
-        <Icon name="add" size={28} color={isDenied ? 'textMuted' : 'onAction'} />
+        <Icon
+          name="add"
+          size={28}
+          color={isDenied ? 'textMuted' : 'onAction'}
+        />
       </View>
     </Touchable>
   );
@@ -91,8 +116,19 @@ const useStyles = createThemedStyles(({ colors, fonts, radius }) => ({
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  slot: { flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: 48 },
-  iconPill: { width: 46, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
+  slot: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 48,
+  },
+  iconPill: {
+    width: 46,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+  },
   activeIconPill: { backgroundColor: colors.surface },
   inactiveLabel: { fontFamily: fonts.medium },
   createDisc: {

@@ -18,17 +18,25 @@ import { TabBar } from './TabBar';
 
 type TabState = TabNavigationState<ParamListBase>;
 type TabEvents = { tabPress: { data: undefined; canPreventDefault: true } };
-type TabNavigatorProps = DefaultNavigatorOptions<ParamListBase, undefined, TabState, object, TabEvents, unknown>;
+type TabNavigatorProps = DefaultNavigatorOptions<
+  ParamListBase,
+  undefined,
+  TabState,
+  object,
+  TabEvents,
+  unknown
+>;
 
 /** Mounts each tab on its first visit and keeps it. `useIsFocused` and `useScrollToTop` work inside. */
 function TabNavigator(props: TabNavigatorProps) {
-  const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder<
-    TabState,
-    TabRouterOptions,
-    TabActionHelpers<ParamListBase>,
-    object,
-    TabEvents
-  >(TabRouter, props);
+  const { state, descriptors, navigation, NavigationContent } =
+    useNavigationBuilder<
+      TabState,
+      TabRouterOptions,
+      TabActionHelpers<ParamListBase>,
+      object,
+      TabEvents
+    >(TabRouter, props);
   const [visitedIndexes, setVisitedIndexes] = useState([state.index]);
   if (!visitedIndexes.includes(state.index)) {
     setVisitedIndexes([...visitedIndexes, state.index]);
@@ -49,7 +57,10 @@ function TabNavigator(props: TabNavigatorProps) {
             key={key}
             aria-hidden={index !== state.index}
             collapsable={false}
-            style={[StyleSheet.absoluteFill, index === state.index ? styles.activeTab : styles.hiddenTab]}
+            style={[
+              StyleSheet.absoluteFill,
+              index === state.index ? styles.activeTab : styles.hiddenTab,
+            ]}
           >
             {visitedIndexes.includes(index) && descriptors[key]?.render()}
           </View>
@@ -66,7 +77,9 @@ export const Tab: TypedNavigator<{
   State: TabNavigationState<TabParamList>;
   ScreenOptions: object;
   EventMap: TabEvents;
-  NavigationList: { [Name in keyof TabParamList]: NavigationProp<TabParamList, Name> };
+  NavigationList: {
+    [Name in keyof TabParamList]: NavigationProp<TabParamList, Name>;
+  };
   Navigator: typeof TabNavigator;
 }> = createNavigatorFactory(TabNavigator)();
 

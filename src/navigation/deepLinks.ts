@@ -24,14 +24,18 @@ export interface LinkTarget {
 
 /** The screen that `url` names, or null when it is not one of the app's links. */
 export function parseLink(url: string, apiUrl: string): LinkTarget | null {
-  const prefix = [APP_SCHEME, `${apiUrl}/`].find(candidate => url.toLowerCase().startsWith(candidate.toLowerCase()));
+  const prefix = [APP_SCHEME, `${apiUrl}/`].find(candidate =>
+    url.toLowerCase().startsWith(candidate.toLowerCase()),
+  );
   if (prefix === undefined) {
     return null;
   }
   const path = url.slice(prefix.length).replace(/#.*/, '');
   try {
     const route = getStateFromPath(path, { screens: linkPaths })?.routes[0];
-    return route && route.name in linkPaths ? { name: route.name, params: route.params } : null;
+    return route && route.name in linkPaths
+      ? { name: route.name, params: route.params }
+      : null;
   } catch {
     // Malformed percent-encoding throws a URIError.
     return null;

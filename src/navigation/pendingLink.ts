@@ -5,7 +5,9 @@ import { usePlatform } from '../platform/PlatformContext';
 import { logError } from '../utils/logError';
 
 /** Holds a link until the signed-in screens exist, which carries it across sign-up. */
-export const usePendingLinkStore = create<{ url: string | null }>(() => ({ url: null }));
+export const usePendingLinkStore = create<{ url: string | null }>(() => ({
+  url: null,
+}));
 
 /** Opens one of the app's links as soon as the user is signed in. */
 export function openLink(url: string | null): void {
@@ -19,7 +21,10 @@ export function useIncomingLinks(): void {
   const { links, pushService } = usePlatform();
   useEffect(() => {
     links.getInitialUrl().then(openLink, logError);
-    const unsubscribers = [links.subscribeToUrls(openLink), pushService.subscribeToPresses(openLink)];
+    const unsubscribers = [
+      links.subscribeToUrls(openLink),
+      pushService.subscribeToPresses(openLink),
+    ];
     return () => unsubscribers.forEach(unsubscribe => unsubscribe());
   }, [links, pushService]);
 }

@@ -37,7 +37,9 @@ export type RootParamList = {
   EditPost: { postId: string };
 
   // Create
-  Create: { kind?: PostKind; eventId?: string; layerId?: string; draftId?: string } | undefined;
+  Create:
+    | { kind?: PostKind; eventId?: string; layerId?: string; draftId?: string }
+    | undefined;
   Drafts: undefined;
 
   // Profile
@@ -80,7 +82,8 @@ export type RootParamList = {
   LiveViewer: { postId: string };
 };
 
-export type RootScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<RootParamList, Name>;
+export type RootScreenProps<Name extends keyof RootParamList> =
+  NativeStackScreenProps<RootParamList, Name>;
 
 declare global {
   namespace ReactNavigation {

@@ -11,7 +11,9 @@ export function useOpenCreate() {
   const navigation = useNavigation();
   const { status, isDenied, enableLocation } = useLocationPermission();
 
-  return async function openCreate(params?: RootParamList['Create']): Promise<void> {
+  return async function openCreate(
+    params?: RootParamList['Create'],
+  ): Promise<void> {
     if (!isDenied) {
       navigation.navigate('Create', params);
       return;
@@ -19,7 +21,9 @@ export function useOpenCreate() {
     const isConfirmed = await confirmAction({
       title: t('common.tabs.locationTitle'),
       message: t('common.tabs.locationMessage'),
-      confirmLabel: t(status === 'blocked' ? 'common.openSettings' : 'common.location.turnOn'),
+      confirmLabel: t(
+        status === 'blocked' ? 'common.openSettings' : 'common.location.turnOn',
+      ),
       cancelLabel: t('common.location.notNow'),
     });
     if (isConfirmed) {

@@ -24,9 +24,9 @@ export function useTheme(): Theme {
 }
 
 /** Returns a hook that yields the style sheet of the current scheme. Each sheet is built once. */
-export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
-  buildStyles: (theme: Theme) => Styles,
-): () => Styles {
+export function createThemedStyles<
+  Styles extends StyleSheet.NamedStyles<Styles>,
+>(buildStyles: (theme: Theme) => Styles): () => Styles {
   const sheets: Partial<Record<ColorScheme, Styles>> = {};
   return function useStyles() {
     const theme = useTheme();

@@ -53,9 +53,24 @@ export const fonts = {
 } as const;
 
 export const typography = {
-  display: { fontFamily: fonts.extraBold, fontSize: 32, lineHeight: 38, letterSpacing: -0.8 },
-  title: { fontFamily: fonts.extraBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
-  subtitle: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },
+  display: {
+    fontFamily: fonts.extraBold,
+    fontSize: 32,
+    lineHeight: 38,
+    letterSpacing: -0.8,
+  },
+  title: {
+    fontFamily: fonts.extraBold,
+    fontSize: 28,
+    lineHeight: 34,
+    letterSpacing: -0.6,
+  },
+  subtitle: {
+    fontFamily: fonts.bold,
+    fontSize: 18,
+    lineHeight: 24,
+    letterSpacing: -0.2,
+  },
   heading: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
   bodyLarge: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 23 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 21 },

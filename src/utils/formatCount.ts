@@ -10,10 +10,14 @@ function scaleCount(count: number, unit: number): number {
 /** "999", "1.2k", "12k", "3.4M". */
 export function formatCount(count: number): string {
   if (count >= 1_000_000) {
-    return i18n.t('common.units.millions', { value: scaleCount(count, 1_000_000) });
+    return i18n.t('common.units.millions', {
+      value: scaleCount(count, 1_000_000),
+    });
   }
   if (count >= 1_000) {
-    return i18n.t('common.units.thousands', { value: scaleCount(count, 1_000) });
+    return i18n.t('common.units.thousands', {
+      value: scaleCount(count, 1_000),
+    });
   }
   return String(count);
 }

@@ -14,14 +14,27 @@ function formatLargeUnit(value: number): string {
 }
 
 /** "8 m", "420 m", "1.2 km", or "26 ft", "0.3 mi". */
-export function formatDistance(distanceM: number, usesMetricSystem: boolean): string {
-  const smallValue = roundSmallUnit(convertDistance(distanceM, usesMetricSystem ? 'm' : 'ft'));
+export function formatDistance(
+  distanceM: number,
+  usesMetricSystem: boolean,
+): string {
+  const smallValue = roundSmallUnit(
+    convertDistance(distanceM, usesMetricSystem ? 'm' : 'ft'),
+  );
   if (smallValue < SMALL_UNIT_LIMIT) {
-    return i18n.t(usesMetricSystem ? 'common.units.meters' : 'common.units.feet', {
-      value: smallValue,
-    });
+    return i18n.t(
+      usesMetricSystem ? 'common.units.meters' : 'common.units.feet',
+      {
+        value: smallValue,
+      },
+    );
   }
-  return i18n.t(usesMetricSystem ? 'common.units.kilometers' : 'common.units.miles', {
-    value: formatLargeUnit(convertDistance(distanceM, usesMetricSystem ? 'km' : 'mi')),
-  });
+  return i18n.t(
+    usesMetricSystem ? 'common.units.kilometers' : 'common.units.miles',
+    {
+      value: formatLargeUnit(
+        convertDistance(distanceM, usesMetricSystem ? 'km' : 'mi'),
+      ),
+    },
+  );
 }

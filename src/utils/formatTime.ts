@@ -11,7 +11,10 @@ function formatDate(time: MomentInput, nowMs: number): string {
 }
 
 /** The compact form for tiles: "now", "12 min", "2 h", "3 d", then "Jan 3". */
-export function formatAge(time: MomentInput, nowMs = getServerTimeMs()): string {
+export function formatAge(
+  time: MomentInput,
+  nowMs = getServerTimeMs(),
+): string {
   const age = moment.duration(moment(nowMs).diff(time));
   if (age.asMinutes() < 1) {
     return i18n.t('common.time.now');
@@ -28,7 +31,10 @@ export function formatAge(time: MomentInput, nowMs = getServerTimeMs()): string 
 }
 
 /** "just now", "2 h ago", then "Jan 3". */
-export function formatTimeAgo(time: MomentInput, nowMs = getServerTimeMs()): string {
+export function formatTimeAgo(
+  time: MomentInput,
+  nowMs = getServerTimeMs(),
+): string {
   const age = moment.duration(moment(nowMs).diff(time));
   if (age.asMinutes() < 1) {
     return i18n.t('common.time.justNow');
@@ -39,9 +45,14 @@ export function formatTimeAgo(time: MomentInput, nowMs = getServerTimeMs()): str
 }
 
 /** "Today", "Tomorrow", "Yesterday" or "Sat, Jan 16". A moment is read at its own UTC offset. */
-export function formatDay(time: MomentInput, nowMs = getServerTimeMs()): string {
+export function formatDay(
+  time: MomentInput,
+  nowMs = getServerTimeMs(),
+): string {
   const date = moment(time);
-  const otherDayFormat = date.isSame(nowMs, 'year') ? 'ddd, MMM D' : 'ddd, MMM D, YYYY';
+  const otherDayFormat = date.isSame(nowMs, 'year')
+    ? 'ddd, MMM D'
+    : 'ddd, MMM D, YYYY';
   return date.calendar(nowMs, {
     sameDay: `[${i18n.t('common.time.today')}]`,
     nextDay: `[${i18n.t('common.time.tomorrow')}]`,
@@ -53,13 +64,19 @@ export function formatDay(time: MomentInput, nowMs = getServerTimeMs()): string 
 }
 
 /** "2:00 PM" or "14:00". A moment is read at its own UTC offset. */
-export function formatClockTime(time: MomentInput, uses24HourClock: boolean): string {
+export function formatClockTime(
+  time: MomentInput,
+  uses24HourClock: boolean,
+): string {
   return moment(time).format(uses24HourClock ? 'HH:mm' : 'h:mm A');
 }
 
 /** The two largest units, rounded up to a minute: "40 min", "1 h 40 min", "2 d 3 h". */
 export function formatTimeSpan(spanMs: number): string {
-  const span = moment.duration(Math.max(1, Math.ceil(spanMs / 60_000)), 'minutes');
+  const span = moment.duration(
+    Math.max(1, Math.ceil(spanMs / 60_000)),
+    'minutes',
+  );
   const dayCount = Math.floor(span.asDays());
   const parts = [
     { key: 'common.units.days', value: dayCount },

@@ -4,7 +4,10 @@ import type { BoundingBox, Coordinate } from './geoTypes';
 
 /** The great-circle distance, to the nearest metre. */
 export function getDistanceM(from: Coordinate, to: Coordinate): number {
-  return getDistance({ lat: from.lat, lng: from.lng }, { lat: to.lat, lng: to.lng });
+  return getDistance(
+    { lat: from.lat, lng: from.lng },
+    { lat: to.lat, lng: to.lng },
+  );
 }
 
 /** Maps any longitude into [-180, 180]. */
@@ -13,8 +16,12 @@ export function wrapLongitude(lng: number): number {
 }
 
 /** The box that frames a circle of `radiusM` around `center`. */
-export function getCircleBounds({ lat, lng }: Coordinate, radiusM: number): BoundingBox {
-  const getEdge = (bearing: number) => computeDestinationPoint({ lat, lng }, radiusM, bearing);
+export function getCircleBounds(
+  { lat, lng }: Coordinate,
+  radiusM: number,
+): BoundingBox {
+  const getEdge = (bearing: number) =>
+    computeDestinationPoint({ lat, lng }, radiusM, bearing);
   return {
     west: getEdge(270).longitude,
     south: getEdge(180).latitude,
@@ -24,8 +31,12 @@ export function getCircleBounds({ lat, lng }: Coordinate, radiusM: number): Boun
 }
 
 /** The narrowest box around `coordinates`, which may cross the antimeridian. Null for an empty list. */
-export function getBounds(coordinates: readonly Coordinate[]): BoundingBox | null {
-  const lngs = coordinates.map(({ lng }) => wrapLongitude(lng)).sort((a, b) => a - b);
+export function getBounds(
+  coordinates: readonly Coordinate[],
+): BoundingBox | null {
+  const lngs = coordinates
+    .map(({ lng }) => wrapLongitude(lng))
+    .sort((a, b) => a - b);
   const lats = coordinates.map(({ lat }) => lat);
   let previousLng = lngs.at(-1);
   if (previousLng === undefined) {
@@ -48,8 +59,12 @@ export function getBounds(coordinates: readonly Coordinate[]): BoundingBox | nul
   };
 }
 
-export function isInBounds({ lat, lng }: Coordinate, { west, south, east, north }: BoundingBox): boolean {
-  const isInLngRange = west <= east ? lng >= west && lng <= east : lng >= west || lng <= east;
+export function isInBounds(
+  { lat, lng }: Coordinate,
+  { west, south, east, north }: BoundingBox,
+): boolean {
+  const isInLngRange =
+    west <= east ? lng >= west && lng <= east : lng >= west || lng <= east;
   return isInLngRange && lat >= south && lat <= north;
 }
 

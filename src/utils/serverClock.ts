@@ -6,7 +6,8 @@ let offsetMs = 0;
 export function recordServerDate(dateHeader: string): void {
   const measuredOffsetMs = Date.parse(dateHeader) - Date.now();
   if (!Number.isNaN(measuredOffsetMs)) {
-    offsetMs = Math.abs(measuredOffsetMs) < MIN_OFFSET_MS ? 0 : measuredOffsetMs;
+    offsetMs =
+      Math.abs(measuredOffsetMs) < MIN_OFFSET_MS ? 0 : measuredOffsetMs;
   }
 }
 

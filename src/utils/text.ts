@@ -1,6 +1,8 @@
 export { countGraphemes } from 'unicode-segmenter/grapheme';
 
 /** Joins the parts that are present with a middle dot: "@ana · 420 m · 2 h ago". */
-export function joinMetadata(...parts: (string | false | null | undefined)[]): string {
+export function joinMetadata(
+  ...parts: (string | false | null | undefined)[]
+): string {
   return parts.filter(Boolean).join(' · ');
 }

@@ -22,7 +22,11 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={2}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
       {...textProps}
     />
   );

@@ -4,7 +4,10 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { createThemedStyles, useTheme } from '../../styles/theme';
 
 /** A bare input in the app's type and colours. Forms use `TextField`, which frames it. */
-export function AppTextInput({ style, ...inputProps }: TextInputProps & { ref?: Ref<TextInput> }) {
+export function AppTextInput({
+  style,
+  ...inputProps
+}: TextInputProps & { ref?: Ref<TextInput> }) {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   return (

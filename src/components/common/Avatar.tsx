@@ -1,11 +1,22 @@
-import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Image,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { useTheme } from '../../styles/theme';
 import { sizes } from '../../styles/tokens';
 import { tones } from '../../styles/tones';
 import { AppText } from './AppText';
 
-const fallbackTones = [tones.action, tones.event, tones.verified, tones.warning];
+const fallbackTones = [
+  tones.action,
+  tones.event,
+  tones.verified,
+  tones.warning,
+];
 
 export interface AvatarUser {
   handle: string | null;
@@ -22,8 +33,14 @@ interface AvatarProps {
 export function Avatar({ user, size = sizes.iconTile, style }: AvatarProps) {
   const { colors } = useTheme();
   const handle = user.handle ?? '';
-  const { fill, content } = fallbackTones[handle.length % fallbackTones.length] ?? tones.action;
-  const frame = { width: size, height: size, borderRadius: size / 2, backgroundColor: colors[fill] };
+  const { fill, content } =
+    fallbackTones[handle.length % fallbackTones.length] ?? tones.action;
+  const frame = {
+    width: size,
+    height: size,
+    borderRadius: size / 2,
+    backgroundColor: colors[fill],
+  };
 
   return (
     <View aria-hidden style={[styles.avatar, frame, style]}>
@@ -36,12 +53,20 @@ export function Avatar({ user, size = sizes.iconTile, style }: AvatarProps) {
         {handle.charAt(0).toUpperCase()}
       </AppText>
       {user.avatarUrl !== null && (
-        <Image key={user.avatarUrl} source={{ uri: user.avatarUrl }} style={StyleSheet.absoluteFill} />
+        <Image
+          key={user.avatarUrl}
+          source={{ uri: user.avatarUrl }}
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  avatar: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  avatar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
 });

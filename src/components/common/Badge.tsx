@@ -16,21 +16,37 @@ interface BadgeProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({ label, icon, tone = 'neutral', onPress, style }: BadgeProps) {
+export function Badge({
+  label,
+  icon,
+  tone = 'neutral',
+  onPress,
+  style,
+}: BadgeProps) {
   const { colors } = useTheme();
   const { fill, content } = tones[tone];
   const badgeStyle = [styles.badge, { backgroundColor: colors[fill] }, style];
   const children = (
     <>
       {icon && <Icon name={icon} size={13} color={content} />}
-      <AppText variant="tag" color={content} numberOfLines={1} style={styles.label}>
+      <AppText
+        variant="tag"
+        color={content}
+        numberOfLines={1}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </>
   );
 
   return onPress ? (
-    <Touchable aria-label={label} hitSlop={{ top: 9, bottom: 9 }} onPress={() => onPress()} style={badgeStyle}>
+    <Touchable
+      aria-label={label}
+      hitSlop={{ top: 9, bottom: 9 }}
+      onPress={() => onPress()}
+      style={badgeStyle}
+    >
       {children}
     </Touchable>
   ) : (

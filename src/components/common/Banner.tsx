@@ -38,7 +38,14 @@ export function Banner({
   useAnnouncement(isAlert ? [title, message].join(' ') : null);
 
   return (
-    <View style={[styles.banner, { backgroundColor: colors[fill] }, isFloating && shadow, style]}>
+    <View
+      style={[
+        styles.banner,
+        { backgroundColor: colors[fill] },
+        isFloating && shadow,
+        style,
+      ]}
+    >
       <Icon name={icon} size={18} color={content} />
       <View accessible role={isAlert ? 'alert' : undefined} style={styles.text}>
         <AppText variant="label" color={content}>

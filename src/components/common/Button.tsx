@@ -15,7 +15,10 @@ const variants = {
   danger: { fill: 'danger', content: 'onFill' },
   dangerSoft: { fill: 'dangerSurface', content: 'dangerText' },
   translucent: { fill: 'scrim', content: 'onFill' },
-} as const satisfies Record<string, { fill: ColorName | null; content: ColorName }>;
+} as const satisfies Record<
+  string,
+  { fill: ColorName | null; content: ColorName }
+>;
 
 /** A labelled action that a component draws as a button. */
 export interface ButtonAction {

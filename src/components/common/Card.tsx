@@ -16,5 +16,9 @@ const useStyles = createThemedStyles(({ colors, radius, shadow, spacing }) => ({
   card: { padding: spacing.lg, borderRadius: radius.card },
   soft: { backgroundColor: colors.surface },
   outline: { borderWidth: 1, borderColor: colors.border },
-  floating: { ...shadow, borderRadius: radius.floatingCard, backgroundColor: colors.background },
+  floating: {
+    ...shadow,
+    borderRadius: radius.floatingCard,
+    backgroundColor: colors.background,
+  },
 }));

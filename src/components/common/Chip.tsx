@@ -14,7 +14,14 @@ interface ChipProps {
   isFloating?: boolean;
 }
 
-export function Chip({ label, icon, isSelected, onPress, role = 'checkbox', isFloating = false }: ChipProps) {
+export function Chip({
+  label,
+  icon,
+  isSelected,
+  onPress,
+  role = 'checkbox',
+  isFloating = false,
+}: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'onInverse' : 'text';
   return (
@@ -24,7 +31,11 @@ export function Chip({ label, icon, isSelected, onPress, role = 'checkbox', isFl
       aria-checked={isSelected}
       hitSlop={(sizes.touchTarget - sizes.chip) / 2}
       onPress={() => onPress()}
-      style={[styles.chip, isFloating && styles.floating, isSelected && styles.selected]}
+      style={[
+        styles.chip,
+        isFloating && styles.floating,
+        isSelected && styles.selected,
+      ]}
     >
       {icon && <Icon name={icon} size={15} color={color} />}
       <AppText variant="chip" color={color} numberOfLines={1}>

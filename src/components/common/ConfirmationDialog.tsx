@@ -32,8 +32,15 @@ export function ConfirmationDialog() {
       onClose={() => setIsConfirmed(answer => answer ?? false)}
       onHidden={resolveConfirmation}
     >
-      <View role="alertdialog" aria-label={confirmation.title} style={styles.dialog}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.group}>
+      <View
+        role="alertdialog"
+        aria-label={confirmation.title}
+        style={styles.dialog}
+      >
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.group}
+        >
           <AppText role="heading" variant="subtitle" align="center">
             {confirmation.title}
           </AppText>
@@ -49,7 +56,11 @@ export function ConfirmationDialog() {
             variant={confirmation.isDestructive ? 'danger' : 'filled'}
             onPress={() => setIsConfirmed(true)}
           />
-          <Button label={confirmation.cancelLabel ?? t('common.cancel')} variant="soft" onPress={() => setIsConfirmed(false)} />
+          <Button
+            label={confirmation.cancelLabel ?? t('common.cancel')}
+            variant="soft"
+            onPress={() => setIsConfirmed(false)}
+          />
         </View>
       </View>
     </ModalFrame>

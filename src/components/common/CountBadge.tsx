@@ -10,7 +10,11 @@ export function CountBadge({ count }: { count: number }) {
   const styles = useStyles();
   return (
     <View style={styles.badge}>
-      <AppText variant="micro" color="onAction" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+      <AppText
+        variant="micro"
+        color="onAction"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      >
         {formatCount(count)}
       </AppText>
     </View>

@@ -18,11 +18,24 @@ interface EmptyStateProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function EmptyState({ icon, title, message, action, tone = 'action', isCompact = false, style }: EmptyStateProps) {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+  tone = 'action',
+  isCompact = false,
+  style,
+}: EmptyStateProps) {
   return (
     <View style={[styles.state, !isCompact && styles.spacious, style]}>
       <IconTile icon={icon} tone={tone} size={isCompact ? 52 : 64} isRound />
-      <AppText role="heading" variant={isCompact ? 'heading' : 'subtitle'} align="center" style={styles.title}>
+      <AppText
+        role="heading"
+        variant={isCompact ? 'heading' : 'subtitle'}
+        align="center"
+        style={styles.title}
+      >
         {title}
       </AppText>
       {Boolean(message) && (
@@ -30,14 +43,23 @@ export function EmptyState({ icon, title, message, action, tone = 'action', isCo
           {message}
         </AppText>
       )}
-      {action && <Button {...action} style={isCompact ? styles.compactAction : styles.action} />}
+      {action && (
+        <Button
+          {...action}
+          style={isCompact ? styles.compactAction : styles.action}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   state: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
-  spacious: { flexGrow: 1, paddingHorizontal: spacing.xl, paddingVertical: spacing.xxxl },
+  spacious: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.xxxl,
+  },
   title: { marginTop: spacing.xs },
   message: { maxWidth: 320 },
   action: { minWidth: 180, marginTop: spacing.md },

@@ -15,7 +15,14 @@ export function ErrorState({ error, onRetry }: ErrorStateProps) {
   const message = getErrorMessage(error);
 
   if (error instanceof ApiError && error.status === 404) {
-    return <EmptyState icon="eye-off-outline" tone="neutral" title={t('common.loadError.notFoundTitle')} message={message} />;
+    return (
+      <EmptyState
+        icon="eye-off-outline"
+        tone="neutral"
+        title={t('common.loadError.notFoundTitle')}
+        message={message}
+      />
+    );
   }
   return (
     <EmptyState

@@ -10,7 +10,12 @@ export function FieldError({ message }: { message: string }) {
   return (
     <View style={styles.row}>
       <Icon name="alert-circle" size={16} color="dangerText" />
-      <AppText role="alert" variant="metadata" color="dangerText" style={styles.message}>
+      <AppText
+        role="alert"
+        variant="metadata"
+        color="dangerText"
+        style={styles.message}
+      >
         {message}
       </AppText>
     </View>

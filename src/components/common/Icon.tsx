@@ -1,4 +1,7 @@
-import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
+import {
+  Ionicons,
+  type IoniconsIconName,
+} from '@react-native-vector-icons/ionicons/static';
 
 import type { ColorName } from '../../styles/colors';
 import { useTheme } from '../../styles/theme';

@@ -67,7 +67,11 @@ export function IconButton({
 }
 
 const useStyles = createThemedStyles(({ colors, radius, shadow }) => ({
-  button: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
   plain: {},
   soft: { backgroundColor: colors.surface },
   filled: { backgroundColor: colors.action },

@@ -12,7 +12,12 @@ interface IconTileProps {
   isRound?: boolean;
 }
 
-export function IconTile({ icon, tone = 'neutral', size = sizes.iconTile, isRound = false }: IconTileProps) {
+export function IconTile({
+  icon,
+  tone = 'neutral',
+  size = sizes.iconTile,
+  isRound = false,
+}: IconTileProps) {
   const { colors } = useTheme();
   const { fill, content } = tones[tone];
   const frame = {

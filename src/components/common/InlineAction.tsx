@@ -7,7 +7,11 @@ import type { ButtonAction } from './Button';
 import { Touchable } from './Touchable';
 
 /** The underlined action at the end of a banner or toast. */
-export function InlineAction({ label, onPress, color }: ButtonAction & { color: ColorName }) {
+export function InlineAction({
+  label,
+  onPress,
+  color,
+}: ButtonAction & { color: ColorName }) {
   return (
     <Touchable onPress={() => onPress()} style={styles.action}>
       <AppText variant="label" color={color} align="right" style={styles.label}>
@@ -18,6 +22,11 @@ export function InlineAction({ label, onPress, color }: ButtonAction & { color: 
 }
 
 const styles = StyleSheet.create({
-  action: { justifyContent: 'center', minWidth: sizes.touchTarget, maxWidth: '40%', minHeight: sizes.touchTarget },
+  action: {
+    justifyContent: 'center',
+    minWidth: sizes.touchTarget,
+    maxWidth: '40%',
+    minHeight: sizes.touchTarget,
+  },
   label: { textDecorationLine: 'underline' },
 });

@@ -34,7 +34,9 @@ export function ListRow({
           style={[styles.row, styles.pressable, isDisabled && styles.disabled]}
         >
           <RowContent {...content} />
-          {hasChevron && <Icon name="chevron-forward" size={18} color="textMuted" />}
+          {hasChevron && (
+            <Icon name="chevron-forward" size={18} color="textMuted" />
+          )}
         </Touchable>
       ) : (
         <RowContent {...content} />

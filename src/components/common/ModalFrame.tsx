@@ -1,9 +1,16 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, useWindowDimensions } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 
 import { useTheme } from '../../styles/theme';
 import { durationsMs, spacing } from '../../styles/tokens';
@@ -28,12 +35,23 @@ interface ModalFrameProps {
 }
 
 /** The backdrop, motion and keyboard handling beneath `Sheet` and the confirmation dialog. */
-export function ModalFrame({ isVisible, position, onClose, onHidden, children }: ModalFrameProps) {
+export function ModalFrame({
+  isVisible,
+  position,
+  onClose,
+  onHidden,
+  children,
+}: ModalFrameProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   // On Android the window's height can exclude the system bars, which the modal covers.
-  const deviceHeight = Math.max(useSafeAreaFrame().height, useWindowDimensions().height);
-  const durationMs = useReducedMotion() ? INSTANT_DURATION_MS : durationsMs.medium;
+  const deviceHeight = Math.max(
+    useSafeAreaFrame().height,
+    useWindowDimensions().height,
+  );
+  const durationMs = useReducedMotion()
+    ? INSTANT_DURATION_MS
+    : durationsMs.medium;
   const { isGranted, occupySlot, releaseSlot } = useModalSlot(isVisible);
 
   return (
@@ -64,7 +82,11 @@ export function ModalFrame({ isVisible, position, onClose, onHidden, children }:
         <KeyboardAvoidingView
           behavior="padding"
           onAccessibilityEscape={onClose}
-          style={[styles.layer, styles[position], { paddingTop: insets.top + spacing.xl }]}
+          style={[
+            styles.layer,
+            styles[position],
+            { paddingTop: insets.top + spacing.xl },
+          ]}
         >
           {children}
         </KeyboardAvoidingView>

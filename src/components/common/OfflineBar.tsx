@@ -11,7 +11,13 @@ export function OfflineBar({ message }: { message?: string }) {
   if (useIsOnline()) {
     return null;
   }
-  return <StatusPill icon="cloud-offline-outline" label={message ?? t('common.offline.bar')} style={styles.bar} />;
+  return (
+    <StatusPill
+      icon="cloud-offline-outline"
+      label={message ?? t('common.offline.bar')}
+      style={styles.bar}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -17,7 +17,13 @@ interface OptionRowProps extends RowContentProps {
   isDisabled?: boolean;
 }
 
-export function OptionRow({ isSelected, onPress, role = 'radio', isDisabled = false, ...content }: OptionRowProps) {
+export function OptionRow({
+  isSelected,
+  onPress,
+  role = 'radio',
+  isDisabled = false,
+  ...content
+}: OptionRowProps) {
   return (
     <Touchable
       role={role}

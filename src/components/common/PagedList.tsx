@@ -1,4 +1,8 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,8 +19,10 @@ import { showErrorToast } from './toast';
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
-export interface PagedListProps<Item>
-  extends Pick<FlashListProps<Item>, 'getItemType' | 'extraData' | 'onScroll' | 'scrollEnabled'> {
+export interface PagedListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'getItemType' | 'extraData' | 'onScroll' | 'scrollEnabled'
+> {
   ref?: Ref<FlashListRef<Item>>;
   /** The result of `usePagedQuery`. */
   query: PagedQuery<Item>;
@@ -64,7 +70,11 @@ export function PagedList<Item>({
   }
 
   function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
+    if (
+      query.hasNextPage &&
+      !query.isFetchingNextPage &&
+      !query.isFetchNextPageError
+    ) {
       query.fetchNextPage({ cancelRefetch: false });
     }
   }
@@ -75,7 +85,11 @@ export function PagedList<Item>({
       data={query.data}
       keyExtractor={getKey}
       numColumns={columnCount}
-      renderItem={({ item, index }) => <View style={[inset, { paddingBottom: gap }]}>{renderItem(item, index)}</View>}
+      renderItem={({ item, index }) => (
+        <View style={[inset, { paddingBottom: gap }]}>
+          {renderItem(item, index)}
+        </View>
+      )}
       ListHeaderComponent={<View style={inset}>{header}</View>}
       ListEmptyComponent={
         <View style={inset}>
@@ -114,7 +128,10 @@ function NextPageStatus<Item>({ query }: { query: PagedQuery<Item> }) {
         <Banner
           tone="danger"
           title={t('common.loadError.nextPage')}
-          action={{ label: t('common.retry'), onPress: () => query.fetchNextPage() }}
+          action={{
+            label: t('common.retry'),
+            onPress: () => query.fetchNextPage(),
+          }}
         />
       )}
     </View>

@@ -17,7 +17,10 @@ interface PermissionDeniedStateProps {
   isCompact?: boolean;
 }
 
-export function PermissionDeniedState({ permission, isCompact }: PermissionDeniedStateProps) {
+export function PermissionDeniedState({
+  permission,
+  isCompact,
+}: PermissionDeniedStateProps) {
   const { t } = useTranslation();
   const { permissions } = usePlatform();
   return (

@@ -29,6 +29,15 @@ export function ProgressBar({ label, progress, style }: ProgressBarProps) {
 }
 
 const useStyles = createThemedStyles(({ colors, radius }) => ({
-  track: { height: 6, overflow: 'hidden', borderRadius: radius.round, backgroundColor: colors.border },
-  fill: { height: '100%', borderRadius: radius.round, backgroundColor: colors.action },
+  track: {
+    height: 6,
+    overflow: 'hidden',
+    borderRadius: radius.round,
+    backgroundColor: colors.border,
+  },
+  fill: {
+    height: '100%',
+    borderRadius: radius.round,
+    backgroundColor: colors.action,
+  },
 }));

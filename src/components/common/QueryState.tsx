@@ -10,14 +10,20 @@ import { ErrorState } from './ErrorState';
 import { Spinner } from './Spinner';
 
 interface QueryStateProps<Data> {
-  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'fetchStatus'> & { refetch: () => unknown };
+  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'fetchStatus'> & {
+    refetch: () => unknown;
+  };
   /** Shown during the first load. Defaults to a spinner. */
   skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
 /** Renders a query's data, or its loading, offline or error state. */
-export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<Data>) {
+export function QueryState<Data>({
+  query,
+  skeleton,
+  children,
+}: QueryStateProps<Data>) {
   const { t } = useTranslation();
   // Cached data outlives a failed refresh, unless the server says that the viewer has lost access.
   const isGone = query.error instanceof ApiError && query.error.status === 404;
@@ -48,5 +54,10 @@ export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<
 }
 
 const styles = StyleSheet.create({
-  loading: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxxl },
+  loading: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xxxl,
+  },
 });

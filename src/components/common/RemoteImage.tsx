@@ -1,5 +1,11 @@
 import { useMemo, useState } from 'react';
-import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Image,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { thumbHashToDataURL } from 'thumbhash';
 
 import { createThemedStyles } from '../../styles/theme';
@@ -17,14 +23,25 @@ interface RemoteImageProps {
 }
 
 function decodeThumbhash(thumbhash: string): string {
-  return thumbHashToDataURL(Uint8Array.from(atob(thumbhash), character => character.charCodeAt(0)));
+  return thumbHashToDataURL(
+    Uint8Array.from(atob(thumbhash), character => character.charCodeAt(0)),
+  );
 }
 
-export function RemoteImage({ uri, thumbhash, label, resizeMode = 'cover', style }: RemoteImageProps) {
+export function RemoteImage({
+  uri,
+  thumbhash,
+  label,
+  resizeMode = 'cover',
+  style,
+}: RemoteImageProps) {
   const styles = useStyles();
   // Holding the URI instead of a flag keeps the state right when a list recycles the view.
   const [failedUri, setFailedUri] = useState<string | null>(null);
-  const placeholderUri = useMemo(() => (thumbhash ? decodeThumbhash(thumbhash) : null), [thumbhash]);
+  const placeholderUri = useMemo(
+    () => (thumbhash ? decodeThumbhash(thumbhash) : null),
+    [thumbhash],
+  );
   const isAvailable = uri !== null && uri !== failedUri;
 
   return (
@@ -32,10 +49,20 @@ export function RemoteImage({ uri, thumbhash, label, resizeMode = 'cover', style
       accessible={Boolean(label)}
       role={label ? 'img' : undefined}
       aria-label={label}
-      style={[styles.frame, resizeMode === 'cover' && styles.filledFrame, style]}
+      style={[
+        styles.frame,
+        resizeMode === 'cover' && styles.filledFrame,
+        style,
+      ]}
     >
       {placeholderUri !== null && (
-        <Image aria-hidden source={{ uri: placeholderUri }} resizeMode={resizeMode} fadeDuration={0} style={StyleSheet.absoluteFill} />
+        <Image
+          aria-hidden
+          source={{ uri: placeholderUri }}
+          resizeMode={resizeMode}
+          fadeDuration={0}
+          style={StyleSheet.absoluteFill}
+        />
       )}
       {isAvailable && (
         <Image
@@ -48,7 +75,9 @@ export function RemoteImage({ uri, thumbhash, label, resizeMode = 'cover', style
           style={StyleSheet.absoluteFill}
         />
       )}
-      {!isAvailable && placeholderUri === null && <Icon name="image-outline" color="textMuted" />}
+      {!isAvailable && placeholderUri === null && (
+        <Icon name="image-outline" color="textMuted" />
+      )}
     </View>
   );
 }

@@ -18,12 +18,26 @@ export interface RowContentProps {
 }
 
 /** The tile and text that every kind of row shares. */
-export function RowContent({ title, description, icon, leading, isDestructive = false, numberOfLines }: RowContentProps) {
+export function RowContent({
+  title,
+  description,
+  icon,
+  leading,
+  isDestructive = false,
+  numberOfLines,
+}: RowContentProps) {
   return (
     <View style={styles.content}>
-      {leading ?? (icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'neutral'} />)}
+      {leading ??
+        (icon && (
+          <IconTile icon={icon} tone={isDestructive ? 'danger' : 'neutral'} />
+        ))}
       <View style={styles.text}>
-        <AppText variant="label" color={isDestructive ? 'dangerText' : 'text'} numberOfLines={numberOfLines}>
+        <AppText
+          variant="label"
+          color={isDestructive ? 'dangerText' : 'text'}
+          numberOfLines={numberOfLines}
+        >
           {title}
         </AppText>
         {Boolean(description) && (

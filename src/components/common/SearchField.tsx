@@ -1,6 +1,12 @@
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type TextInput, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  View,
+  type StyleProp,
+  type TextInput,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 
 import { createThemedStyles } from '../../styles/theme';
 import { AppTextInput } from './AppTextInput';
@@ -17,7 +23,12 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-export function SearchField({ label, isFloating = false, style, ...inputProps }: SearchFieldProps) {
+export function SearchField({
+  label,
+  isFloating = false,
+  style,
+  ...inputProps
+}: SearchFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (

@@ -12,20 +12,37 @@ interface SectionHeaderProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function SectionHeader({ title, detail, action, style }: SectionHeaderProps) {
+export function SectionHeader({
+  title,
+  detail,
+  action,
+  style,
+}: SectionHeaderProps) {
   return (
     <View style={[styles.header, style]}>
       <AppText role="heading" variant="heading" style={styles.title}>
         {title}
       </AppText>
       {Boolean(detail) && <AppText variant="metadata">{detail}</AppText>}
-      {action && <Button {...action} variant="plain" size="small" style={styles.action} />}
+      {action && (
+        <Button
+          {...action}
+          variant="plain"
+          size="small"
+          style={styles.action}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: sizes.chip },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.chip,
+  },
   title: { flex: 1 },
   action: { paddingHorizontal: spacing.xs },
 });

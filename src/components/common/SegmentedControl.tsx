@@ -27,7 +27,11 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, isFloating && styles.floatingTrack, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isFloating && styles.floatingTrack, style]}
+    >
       {options.map(option => {
         const isSelected = option.value === value;
         const color = isSelected ? 'onInverse' : 'text';
@@ -62,18 +66,29 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radius, shadow, sizes, spacing }) => ({
-  track: { flexDirection: 'row', padding: 3, borderRadius: radius.round, backgroundColor: colors.surface },
-  floatingTrack: { ...shadow, backgroundColor: colors.background },
-  segment: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 5,
-    borderRadius: radius.round,
-  },
-  fullWidthSegment: { flex: 1, minHeight: sizes.chip, paddingHorizontal: spacing.xs },
-  floatingSegment: { minHeight: 32, paddingHorizontal: spacing.md },
-  selectedSegment: { backgroundColor: colors.inverse },
-  label: { flexShrink: 1 },
-}));
+const useStyles = createThemedStyles(
+  ({ colors, radius, shadow, sizes, spacing }) => ({
+    track: {
+      flexDirection: 'row',
+      padding: 3,
+      borderRadius: radius.round,
+      backgroundColor: colors.surface,
+    },
+    floatingTrack: { ...shadow, backgroundColor: colors.background },
+    segment: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 5,
+      borderRadius: radius.round,
+    },
+    fullWidthSegment: {
+      flex: 1,
+      minHeight: sizes.chip,
+      paddingHorizontal: spacing.xs,
+    },
+    floatingSegment: { minHeight: 32, paddingHorizontal: spacing.md },
+    selectedSegment: { backgroundColor: colors.inverse },
+    label: { flexShrink: 1 },
+  }),
+);

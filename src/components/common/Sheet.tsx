@@ -2,7 +2,11 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -33,18 +37,32 @@ interface SheetProps extends SheetControlProps {
 
 export function Sheet({ isVisible, onHidden, ...panelProps }: SheetProps) {
   return (
-    <ModalFrame position="bottom" isVisible={isVisible} onClose={panelProps.onClose} onHidden={onHidden}>
+    <ModalFrame
+      position="bottom"
+      isVisible={isVisible}
+      onClose={panelProps.onClose}
+      onHidden={onHidden}
+    >
       <SheetPanel isVisible={isVisible} {...panelProps} />
     </ModalFrame>
   );
 }
 
-function SheetPanel({ isVisible, title, onClose, footer, hasList = false, children }: SheetProps) {
+function SheetPanel({
+  isVisible,
+  title,
+  onClose,
+  footer,
+  hasList = false,
+  children,
+}: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const paddingBottom = Math.max(useBottomInset(), spacing.lg);
   const dragOffset = useSharedValue(0);
-  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  const dragStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: dragOffset.get() }],
+  }));
 
   const dragGesture = usePanGesture({
     activeOffsetY: spacing.sm,
@@ -67,22 +85,42 @@ function SheetPanel({ isVisible, title, onClose, footer, hasList = false, childr
   }, [dragOffset, isVisible]);
 
   return (
-    <Animated.View style={[styles.panel, hasList && styles.tallPanel, { paddingBottom }, dragStyle]}>
+    <Animated.View
+      style={[
+        styles.panel,
+        hasList && styles.tallPanel,
+        { paddingBottom },
+        dragStyle,
+      ]}
+    >
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false}>
           <View style={styles.grabber} />
           <View style={styles.header}>
-            <AppText role="heading" variant="subtitle" numberOfLines={2} style={styles.title}>
+            <AppText
+              role="heading"
+              variant="subtitle"
+              numberOfLines={2}
+              style={styles.title}
+            >
               {title}
             </AppText>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            <IconButton
+              icon="close"
+              label={t('common.close')}
+              onPress={onClose}
+            />
           </View>
         </View>
       </GestureDetector>
       {hasList ? (
         <View style={styles.list}>{children}</View>
       ) : (
-        <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           {children}
         </ScrollView>
       )}
@@ -117,5 +155,9 @@ const useStyles = createThemedStyles(({ colors, radius }) => ({
   title: { flex: 1 },
   list: { flex: 1 },
   content: { paddingHorizontal: spacing.screen },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.md,
+  },
 }));

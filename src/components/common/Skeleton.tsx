@@ -13,7 +13,10 @@ export function Skeleton({ children }: { children: ReactElement }) {
   const platform = usePlatform();
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')}>
-      <platform.Skeleton baseColor={colors.skeleton} highlightColor={colors.skeletonHighlight}>
+      <platform.Skeleton
+        baseColor={colors.skeleton}
+        highlightColor={colors.skeletonHighlight}
+      >
         {children}
       </platform.Skeleton>
     </View>
@@ -39,14 +42,22 @@ export function RowsSkeleton({ rowCount = 6 }: { rowCount?: number }) {
 }
 
 /** Full-width covers with two lines beneath each. */
-export function CardsSkeleton({ cardCount = 3, coverHeight = 136 }: { cardCount?: number; coverHeight?: number }) {
+export function CardsSkeleton({
+  cardCount = 3,
+  coverHeight = 136,
+}: {
+  cardCount?: number;
+  coverHeight?: number;
+}) {
   const width = useWindowDimensions().width - 2 * spacing.screen;
   return (
     <Skeleton>
       <View style={styles.stack}>
         {Array.from({ length: cardCount }, (_, index) => (
           <View key={index} style={styles.lines}>
-            <View style={{ width, height: coverHeight, borderRadius: radius.card }} />
+            <View
+              style={{ width, height: coverHeight, borderRadius: radius.card }}
+            />
             <View style={styles.titleLine} />
             <View style={styles.detailLine} />
           </View>
@@ -59,7 +70,11 @@ export function CardsSkeleton({ cardCount = 3, coverHeight = 136 }: { cardCount?
 const styles = StyleSheet.create({
   stack: { gap: spacing.lg, paddingVertical: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  tile: { width: sizes.iconTile, height: sizes.iconTile, borderRadius: radius.tile },
+  tile: {
+    width: sizes.iconTile,
+    height: sizes.iconTile,
+    borderRadius: radius.tile,
+  },
   lines: { gap: spacing.sm },
   titleLine: { width: 170, height: 14, borderRadius: 7 },
   detailLine: { width: 110, height: 10, borderRadius: 5 },

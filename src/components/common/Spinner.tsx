@@ -12,5 +12,11 @@ interface SpinnerProps {
 export function Spinner({ color = 'textMuted', size = 'small' }: SpinnerProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  return <ActivityIndicator aria-label={t('common.loading')} color={colors[color]} size={size} />;
+  return (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      color={colors[color]}
+      size={size}
+    />
+  );
 }

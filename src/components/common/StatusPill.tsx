@@ -15,11 +15,21 @@ interface StatusPillProps {
 }
 
 /** A short status that floats over a map or list: loading, retry, offline. */
-export function StatusPill({ label, icon, isLoading = false, onPress, style }: StatusPillProps) {
+export function StatusPill({
+  label,
+  icon,
+  isLoading = false,
+  onPress,
+  style,
+}: StatusPillProps) {
   const styles = useStyles();
   const children = (
     <>
-      {isLoading ? <Spinner color="onInverse" /> : icon && <Icon name={icon} size={16} color="onInverse" />}
+      {isLoading ? (
+        <Spinner color="onInverse" />
+      ) : (
+        icon && <Icon name={icon} size={16} color="onInverse" />
+      )}
       <AppText variant="chip" color="onInverse" style={styles.label}>
         {label}
       </AppText>
@@ -27,11 +37,22 @@ export function StatusPill({ label, icon, isLoading = false, onPress, style }: S
   );
 
   return onPress ? (
-    <Touchable aria-label={label} hitSlop={5} onPress={() => onPress()} style={[styles.pill, style]}>
+    <Touchable
+      aria-label={label}
+      hitSlop={5}
+      onPress={() => onPress()}
+      style={[styles.pill, style]}
+    >
       {children}
     </Touchable>
   ) : (
-    <View accessible role="status" aria-label={label} aria-live="polite" style={[styles.pill, style]}>
+    <View
+      accessible
+      role="status"
+      aria-label={label}
+      aria-live="polite"
+      style={[styles.pill, style]}
+    >
       {children}
     </View>
   );

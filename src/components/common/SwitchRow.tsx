@@ -10,7 +10,12 @@ interface SwitchRowProps extends RowContentProps {
   isDisabled?: boolean;
 }
 
-export function SwitchRow({ value, onChange, isDisabled, ...content }: SwitchRowProps) {
+export function SwitchRow({
+  value,
+  onChange,
+  isDisabled,
+  ...content
+}: SwitchRowProps) {
   const { colors } = useTheme();
   return (
     <ListRow

@@ -1,6 +1,12 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type TextInput, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  View,
+  type StyleProp,
+  type TextInput,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 
 import { createThemedStyles } from '../../styles/theme';
 import { countGraphemes } from '../../utils/text';
@@ -40,9 +46,11 @@ export function TextField({
   const { t } = useTranslation();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
-  const length = maxGraphemes === undefined ? 0 : countGraphemes(inputProps.value);
+  const length =
+    maxGraphemes === undefined ? 0 : countGraphemes(inputProps.value);
   const excessCount = length - (maxGraphemes ?? 0);
-  const errorMessage = excessCount > 0 ? t('common.tooLong', { count: excessCount }) : error;
+  const errorMessage =
+    excessCount > 0 ? t('common.tooLong', { count: excessCount }) : error;
 
   return (
     <View style={[styles.field, style]}>
@@ -71,11 +79,19 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={inputProps.multiline ? styles.multilineInput : styles.singleLineInput}
+          style={
+            inputProps.multiline
+              ? styles.multilineInput
+              : styles.singleLineInput
+          }
           {...inputProps}
         />
         {maxGraphemes !== undefined && (
-          <AppText variant="metadata" color={excessCount > 0 ? 'dangerText' : 'textMuted'} align="right">
+          <AppText
+            variant="metadata"
+            color={excessCount > 0 ? 'dangerText' : 'textMuted'}
+            align="right"
+          >
             {t('common.characterCount', { length, maxLength: maxGraphemes })}
           </AppText>
         )}

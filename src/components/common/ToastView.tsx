@@ -27,9 +27,17 @@ export function ToastView() {
   const { message, tone, action } = toast;
   return (
     <View style={[styles.layer, { top: insets.top + sizes.header }]}>
-      <Animated.View entering={FadeInUp.duration(durationsMs.short)} style={[styles.toast, !action && styles.passive]}>
+      <Animated.View
+        entering={FadeInUp.duration(durationsMs.short)}
+        style={[styles.toast, !action && styles.passive]}
+      >
         <Icon name={toneIcons[tone]} color="onInverse" />
-        <AppText role="alert" variant="label" color="onInverse" style={styles.message}>
+        <AppText
+          role="alert"
+          variant="label"
+          color="onInverse"
+          style={styles.message}
+        >
           {message}
         </AppText>
         {action && (

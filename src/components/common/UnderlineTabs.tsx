@@ -12,7 +12,12 @@ interface UnderlineTabsProps<Value extends string> {
   style?: StyleProp<ViewStyle>;
 }
 
-export function UnderlineTabs<Value extends string>({ options, value, onChange, style }: UnderlineTabsProps<Value>) {
+export function UnderlineTabs<Value extends string>({
+  options,
+  value,
+  onChange,
+  style,
+}: UnderlineTabsProps<Value>) {
   const styles = useStyles();
   return (
     <View role="tablist" style={[styles.tabs, style]}>
@@ -26,7 +31,12 @@ export function UnderlineTabs<Value extends string>({ options, value, onChange, 
             onPress={() => onChange(optionValue)}
             style={[styles.tab, isSelected && styles.selectedTab]}
           >
-            <AppText variant="label" color={isSelected ? 'text' : 'textMuted'} align="center" style={styles.label}>
+            <AppText
+              variant="label"
+              color={isSelected ? 'text' : 'textMuted'}
+              align="center"
+              style={styles.label}
+            >
               {label}
             </AppText>
             {badgeCount > 0 && <CountBadge count={badgeCount} />}
@@ -38,7 +48,11 @@ export function UnderlineTabs<Value extends string>({ options, value, onChange, 
 }
 
 const useStyles = createThemedStyles(({ colors, sizes }) => ({
-  tabs: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.border },
+  tabs: {
+    flexDirection: 'row',
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
   tab: {
     flex: 1,
     flexDirection: 'row',

@@ -4,7 +4,10 @@ import { joinMetadata } from '../../utils/text';
 import { Avatar } from './Avatar';
 import { ListRow, type ListRowProps } from './ListRow';
 
-interface UserRowProps extends Pick<ListRowProps, 'onPress' | 'trailing' | 'style'> {
+interface UserRowProps extends Pick<
+  ListRowProps,
+  'onPress' | 'trailing' | 'style'
+> {
   user: { handle: string; displayName: string; avatarUrl: string | null };
   /** Follows the handle, such as a role or a time. */
   detail?: string;
@@ -20,7 +23,10 @@ export function UserRow({ user, detail, onPress, ...rowProps }: UserRowProps) {
       description={joinMetadata(`@${user.handle}`, detail)}
       numberOfLines={1}
       hasChevron={false}
-      onPress={onPress ?? (() => navigation.navigate('UserProfile', { handle: user.handle }))}
+      onPress={
+        onPress ??
+        (() => navigation.navigate('UserProfile', { handle: user.handle }))
+      }
       {...rowProps}
     />
   );

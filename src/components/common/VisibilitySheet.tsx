@@ -6,7 +6,11 @@ import type { IconName } from './Icon';
 import { OptionRow } from './OptionRow';
 import { Sheet, type SheetControlProps } from './Sheet';
 
-const visibilities = ['public', 'followers', 'private'] as const satisfies Visibility[];
+const visibilities = [
+  'public',
+  'followers',
+  'private',
+] as const satisfies Visibility[];
 
 export const visibilityIcons: Record<Visibility, IconName> = {
   public: 'earth-outline',
@@ -21,7 +25,12 @@ interface VisibilitySheetProps extends SheetControlProps {
   onChange: (visibility: Visibility) => void;
 }
 
-export function VisibilitySheet({ value, descriptions, onChange, ...sheetProps }: VisibilitySheetProps) {
+export function VisibilitySheet({
+  value,
+  descriptions,
+  onChange,
+  ...sheetProps
+}: VisibilitySheetProps) {
   const { t } = useTranslation();
   return (
     <Sheet {...sheetProps} title={t('common.visibility.title')}>

@@ -12,7 +12,9 @@ interface Confirmation extends ConfirmationOptions {
   resolve: (isConfirmed: boolean) => void;
 }
 
-export const useConfirmationStore = create<{ confirmation: Confirmation | null }>(() => ({
+export const useConfirmationStore = create<{
+  confirmation: Confirmation | null;
+}>(() => ({
   confirmation: null,
 }));
 

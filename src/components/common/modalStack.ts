@@ -8,10 +8,15 @@ interface ModalStack {
   presentedId: string | null;
 }
 
-export const useModalStack = create<ModalStack>(() => ({ requestedIds: [], presentedId: null }));
+export const useModalStack = create<ModalStack>(() => ({
+  requestedIds: [],
+  presentedId: null,
+}));
 
 function releaseModal(id: string): void {
-  useModalStack.setState(state => (state.presentedId === id ? { presentedId: null } : state));
+  useModalStack.setState(state =>
+    state.presentedId === id ? { presentedId: null } : state,
+  );
 }
 
 /**
@@ -25,17 +30,22 @@ export function useModalSlot(isRequested: boolean) {
     if (!isRequested) {
       return undefined;
     }
-    useModalStack.setState(state => ({ requestedIds: [...state.requestedIds, id] }));
+    useModalStack.setState(state => ({
+      requestedIds: [...state.requestedIds, id],
+    }));
     return () =>
       useModalStack.setState(state => ({
-        requestedIds: state.requestedIds.filter(requestedId => requestedId !== id),
+        requestedIds: state.requestedIds.filter(
+          requestedId => requestedId !== id,
+        ),
       }));
   }, [id, isRequested]);
 
   useEffect(() => () => releaseModal(id), [id]);
 
   const isGranted = useModalStack(
-    ({ requestedIds, presentedId }) => requestedIds.at(-1) === id && (presentedId ?? id) === id,
+    ({ requestedIds, presentedId }) =>
+      requestedIds.at(-1) === id && (presentedId ?? id) === id,
   );
 
   return {

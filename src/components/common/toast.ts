@@ -9,10 +9,15 @@ interface Toast {
   action?: ButtonAction;
 }
 
-export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+export const useToastStore = create<{ toast: Toast | null }>(() => ({
+  toast: null,
+}));
 
 /** Shows and announces a result. It replaces the toast on screen. */
-export function showToast(message: string, options: Partial<Omit<Toast, 'message'>> = {}): void {
+export function showToast(
+  message: string,
+  options: Partial<Omit<Toast, 'message'>> = {},
+): void {
   useToastStore.setState({ toast: { message, tone: 'success', ...options } });
 }
 

@@ -26,7 +26,11 @@ function CrashFallback({ resetErrorBoundary }: FallbackProps) {
         tone="danger"
         title={t('common.crash.title')}
         message={t('common.crash.message')}
-        action={{ label: t('common.retry'), icon: 'refresh', onPress: resetErrorBoundary }}
+        action={{
+          label: t('common.retry'),
+          icon: 'refresh',
+          onPress: resetErrorBoundary,
+        }}
       />
     </View>
   );

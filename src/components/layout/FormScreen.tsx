@@ -7,7 +7,10 @@ import { Screen, type ScreenProps } from './Screen';
 export function FormScreen({ children, ...screenProps }: ScreenProps) {
   return (
     <Screen avoidsKeyboard {...screenProps}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         {children}
       </ScrollView>
     </Screen>
@@ -15,5 +18,10 @@ export function FormScreen({ children, ...screenProps }: ScreenProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.lg, padding: spacing.screen, paddingTop: spacing.sm },
+  content: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    padding: spacing.screen,
+    paddingTop: spacing.sm,
+  },
 });

@@ -16,7 +16,12 @@ interface HeaderProps {
   trailing?: ReactNode;
 }
 
-export function Header({ title, leading = 'back', onLeadingPress, trailing }: HeaderProps) {
+export function Header({
+  title,
+  leading = 'back',
+  onLeadingPress,
+  trailing,
+}: HeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -29,7 +34,13 @@ export function Header({ title, leading = 'back', onLeadingPress, trailing }: He
         />
       </View>
       {Boolean(title) && (
-        <AppText role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} style={styles.title}>
+        <AppText
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </AppText>
       )}
@@ -39,8 +50,18 @@ export function Header({ title, leading = 'back', onLeadingPress, trailing }: He
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.header, paddingHorizontal: spacing.xs },
-  side: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, minWidth: sizes.touchTarget },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.header,
+    paddingHorizontal: spacing.xs,
+  },
+  side: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
+  },
   trailing: { justifyContent: 'flex-end' },
   title: { flexShrink: 1, marginHorizontal: spacing.sm },
 });

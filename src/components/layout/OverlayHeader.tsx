@@ -20,7 +20,12 @@ export function OverlayHeader({ variant, trailing }: OverlayHeaderProps) {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.header, { top: insets.top + spacing.sm }]}>
-      <IconButton icon="chevron-back" label={t('common.back')} variant={variant} onPress={navigation.goBack} />
+      <IconButton
+        icon="chevron-back"
+        label={t('common.back')}
+        variant={variant}
+        onPress={navigation.goBack}
+      />
       <View style={styles.trailing}>{trailing}</View>
     </View>
   );

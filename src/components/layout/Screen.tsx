@@ -40,13 +40,34 @@ export function Screen({
 
   return (
     // Android's edge-to-edge window does not resize for the keyboard, so both platforms pad.
-    <KeyboardAvoidingView behavior="padding" enabled={avoidsKeyboard} style={styles.screen}>
-      {isFocused && <StatusBar barStyle={hasLightStatusBar || scheme === 'dark' ? 'light-content' : 'dark-content'} />}
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={avoidsKeyboard}
+      style={styles.screen}
+    >
+      {isFocused && (
+        <StatusBar
+          barStyle={
+            hasLightStatusBar || scheme === 'dark'
+              ? 'light-content'
+              : 'dark-content'
+          }
+        />
+      )}
       <View style={[styles.content, contentInsets]}>
         {header}
         <View style={styles.content}>{children}</View>
       </View>
-      {Boolean(footer) && <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, spacing.md) }]}>{footer}</View>}
+      {Boolean(footer) && (
+        <View
+          style={[
+            styles.footer,
+            { paddingBottom: Math.max(bottomInset, spacing.md) },
+          ]}
+        >
+          {footer}
+        </View>
+      )}
     </KeyboardAvoidingView>
   );
 }

@@ -15,10 +15,18 @@ interface DiscMarkerProps extends MarkerProps {
   count?: number;
 }
 
-export const DiscMarker = memo(function DiscMarker({ variant, ...markerProps }: DiscMarkerProps) {
+export const DiscMarker = memo(function DiscMarker({
+  variant,
+  ...markerProps
+}: DiscMarkerProps) {
   const { icon, fill, content } = variants[variant];
   return (
-    <PinMarker {...markerProps} size={markerProps.isSelected ? pinSizes.thumbnail : pinSizes.disc} discColor={fill} contentKey={icon}>
+    <PinMarker
+      {...markerProps}
+      size={markerProps.isSelected ? pinSizes.thumbnail : pinSizes.disc}
+      discColor={fill}
+      contentKey={icon}
+    >
       <Icon name={icon} size={18} color={content} />
     </PinMarker>
   );

@@ -10,7 +10,12 @@ interface DotMarkerProps extends Coordinate {
   color?: ColorName;
 }
 
-export const DotMarker = memo(function DotMarker({ lat, lng, label, color = 'userDot' }: DotMarkerProps) {
+export const DotMarker = memo(function DotMarker({
+  lat,
+  lng,
+  label,
+  color = 'userDot',
+}: DotMarkerProps) {
   const { MapMarker } = usePlatform();
   return (
     <MapMarker

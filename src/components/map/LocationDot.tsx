@@ -24,5 +24,11 @@ const useStyles = createThemedStyles(({ colors, radius }) => ({
     borderRadius: radius.round,
     backgroundColor: colors.userHalo,
   },
-  dot: { width: 18, height: 18, borderWidth: 3, borderColor: colors.pinRim, borderRadius: radius.round },
+  dot: {
+    width: 18,
+    height: 18,
+    borderWidth: 3,
+    borderColor: colors.pinRim,
+    borderRadius: radius.round,
+  },
 }));

@@ -23,17 +23,37 @@ interface MiniMapProps {
   children?: ReactNode;
 }
 
-export function MiniMap({ center, zoom = 15, label, title, detail, padding, onPress, style, children }: MiniMapProps) {
+export function MiniMap({
+  center,
+  zoom = 15,
+  label,
+  title,
+  detail,
+  padding,
+  onPress,
+  style,
+  children,
+}: MiniMapProps) {
   const styles = useStyles();
   const { lat, lng } = center;
   return (
     <View style={[styles.frame, style]}>
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.passive]}>
-        <ThemedMap key={[lat, lng, zoom].join()} initialCamera={{ center: { lat, lng }, zoom }} padding={padding} isInteractive={false}>
+        <ThemedMap
+          key={[lat, lng, zoom].join()}
+          initialCamera={{ center: { lat, lng }, zoom }}
+          padding={padding}
+          isInteractive={false}
+        >
           {children}
         </ThemedMap>
       </View>
-      <Touchable role={onPress ? 'button' : 'img'} aria-label={label} onPress={onPress} style={styles.overlay}>
+      <Touchable
+        role={onPress ? 'button' : 'img'}
+        aria-label={label}
+        onPress={onPress}
+        style={styles.overlay}
+      >
         {Boolean(title ?? detail) && (
           <View style={styles.card}>
             {Boolean(title) && (
@@ -50,7 +70,12 @@ export function MiniMap({ center, zoom = 15, label, title, detail, padding, onPr
 }
 
 const useStyles = createThemedStyles(({ colors, radius, shadow, spacing }) => ({
-  frame: { minHeight: 128, overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.mapLand },
+  frame: {
+    minHeight: 128,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.mapLand,
+  },
   passive: { pointerEvents: 'none' },
   overlay: { flexGrow: 1, alignItems: 'flex-start', padding: 10 },
   card: {

@@ -39,35 +39,65 @@ export interface PinProps {
   children: ReactNode;
 }
 
-export function Pin({ size, discColor, count = 1, isPick = false, isLive = false, isSelected = false, children }: PinProps) {
+export function Pin({
+  size,
+  discColor,
+  count = 1,
+  isPick = false,
+  isLive = false,
+  isSelected = false,
+  children,
+}: PinProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const restingRimColor = isLive ? colors.live : colors.pinRim;
   const rim = { backgroundColor: isSelected ? colors.accent : restingRimColor };
   const borderRadius = size / (discColor ? 2 : 3);
-  const content = { borderRadius: borderRadius - RIM_WIDTH, backgroundColor: colors[discColor ?? 'surface'] };
+  const content = {
+    borderRadius: borderRadius - RIM_WIDTH,
+    backgroundColor: colors[discColor ?? 'surface'],
+  };
 
   return (
     <View style={[styles.frame, getPinFrame(size).size]}>
-      <View style={[styles.body, rim, { width: size, height: size, borderRadius }]}>
+      <View
+        style={[styles.body, rim, { width: size, height: size, borderRadius }]}
+      >
         <View style={[styles.tail, rim, { left: (size - TAIL_SIDE) / 2 }]} />
         <View style={[styles.content, content]}>{children}</View>
       </View>
       {isPick && (
-        <View style={[styles.badge, styles.pickBadge, count > 1 ? styles.leadingCorner : styles.trailingCorner]}>
+        <View
+          style={[
+            styles.badge,
+            styles.pickBadge,
+            count > 1 ? styles.leadingCorner : styles.trailingCorner,
+          ]}
+        >
           <Icon name="star" size={11} color="onPick" />
         </View>
       )}
       {isLive && (
         <View style={[styles.badge, styles.liveBadge]}>
-          <AppText variant="micro" color="onFill" allowFontScaling={false} style={styles.liveText}>
+          <AppText
+            variant="micro"
+            color="onFill"
+            allowFontScaling={false}
+            style={styles.liveText}
+          >
             {t('common.post.liveTag')}
           </AppText>
         </View>
       )}
       {count > 1 && (
-        <View style={[styles.badge, styles.countBadge, isLive ? styles.bottomCorner : styles.trailingCorner]}>
+        <View
+          style={[
+            styles.badge,
+            styles.countBadge,
+            isLive ? styles.bottomCorner : styles.trailingCorner,
+          ]}
+        >
           <AppText variant="micro" color="onFill" allowFontScaling={false}>
             {formatCount(count)}
           </AppText>
@@ -88,7 +118,12 @@ const useStyles = createThemedStyles(({ colors, radius }) => ({
     borderRadius: 2,
     transform: [{ rotate: '45deg' }],
   },
-  content: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  content: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
   badge: {
     position: 'absolute',
     minWidth: 23,
@@ -104,6 +139,13 @@ const useStyles = createThemedStyles(({ colors, radius }) => ({
   bottomCorner: { bottom: 6, right: 3 },
   pickBadge: { backgroundColor: colors.pick },
   countBadge: { paddingHorizontal: 4, backgroundColor: colors.countBadge },
-  liveBadge: { top: 2, height: 18, paddingHorizontal: 5, borderWidth: 1.5, borderRadius: 7, backgroundColor: colors.live },
+  liveBadge: {
+    top: 2,
+    height: 18,
+    paddingHorizontal: 5,
+    borderWidth: 1.5,
+    borderRadius: 7,
+    backgroundColor: colors.live,
+  },
   liveText: { fontSize: 9.5, letterSpacing: 0.3 },
 }));

@@ -20,7 +20,17 @@ interface PinMarkerProps extends MarkerProps, PinProps {
   contentKey: string;
 }
 
-export function PinMarker({ id, lat, lng, label, contentKey, onPress, onLongPress, onDragEnd, ...pin }: PinMarkerProps) {
+export function PinMarker({
+  id,
+  lat,
+  lng,
+  label,
+  contentKey,
+  onPress,
+  onLongPress,
+  onDragEnd,
+  ...pin
+}: PinMarkerProps) {
   const { MapMarker } = usePlatform();
   const { scheme } = useTheme();
   const { size, discColor, count, isPick, isLive, isSelected } = pin;
@@ -31,7 +41,16 @@ export function PinMarker({ id, lat, lng, label, contentKey, onPress, onLongPres
       {...getPinFrame(size)}
       coordinate={{ lat, lng }}
       accessibilityLabel={label}
-      appearanceKey={[scheme, contentKey, size, discColor, count, isPick, isLive, isSelected].join()}
+      appearanceKey={[
+        scheme,
+        contentKey,
+        size,
+        discColor,
+        count,
+        isPick,
+        isLive,
+        isSelected,
+      ].join()}
       zIndex={isSelected ? 4 : restingZIndex}
       onPress={onPress && (() => onPress(id))}
       onLongPress={onLongPress && (() => onLongPress(id))}

@@ -7,5 +7,7 @@ import { DotMarker } from './DotMarker';
 export function UserLocationMarker() {
   const { t } = useTranslation();
   const position = useCurrentPosition();
-  return position && <DotMarker {...position} label={t('common.location.you')} />;
+  return (
+    position && <DotMarker {...position} label={t('common.location.you')} />
+  );
 }

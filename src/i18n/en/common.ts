@@ -33,7 +33,8 @@ export const common = {
   },
   crash: {
     title: 'Something went wrong',
-    message: 'Your posts and drafts are safe. Try again to pick up where you were.',
+    message:
+      'Your posts and drafts are safe. Try again to pick up where you were.',
   },
   discardChanges: {
     title: 'Discard your changes?',
@@ -43,7 +44,8 @@ export const common = {
   permission: {
     camera: {
       title: 'Camera access is off',
-      message: 'Allow the camera in Settings to capture what’s in front of you.',
+      message:
+        'Allow the camera in Settings to capture what’s in front of you.',
     },
     microphone: {
       title: 'Microphone access is off',
@@ -115,5 +117,14 @@ export const common = {
 export const commonErrors = {
   network: 'We can’t reach Hereabouts. Check your connection and try again.',
   timeout: 'That took too long. Check your connection and try again.',
+  invalid_request:
+    'Something you entered can’t be used. Check it and try again.',
+  forbidden: 'You don’t have permission to do that.',
+  not_found: 'It may have been removed, or it isn’t shared with you.',
+  id_conflict: 'That couldn’t be saved. Please start again.',
+  payload_too_large: 'That’s too large to send.',
+  rate_limited: 'That’s a lot at once. Wait a moment and try again.',
+  internal_error: 'Something went wrong on our side. Please try again.',
+  service_unavailable: 'Hereabouts is briefly unavailable. Please try again.',
   unknown: 'Something went wrong. Please try again.',
 } as const satisfies ErrorMessages;

@@ -2,4 +2,6 @@ import type { ErrorMessages } from '../ErrorMessages';
 
 export const posts = {} as const;
 
-export const postsErrors = {} as const satisfies ErrorMessages;
+export const postsErrors = {
+  post_deleted: 'This post has been deleted.',
+} as const satisfies ErrorMessages;

@@ -12,19 +12,36 @@ interface AccountUnavailableScreenProps {
 }
 
 /** Shown when there is a session, but its account is neither cached nor reachable. */
-export function AccountUnavailableScreen({ isRetrying, onRetry }: AccountUnavailableScreenProps) {
+export function AccountUnavailableScreen({
+  isRetrying,
+  onRetry,
+}: AccountUnavailableScreenProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { signOut } = useSession();
   return (
     <SafeAreaView style={styles.screen}>
-      <EmptyState icon="cloud-offline-outline" tone="neutral" title={t('auth.accountUnavailable')} message={t('errors.network')} />
-      <Button label={t('common.retry')} isLoading={isRetrying} onPress={onRetry} />
+      <EmptyState
+        icon="cloud-offline-outline"
+        tone="neutral"
+        title={t('auth.accountUnavailable')}
+        message={t('errors.network')}
+      />
+      <Button
+        label={t('common.retry')}
+        isLoading={isRetrying}
+        onPress={onRetry}
+      />
       <Button label={t('auth.signOut')} variant="soft" onPress={signOut} />
     </SafeAreaView>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
-  screen: { flex: 1, gap: spacing.sm, padding: spacing.screen, backgroundColor: colors.background },
+  screen: {
+    flex: 1,
+    gap: spacing.sm,
+    padding: spacing.screen,
+    backgroundColor: colors.background,
+  },
 }));

@@ -12,17 +12,41 @@ import { StepIntro } from './components/StepIntro';
 export function LocationPromptScreen({ onDone }: { onDone: () => void }) {
   const { t } = useTranslation();
   const { requestLocation } = useLocationPermission();
-  const request = useMutation({ mutationFn: requestLocation, onSuccess: onDone, onError: showErrorToast });
+  const request = useMutation({
+    mutationFn: requestLocation,
+    onSuccess: onDone,
+    onError: showErrorToast,
+  });
 
   return (
     <HeroScreen centerpiece="user">
-      <StepIntro title={t('auth.location.title')} message={t('auth.location.message')} />
+      <StepIntro
+        title={t('auth.location.title')}
+        message={t('auth.location.message')}
+      />
       <View>
-        <ListRow icon="shield-checkmark-outline" title={t('auth.location.verifiedTitle')} description={t('auth.location.verifiedMessage')} />
-        <ListRow icon="lock-closed-outline" title={t('auth.location.privacyTitle')} description={t('auth.location.privacyMessage')} />
+        <ListRow
+          icon="shield-checkmark-outline"
+          title={t('auth.location.verifiedTitle')}
+          description={t('auth.location.verifiedMessage')}
+        />
+        <ListRow
+          icon="lock-closed-outline"
+          title={t('auth.location.privacyTitle')}
+          description={t('auth.location.privacyMessage')}
+        />
       </View>
-      <Button label={t('auth.location.allow')} icon="navigate" isLoading={request.isPending} onPress={request.mutate} />
-      <Button label={t('common.location.notNow')} variant="soft" onPress={onDone} />
+      <Button
+        label={t('auth.location.allow')}
+        icon="navigate"
+        isLoading={request.isPending}
+        onPress={request.mutate}
+      />
+      <Button
+        label={t('common.location.notNow')}
+        variant="soft"
+        onPress={onDone}
+      />
     </HeroScreen>
   );
 }

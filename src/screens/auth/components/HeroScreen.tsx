@@ -11,7 +11,11 @@ type HeroScreenProps = ComponentProps<typeof MapHero> & { children: ReactNode };
 export function HeroScreen({ centerpiece, children }: HeroScreenProps) {
   return (
     <Screen edges={['bottom']} avoidsKeyboard>
-      <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.scrollContent}
+      >
         <MapHero centerpiece={centerpiece} />
         <View style={styles.content}>{children}</View>
       </ScrollView>
@@ -21,5 +25,9 @@ export function HeroScreen({ centerpiece, children }: HeroScreenProps) {
 
 const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.screen,
+    paddingBottom: spacing.lg,
+  },
 });

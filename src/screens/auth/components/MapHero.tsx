@@ -22,7 +22,10 @@ export function MapHero({ centerpiece }: { centerpiece: 'live' | 'user' }) {
   return (
     <View aria-hidden style={[styles.hero, { paddingTop: topInset }]}>
       <StreetBackdrop />
-      <View style={styles.pinArea} onLayout={event => setHeight(event.nativeEvent.layout.height)}>
+      <View
+        style={styles.pinArea}
+        onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      >
         {height >= MIN_PIN_AREA_HEIGHT && (
           <>
             <View style={[styles.slot, styles.topLeft, scaled]}>

@@ -3,7 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { spacing } from '../../../styles/tokens';
 
-export function StepIntro({ title, message }: { title: string; message: string }) {
+export function StepIntro({
+  title,
+  message,
+}: {
+  title: string;
+  message: string;
+}) {
   return (
     <View style={styles.intro}>
       <AppText role="heading" variant="title">

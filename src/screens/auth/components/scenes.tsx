@@ -1,5 +1,14 @@
 import type { ReactNode } from 'react';
-import Svg, { Circle, Defs, Ellipse, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, {
+  Circle,
+  Defs,
+  Ellipse,
+  G,
+  LinearGradient,
+  Path,
+  Rect,
+  Stop,
+} from 'react-native-svg';
 
 import { illustrationColors as colors } from '../../../styles/illustrationColors';
 
@@ -16,7 +25,11 @@ function Scene({ gradientId, skyColors, children }: SceneProps) {
       <Defs>
         <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="0.7">
           {skyColors.map((color, index) => (
-            <Stop key={color} offset={index / (skyColors.length - 1)} stopColor={color} />
+            <Stop
+              key={color}
+              offset={index / (skyColors.length - 1)}
+              stopColor={color}
+            />
           ))}
         </LinearGradient>
       </Defs>
@@ -28,12 +41,26 @@ function Scene({ gradientId, skyColors, children }: SceneProps) {
 
 export function SunsetScene() {
   return (
-    <Scene gradientId="dusk" skyColors={[colors.duskTop, colors.duskMiddle, colors.duskBottom]}>
+    <Scene
+      gradientId="dusk"
+      skyColors={[colors.duskTop, colors.duskMiddle, colors.duskBottom]}
+    >
       <Circle cx={44} cy={45} r={11} fill={colors.sun} />
-      <Path d="M0 36 10 31l12 11 8 3 8 7H0Zm80 2-9 2-10 7-9 5h28Z" fill={colors.ridge} />
+      <Path
+        d="M0 36 10 31l12 11 8 3 8 7H0Zm80 2-9 2-10 7-9 5h28Z"
+        fill={colors.ridge}
+      />
       <Rect y={52} width={80} height={28} fill={colors.lake} />
-      <Path d="M33 56h22M37 61h15M40 66h9M43 71h4" stroke={colors.duskBottom} strokeWidth={2} strokeLinecap="round" />
-      <Path d="M10 66h17l-3 4H13Zm9-1V48l8 17Zm-1.5 0V53L12 65Z" fill={colors.sun} />
+      <Path
+        d="M33 56h22M37 61h15M40 66h9M43 71h4"
+        stroke={colors.duskBottom}
+        strokeWidth={2}
+        strokeLinecap="round"
+      />
+      <Path
+        d="M10 66h17l-3 4H13Zm9-1V48l8 17Zm-1.5 0V53L12 65Z"
+        fill={colors.sun}
+      />
     </Scene>
   );
 }
@@ -45,10 +72,23 @@ export function BridgeScene() {
       <Rect y={58} width={80} height={22} fill={colors.bay} />
       <G stroke={colors.bridge} fill="none">
         <Path d="M23 18v48M30 18v48M0 53h80" strokeWidth={3} />
-        <Path d="M23 21h7M23 31h7M23 41h7M-4 48c14-4 22-16 27-29m7 0c10 28 34 34 54 22" strokeWidth={1.8} />
-        <Path d="M8 42v11M15 34v19M38 33v20M46 41v12M54 44v9M62 46v7M70 46v7" strokeWidth={0.8} />
+        <Path
+          d="M23 21h7M23 31h7M23 41h7M-4 48c14-4 22-16 27-29m7 0c10 28 34 34 54 22"
+          strokeWidth={1.8}
+        />
+        <Path
+          d="M8 42v11M15 34v19M38 33v20M46 41v12M54 44v9M62 46v7M70 46v7"
+          strokeWidth={0.8}
+        />
       </G>
-      <Ellipse cx={62} cy={18} rx={12} ry={4} fill={colors.cloud} opacity={0.85} />
+      <Ellipse
+        cx={62}
+        cy={18}
+        rx={12}
+        ry={4}
+        fill={colors.cloud}
+        opacity={0.85}
+      />
     </Scene>
   );
 }
@@ -67,7 +107,12 @@ export function ConcertScene() {
           </G>
         ))}
       </G>
-      <Path d="m16 67-4-22m18 22 4-24m32 24 3-23" stroke={colors.crowd} strokeWidth={3.5} strokeLinecap="round" />
+      <Path
+        d="m16 67-4-22m18 22 4-24m32 24 3-23"
+        stroke={colors.crowd}
+        strokeWidth={3.5}
+        strokeLinecap="round"
+      />
     </Scene>
   );
 }
@@ -75,10 +120,22 @@ export function ConcertScene() {
 export function KiteScene() {
   return (
     <Scene gradientId="day" skyColors={[colors.dayTop, colors.dayBottom]}>
-      <Ellipse cx={16} cy={24} rx={13} ry={5} fill={colors.cloud} opacity={0.85} />
+      <Ellipse
+        cx={16}
+        cy={24}
+        rx={13}
+        ry={5}
+        fill={colors.cloud}
+        opacity={0.85}
+      />
       <Path d="M0 62c24-14 50-10 80 4v14H0Z" fill={colors.hillFar} />
       <Path d="M0 78c30-14 56-18 80-14v16H0Z" fill={colors.hillNear} />
-      <Path d="M42 46c-8 2-2 10-10 12s-8 4-10 10" stroke={colors.cloud} strokeWidth={1.5} fill="none" />
+      <Path
+        d="M42 46c-8 2-2 10-10 12s-8 4-10 10"
+        stroke={colors.cloud}
+        strokeWidth={1.5}
+        fill="none"
+      />
       <Path d="m58 10 6 19-22 17-2-27Z" fill={colors.kiteWarm} />
       <Path d="m58 10-6 14-12-5Zm-6 14 12 5-22 17Z" fill={colors.kiteHot} />
     </Scene>

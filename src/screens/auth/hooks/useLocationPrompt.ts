@@ -9,14 +9,20 @@ const STORAGE_KEY = 'locationPromptDismissed';
 /** The prompt is due at the start of a session, until this device has answered it. */
 export function useLocationPrompt() {
   const { status } = useLocationPermission();
-  const [promptState, setPromptState] = useState<'unknown' | 'due' | 'done'>('unknown');
+  const [promptState, setPromptState] = useState<'unknown' | 'due' | 'done'>(
+    'unknown',
+  );
 
   // Decided once, so that a permission revoked later never replaces the screen that the user is on.
   useEffect(() => {
     if (status !== null && promptState === 'unknown') {
       AsyncStorage.getItem(STORAGE_KEY)
         .catch(logError)
-        .then(isDismissed => setPromptState(status === 'requestable' && !isDismissed ? 'due' : 'done'));
+        .then(isDismissed =>
+          setPromptState(
+            status === 'requestable' && !isDismissed ? 'due' : 'done',
+          ),
+        );
     }
   }, [promptState, status]);
 

@@ -1,0 +1,34 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Post } from '../../api/types';
+import { Touchable } from '../common/Touchable';
+import { getPostLabel } from './postText';
+import { PostThumbnail } from './PostThumbnail';
+import { useOpenPost } from './useOpenPost';
+
+interface PostTileProps {
+  post: Post;
+  onLongPress?: (post: Post) => void;
+}
+
+/** A square that fills its column and opens the post. */
+export const PostTile = memo(function PostTile({
+  post,
+  onLongPress,
+}: PostTileProps) {
+  const openPost = useOpenPost();
+  return (
+    <Touchable
+      aria-label={getPostLabel(post)}
+      onPress={() => openPost(post)}
+      onLongPress={onLongPress && (() => onLongPress(post))}
+    >
+      <PostThumbnail post={post} style={styles.thumbnail} />
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  thumbnail: { aspectRatio: 1 },
+});
