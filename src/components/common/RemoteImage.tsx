@@ -22,6 +22,9 @@ interface RemoteImageProps {
   style?: StyleProp<ViewStyle>;
 }
 
+// Hermes has it, but React Native's types do not declare it.
+declare function atob(base64: string): string;
+
 function decodeThumbhash(thumbhash: string): string {
   return thumbHashToDataURL(
     Uint8Array.from(atob(thumbhash), character => character.charCodeAt(0)),

@@ -1,0 +1,239 @@
+import './test/resetAppState';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {
+  act,
+  render,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import { Text } from 'react-native';
+
+import App from './App';
+import { createFakePlatform } from './dev/fakes/createFakePlatform';
+import { useSession } from './src/auth/SessionContext';
+import { Button } from './src/components/common/Button';
+import { areas } from './src/navigation/areas';
+import type { RootScreenProps } from './src/navigation/routes';
+import { Stack } from './src/navigation/Stack';
+import { buildCurrentUser } from './test/builders';
+import { FakeRealtimeClient } from './test/FakeRealtimeClient';
+import { mockApi, mockApiError } from './test/mockApi';
+
+// These tests cover the shell, so each area is reduced to a probe and the socket to a fake.
+jest.mock('./src/navigation/areas', () => ({ areas: {} }));
+jest.mock('./src/navigation/areas/map', () => ({
+  mapArea: { TabScreen: () => mockRenderTab('Map') },
+}));
+jest.mock('./src/navigation/areas/layers', () => ({
+  layersArea: { TabScreen: () => mockRenderTab('Layers') },
+}));
+jest.mock('./src/navigation/areas/events', () => ({
+  eventsArea: { TabScreen: () => mockRenderTab('Events') },
+}));
+jest.mock('./src/navigation/areas/profile', () => ({
+  profileArea: { TabScreen: () => mockRenderTab('Profile') },
+}));
+jest.mock('./src/realtime/RealtimeClient', () => ({
+  createRealtimeConnection: () => mockCreateConnection(),
+}));
+
+const mockCreateConnection = () =>
+  Object.assign(new FakeRealtimeClient(), { connect() {}, disconnect() {} });
+const mockRenderTab = (name: string) => <TabProbe name={name} />;
+
+function TabProbe({ name }: { name: string }) {
+  return (
+    <Button label={`Sign out from ${name}`} onPress={useSession().signOut} />
+  );
+}
+
+function PostProbe({ route }: RootScreenProps<'Post'>) {
+  return <Text>Post {route.params.postId}</Text>;
+}
+
+areas.probe = {
+  screens: (
+    <>
+      <Stack.Screen name="Post" component={PostProbe} />
+      <Stack.Screen name="Create">{() => <Text>New post</Text>}</Stack.Screen>
+    </>
+  ),
+};
+
+const user = userEvent.setup();
+const findMapTab = () => screen.findByRole('tab', { name: 'Map' });
+const findSignIn = () =>
+  screen.findByRole('button', { name: 'Email me a code' });
+
+function createSignedInPlatform() {
+  const platform = createFakePlatform();
+  platform.tokenStorage.token = 'stored-token';
+  mockApi('get', '/me', buildCurrentUser());
+  return platform;
+}
+
+async function signUp() {
+  const account = buildCurrentUser({ handle: null });
+  mockApi('post', '/auth/email-codes');
+  mockApi('post', '/auth/sessions', { token: 'new-token', user: account });
+  mockApi('get', '/handles/{handle}/availability', { isAvailable: true });
+  mockApi('patch', '/me', { ...account, handle: 'ana' });
+  await user.paste(
+    await screen.findByLabelText('Email address'),
+    'ana@example.com',
+  );
+  await user.press(await findSignIn());
+  await user.paste(await screen.findByLabelText('Sign-in code'), '123456');
+  await user.paste(await screen.findByLabelText('Handle'), 'ana');
+  await user.press(screen.getByRole('button', { name: 'Continue' }));
+}
+
+async function waitForStoredCache() {
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem('queryCache')).toContain('figtree'),
+  );
+}
+
+describe('onboarding', () => {
+  it('leads a new user through the code, handle and location prompt to the map', async () => {
+    const platform = createFakePlatform();
+    platform.permissions.setStatus('location', 'requestable');
+    render(<App platform={platform} />);
+    await signUp();
+    await user.press(
+      await screen.findByRole('button', { name: 'Allow location' }),
+    );
+    expect(await findMapTab()).toBeSelected();
+  });
+
+  it('stores the token of a new session', async () => {
+    const platform = createFakePlatform();
+    render(<App platform={platform} />);
+    await signUp();
+    await findMapTab();
+    expect(platform.tokenStorage.token).toBe('new-token');
+  });
+
+  it('does not repeat a location prompt that was declined', async () => {
+    const platform = createSignedInPlatform();
+    platform.permissions.setStatus('location', 'requestable');
+    const { unmount } = render(<App platform={platform} />);
+    await user.press(await screen.findByRole('button', { name: 'Not now' }));
+    unmount();
+    render(<App platform={platform} />);
+    expect(await findMapTab()).toBeOnTheScreen();
+  });
+});
+
+describe('session', () => {
+  it('opens with the cached account when the server is unreachable', async () => {
+    const platform = createSignedInPlatform();
+    const { unmount } = render(<App platform={platform} />);
+    await waitForStoredCache();
+    unmount();
+    mockApiError('get', '/me', 'network');
+    render(<App platform={platform} />);
+    expect(await findMapTab()).toBeOnTheScreen();
+  });
+
+  it('offers a retry when the account is neither cached nor reachable', async () => {
+    const platform = createSignedInPlatform();
+    mockApiError('get', '/me', 'unknown', 404);
+    render(<App platform={platform} />);
+    const retryButton = await screen.findByRole('button', {
+      name: 'Try again',
+    });
+    mockApi('get', '/me', buildCurrentUser());
+    await user.press(retryButton);
+    expect(await findMapTab()).toBeOnTheScreen();
+  });
+
+  it('returns to Sign-in with a notice when the session has expired', async () => {
+    const platform = createSignedInPlatform();
+    mockApiError('get', '/me', 'unauthenticated', 401);
+    render(<App platform={platform} />);
+    expect(await screen.findByText('You’ve been signed out')).toBeOnTheScreen();
+  });
+
+  it('revokes the session at sign-out', async () => {
+    const requests = mockApi('delete', '/auth/sessions/current');
+    render(<App platform={createSignedInPlatform()} />);
+    await user.press(
+      await screen.findByRole('button', { name: 'Sign out from Map' }),
+    );
+    await findSignIn();
+    expect(requests[0].config.headers.Authorization).toBe(
+      'Bearer stored-token',
+    );
+  });
+
+  it('erases the token and the cache at sign-out, even offline', async () => {
+    const platform = createSignedInPlatform();
+    mockApiError('delete', '/auth/sessions/current', 'network');
+    render(<App platform={platform} />);
+    await waitForStoredCache();
+    await user.press(
+      await screen.findByRole('button', { name: 'Sign out from Map' }),
+    );
+    await findSignIn();
+    expect([
+      platform.tokenStorage.token,
+      await AsyncStorage.getItem('queryCache'),
+    ]).toEqual([null, null]);
+  });
+});
+
+describe('links', () => {
+  it('opens the launch link after sign-up', async () => {
+    const platform = createFakePlatform();
+    platform.links.initialUrl = 'hereabouts://p/abc';
+    render(<App platform={platform} />);
+    await signUp();
+    expect(await screen.findByText('Post abc')).toBeOnTheScreen();
+  });
+
+  it('opens the target of a pressed notification', async () => {
+    const platform = createSignedInPlatform();
+    render(<App platform={platform} />);
+    await findMapTab();
+    act(() => platform.pushService.pressNotification('hereabouts://p/abc'));
+    expect(await screen.findByText('Post abc')).toBeOnTheScreen();
+  });
+});
+
+describe('tab bar', () => {
+  const hidden = { includeHiddenElements: true };
+
+  it('mounts no tab before its first visit', async () => {
+    render(<App platform={createSignedInPlatform()} />);
+    await findMapTab();
+    expect(screen.queryByText('Sign out from Layers', hidden)).toBeNull();
+  });
+
+  it('keeps a visited tab mounted but hidden', async () => {
+    render(<App platform={createSignedInPlatform()} />);
+    await user.press(await screen.findByRole('tab', { name: 'Layers' }));
+    expect(screen.getByText('Sign out from Map', hidden)).not.toBeVisible();
+  });
+
+  it('opens Create from the centre button', async () => {
+    render(<App platform={createSignedInPlatform()} />);
+    await user.press(await screen.findByRole('button', { name: 'Create' }));
+    expect(await screen.findByText('New post')).toBeOnTheScreen();
+  });
+
+  it('links to Settings from Create when location is blocked', async () => {
+    const platform = createSignedInPlatform();
+    platform.permissions.setStatus('location', 'blocked');
+    render(<App platform={platform} />);
+    await user.press(
+      await screen.findByRole('button', { name: 'Create, needs location' }),
+    );
+    await user.press(
+      await screen.findByRole('button', { name: 'Open Settings' }),
+    );
+    await waitFor(() => expect(platform.permissions.openSettingsCount).toBe(1));
+  });
+});

@@ -1,0 +1,78 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderComponent } from '../../../test/render';
+import { Button } from './Button';
+import { PermissionDeniedState } from './PermissionDeniedState';
+import { SearchField } from './SearchField';
+import { SegmentedControl } from './SegmentedControl';
+import { TextField } from './TextField';
+
+const FAMILY_EMOJI = '👨‍👩‍👧‍👦';
+
+it('ignores a press on a loading button', async () => {
+  const onPress = jest.fn();
+  const { user } = await renderComponent(
+    <Button label="Save" isLoading onPress={onPress} />,
+  );
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+it('counts a multi-code-point emoji as one character', async () => {
+  await renderComponent(
+    <TextField
+      label="Caption"
+      value={FAMILY_EMOJI.repeat(500)}
+      maxGraphemes={500}
+    />,
+  );
+  expect(screen.getByText('500 / 500')).toBeOnTheScreen();
+});
+
+it('says by how much a text is too long', async () => {
+  await renderComponent(
+    <TextField
+      label="Caption"
+      value={FAMILY_EMOJI.repeat(501)}
+      maxGraphemes={500}
+    />,
+  );
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'That’s 1 character too long.',
+  );
+});
+
+it('clears a search', async () => {
+  const onChangeText = jest.fn();
+  const { user } = await renderComponent(
+    <SearchField label="Search" value="park" onChangeText={onChangeText} />,
+  );
+  await user.press(screen.getByRole('button', { name: 'Clear' }));
+  expect(onChangeText).toHaveBeenCalledWith('');
+});
+
+it('exposes the selected segment', async () => {
+  const options = [
+    { value: 'local', label: 'Local' },
+    { value: 'global', label: 'Global' },
+  ];
+  await renderComponent(
+    <SegmentedControl
+      label="Scope"
+      options={options}
+      value="global"
+      onChange={jest.fn()}
+    />,
+  );
+  expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(
+    'Global',
+  );
+});
+
+it('links a denied permission to Settings', async () => {
+  const { user, platform } = await renderComponent(
+    <PermissionDeniedState permission="camera" />,
+  );
+  await user.press(screen.getByRole('button', { name: 'Open Settings' }));
+  expect(platform.permissions.openSettingsCount).toBe(1);
+});

@@ -1,0 +1,65 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildCurrentUser } from '../../../test/builders';
+import { mockApi, mockApiError } from '../../../test/mockApi';
+import { renderScreen } from '../../../test/render';
+import { SignInScreen } from './SignInScreen';
+
+const renderSignIn = () => renderScreen(SignInScreen, { name: 'SignIn' });
+
+async function submitEmail(email: string) {
+  const context = await renderSignIn();
+  await context.user.paste(screen.getByLabelText('Email address'), email);
+  await context.user.press(
+    screen.getByRole('button', { name: 'Email me a code' }),
+  );
+  return context;
+}
+
+it('opens code entry for the trimmed, lower-cased address', async () => {
+  mockApi('post', '/auth/email-codes');
+  const { navigations } = await submitEmail(' Ana@Example.com ');
+  await waitFor(() =>
+    expect(navigations).toMatchObject([
+      { name: 'CodeEntry', params: { email: 'ana@example.com' } },
+    ]),
+  );
+});
+
+it('explains a malformed address without a request', async () => {
+  await submitEmail('ana@example');
+  expect(screen.getByRole('alert')).toHaveTextContent(/Enter an email address/);
+});
+
+it('retries when the server was unreachable', async () => {
+  mockApiError('post', '/auth/email-codes', 'network');
+  const { user, navigations } = await submitEmail('ana@example.com');
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  mockApi('post', '/auth/email-codes');
+  await user.press(retryButton);
+  await waitFor(() => expect(navigations).toHaveLength(1));
+});
+
+it('signs in with the session that a Google token yields', async () => {
+  const result = { token: 'token', user: buildCurrentUser() };
+  mockApi('post', '/auth/google-sessions', result);
+  const { user, platform, session } = await renderSignIn();
+  platform.googleSignIn.idToken = 'id-token';
+  await user.press(
+    screen.getByRole('button', { name: 'Continue with Google' }),
+  );
+  await waitFor(() => expect(session.signIn).toHaveBeenCalledWith(result));
+});
+
+it('shows no error when Google sign-in is cancelled', async () => {
+  const { user, platform } = await renderSignIn();
+  platform.googleSignIn.idToken = null;
+  await user.press(
+    screen.getByRole('button', { name: 'Continue with Google' }),
+  );
+  await screen.findByRole('button', {
+    name: 'Continue with Google',
+    busy: false,
+  });
+  expect(screen.queryByRole('alert')).toBeNull();
+});
