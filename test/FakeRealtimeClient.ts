@@ -32,7 +32,7 @@ export class FakeRealtimeClient implements RealtimeClient {
       );
     }
     this.emittedEvents.push({ event, payload });
-    return this.acknowledge(event, payload);
+    return await this.acknowledge(event, payload);
   };
 
   receive(event: string, payload?: unknown): void {

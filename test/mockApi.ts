@@ -36,7 +36,7 @@ type Reply<M extends Method, R extends Route<M>> =
 interface Handler {
   method: Method;
   pattern: RegExp;
-  reply: unknown;
+  getReply: (request: never) => unknown;
   requests: unknown[];
 }
 
@@ -73,7 +73,8 @@ function toAxiosError(
 async function handleRequest(
   config: InternalAxiosRequestConfig,
 ): Promise<AxiosResponse> {
-  const { method, url = '', params, data } = config;
+  const { method, url = '' } = config;
+  const data: unknown = config.data;
   const handler = handlers.find(
     candidate => candidate.method === method && candidate.pattern.test(url),
   );
@@ -87,16 +88,13 @@ async function handleRequest(
   }
   const request: MockRequest = {
     path: { ...handler.pattern.exec(url)?.groups },
-    query: params ?? {},
+    query: config.params ?? {},
     body: typeof data === 'string' ? JSON.parse(data) : data,
     config,
   };
   handler.requests.push(request);
   try {
-    const body: unknown =
-      typeof handler.reply === 'function'
-        ? await handler.reply(request)
-        : handler.reply;
+    const body: unknown = await handler.getReply(request as never);
     return { data: body, status: 200, statusText: '', headers: {}, config };
   } catch (error) {
     throw error instanceof ApiError ? toAxiosError(error, config) : error;
@@ -114,9 +112,11 @@ export function mockApi<M extends Method, R extends Route<M>>(
 ): RouteRequest<M, R>[] {
   const requests: RouteRequest<M, R>[] = [];
   const pattern = new RegExp(
-    `^${String(route).replace(/\{(\w+)\}/g, '(?<$1>[^/]+)')}$`,
+    `^${route.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)')}$`,
   );
-  handlers.unshift({ method, pattern, reply, requests });
+  const getReply =
+    typeof reply === 'function' ? (reply as Handler['getReply']) : () => reply;
+  handlers.unshift({ method, pattern, getReply, requests });
   return requests;
 }
 

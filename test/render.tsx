@@ -75,7 +75,7 @@ export async function renderScreen<Name extends keyof RootParamList>(
   const session = {
     state: { status: 'signedIn', token: 'test-token' },
     signIn: jest.fn(async () => {}),
-    signOut: jest.fn(async () => {}),
+    signOut: jest.fn(),
   } satisfies Session;
 
   render(

@@ -9,6 +9,8 @@ export class ApiError extends Error {
     message: string,
     /** The HTTP status, or null when there was no HTTP response. */
     readonly status: number | null = null,
+    /** Set by a rate limit or slow mode. */
+    readonly retryAfterSec?: number,
   ) {
     super(message);
     this.name = 'ApiError';

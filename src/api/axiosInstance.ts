@@ -8,7 +8,7 @@ import axios, {
 
 import { recordServerDate } from '../utils/serverClock';
 import { ApiError } from './ApiError';
-import type { ServerErrorCode } from './types';
+import type { Schemas } from './types';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
@@ -18,6 +18,9 @@ export const axiosInstance = axios.create({
   paramsSerializer: { indexes: null },
   transitional: { clarifyTimeoutError: true },
 });
+
+/** A proxy in front of the server can answer with any body. */
+type ErrorBody = Partial<Schemas['ErrorBody']> | null;
 
 interface Credentials {
   token: string;
@@ -50,7 +53,7 @@ function toApiError({
   code,
   message,
   response,
-}: AxiosError<{ code?: ServerErrorCode; message?: string } | null>): ApiError {
+}: AxiosError<ErrorBody>): ApiError {
   if (!response) {
     return new ApiError(
       code === AxiosError.ETIMEDOUT ? 'timeout' : 'network',
@@ -61,12 +64,15 @@ function toApiError({
     response.data?.code ?? 'unknown',
     response.data?.message ?? message,
     response.status,
+    response.data?.retryAfterSec,
   );
 }
 
 /** Resolves to the response body. Rejects with an `ApiError`, or with axios's `CanceledError` when aborted. */
 export async function sendRequest<Body>(
-  config: AxiosRequestConfig,
+  config: Omit<AxiosRequestConfig, 'headers'> & {
+    headers?: Record<string, string>;
+  },
 ): Promise<Body> {
   const sentCredentials = credentials;
   const authorization = sentCredentials && {
@@ -80,7 +86,7 @@ export async function sendRequest<Body>(
     recordResponseDate(response);
     return response.data;
   } catch (error) {
-    if (!isAxiosError(error)) {
+    if (!isAxiosError<ErrorBody>(error)) {
       throw error;
     }
     recordResponseDate(error.response);

@@ -36,10 +36,10 @@ type SuccessBody<Responses> = JsonContent<
   Responses[keyof Responses & (200 | 201 | 202)]
 >;
 
-/** The JSON body of the success response, or void when it has none. */
+/** The JSON body of the success response, or undefined when it has none. */
 export type ResponseBody<M extends Method, R extends Route<M>> =
   Operation<M, R> extends { responses: infer Responses }
     ? [SuccessBody<Responses>] extends [never]
-      ? void
+      ? undefined
       : SuccessBody<Responses>
     : never;

@@ -41,12 +41,12 @@ export function useOptimisticToggle<Entity extends { id: string }>(
       );
       patchCachedEntity(queryClient, entity.id, previousFields);
       // Overlapping presses can leave the restored fields behind the server's.
-      queryClient.invalidateQueries(matchEntityQueries(entity.id));
+      void queryClient.invalidateQueries(matchEntityQueries(entity.id));
       showErrorToast(error);
     },
     onSuccess: (_, { invalidates = [], onSuccess, isOn }) => {
-      invalidates.forEach(queryKey =>
-        queryClient.invalidateQueries({ queryKey }),
+      invalidates.forEach(
+        queryKey => void queryClient.invalidateQueries({ queryKey }),
       );
       onSuccess?.(!isOn);
     },

@@ -8,7 +8,7 @@ export function watchConnectivity(apiUrl: string): void {
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityMethod: 'GET',
-    reachabilityTest: async response => response.ok,
+    reachabilityTest: response => Promise.resolve(response.ok),
   });
 
   // Null means that the state is not known yet.

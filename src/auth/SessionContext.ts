@@ -11,7 +11,7 @@ export interface Session {
   state: SessionState;
   signIn: (result: SignInResult) => Promise<void>;
   /** Ends the session on this device at once, and revokes it on the server when that is reachable. */
-  signOut: () => Promise<void>;
+  signOut: () => void;
 }
 
 export const SessionContext = createContext<Session | null>(null);

@@ -22,13 +22,12 @@ function createSessionActions(
     setState({ status: 'signedIn', token, initialUser });
   }
 
-  async function endSession({ hasExpired }: { hasExpired: boolean }) {
+  function endSession({ hasExpired }: { hasExpired: boolean }) {
     setCredentials(null);
     setState({ status: 'signedOut', hasExpired });
-    await Promise.all([
-      tokenStorage.deleteToken(),
-      erasePersistedQueries(),
-    ]).catch(logError);
+    Promise.all([tokenStorage.deleteToken(), erasePersistedQueries()]).catch(
+      logError,
+    );
   }
 
   async function restoreSession() {
@@ -47,10 +46,10 @@ function createSessionActions(
     startSession(token, user);
   }
 
-  async function signOut() {
+  function signOut() {
     // Neither failure may keep the user signed in: being offline is the usual cause.
-    Promise.allSettled([revokeSession(), googleSignIn.signOut()]);
-    await endSession({ hasExpired: false });
+    void Promise.allSettled([revokeSession(), googleSignIn.signOut()]);
+    endSession({ hasExpired: false });
   }
 
   return { restoreSession, signIn, signOut };
@@ -67,7 +66,7 @@ export function SessionProvider({ children }: { children: ReactNode }) {
   useEffect(() => {
     setApiUrl(apiUrl);
     watchConnectivity(apiUrl);
-    restoreSession();
+    void restoreSession();
     return () => setCredentials(null);
   }, [apiUrl, restoreSession]);
 

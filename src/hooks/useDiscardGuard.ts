@@ -1,4 +1,8 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +17,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);
 
-  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+  async function confirmLeaving(action: NavigationAction) {
     const shouldLeave =
       isLeavingAllowed.current ||
       (await confirmAction({
@@ -24,9 +28,14 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
         isDestructive: true,
       }));
     if (shouldLeave) {
-      navigation.dispatch(data.action);
+      navigation.dispatch(action);
     }
-  });
+  }
+
+  usePreventRemove(
+    hasUnsavedChanges,
+    ({ data }) => void confirmLeaving(data.action),
+  );
 
   return () => {
     isLeavingAllowed.current = true;

@@ -1,9 +1,9 @@
 import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
+const subscribe = (onChange: () => void) => focusManager.subscribe(onChange);
+
 /** False while the app is in the background. */
 export function useIsForeground(): boolean {
-  return useSyncExternalStore(focusManager.subscribe, () =>
-    focusManager.isFocused(),
-  );
+  return useSyncExternalStore(subscribe, () => focusManager.isFocused());
 }

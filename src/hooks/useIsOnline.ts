@@ -1,8 +1,8 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
+const subscribe = (onChange: () => void) => onlineManager.subscribe(onChange);
+
 export function useIsOnline(): boolean {
-  return useSyncExternalStore(onlineManager.subscribe, () =>
-    onlineManager.isOnline(),
-  );
+  return useSyncExternalStore(subscribe, () => onlineManager.isOnline());
 }

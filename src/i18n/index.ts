@@ -13,7 +13,7 @@ declare module 'i18next' {
 export const i18n = createInstance();
 
 // With inline resources and `initAsync: false`, initialization completes before `init` returns.
-i18n.use(initReactI18next).init({
+void i18n.use(initReactI18next).init({
   lng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,

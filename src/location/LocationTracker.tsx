@@ -21,7 +21,7 @@ export function LocationTracker() {
     function checkPermission() {
       permissions
         .checkPermission('location')
-        .then(setLocationPermission, error => {
+        .then(setLocationPermission, (error: unknown) => {
           logError(error);
           setLocationPermission('requestable');
         });

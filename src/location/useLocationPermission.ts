@@ -18,16 +18,16 @@ export function useLocationPermission() {
     return nextStatus;
   }
 
-  /** The action of a "Turn on location" button: the system prompt, or Settings once that is blocked. */
-  async function enableLocation(): Promise<void> {
-    try {
-      // Android reveals a blocked permission only when it is requested.
-      if (status === 'blocked' || (await requestLocation()) === 'blocked') {
-        await permissions.openSettings();
-      }
-    } catch (error) {
-      showErrorToast(error);
+  async function requestOrOpenSettings(): Promise<void> {
+    // Android reveals a blocked permission only when it is requested.
+    if (status === 'blocked' || (await requestLocation()) === 'blocked') {
+      await permissions.openSettings();
     }
+  }
+
+  /** The action of a "Turn on location" button: the system prompt, or Settings once that is blocked. */
+  function enableLocation(): void {
+    requestOrOpenSettings().catch(showErrorToast);
   }
 
   return {

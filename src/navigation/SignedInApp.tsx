@@ -46,7 +46,7 @@ function SignedInScreens({ token, initialUser }: SignedInAppProps) {
     return (
       <AccountUnavailableScreen
         isRetrying={meQuery.isFetching}
-        onRetry={meQuery.refetch}
+        onRetry={() => void meQuery.refetch()}
       />
     );
   }

@@ -7,6 +7,14 @@ import type { RootParamList } from './routes';
 
 export const Stack = createNativeStackNavigator<RootParamList>();
 
+type RootStack = typeof Stack;
+
+// Types `useNavigation` throughout the app.
+declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging needs an interface.
+  interface RootNavigator extends RootStack {}
+}
+
 /**
  * For composers and full-screen players. It is not a native modal presentation, which on iOS would
  * cover the app's dialog and toast.

@@ -29,14 +29,13 @@ type TabNavigatorProps = DefaultNavigatorOptions<
 
 /** Mounts each tab on its first visit and keeps it. `useIsFocused` and `useScrollToTop` work inside. */
 function TabNavigator(props: TabNavigatorProps) {
-  const { state, descriptors, navigation, NavigationContent } =
-    useNavigationBuilder<
-      TabState,
-      TabRouterOptions,
-      TabActionHelpers<ParamListBase>,
-      object,
-      TabEvents
-    >(TabRouter, props);
+  const { state, descriptors, navigation, render } = useNavigationBuilder<
+    TabState,
+    TabRouterOptions,
+    TabActionHelpers<ParamListBase>,
+    object,
+    TabEvents
+  >(TabRouter, props);
   const [visitedIndexes, setVisitedIndexes] = useState([state.index]);
   if (!visitedIndexes.includes(state.index)) {
     setVisitedIndexes([...visitedIndexes, state.index]);
@@ -48,8 +47,8 @@ function TabNavigator(props: TabNavigatorProps) {
     navigation.navigate(name);
   }
 
-  return (
-    <NavigationContent>
+  return render(
+    <>
       <View style={styles.fill}>
         {state.routes.map(({ key }, index) => (
           // A hidden tab keeps its layout, so its lists and map keep their position.
@@ -67,11 +66,11 @@ function TabNavigator(props: TabNavigatorProps) {
         ))}
       </View>
       <TabBar activeName={state.routeNames[state.index]} onSelect={selectTab} />
-    </NavigationContent>
+    </>,
   );
 }
 
-export const Tab: TypedNavigator<{
+export const Tab = createNavigatorFactory(TabNavigator)() as TypedNavigator<{
   ParamList: TabParamList;
   NavigatorID: undefined;
   State: TabNavigationState<TabParamList>;
@@ -81,7 +80,7 @@ export const Tab: TypedNavigator<{
     [Name in keyof TabParamList]: NavigationProp<TabParamList, Name>;
   };
   Navigator: typeof TabNavigator;
-}> = createNavigatorFactory(TabNavigator)();
+}>;
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

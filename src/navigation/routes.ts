@@ -84,11 +84,3 @@ export type RootParamList = {
 
 export type RootScreenProps<Name extends keyof RootParamList> =
   NativeStackScreenProps<RootParamList, Name>;
-
-declare global {
-  namespace ReactNavigation {
-    interface RootParamList extends AppParamList {}
-  }
-}
-
-type AppParamList = RootParamList;

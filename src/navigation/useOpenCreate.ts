@@ -11,13 +11,7 @@ export function useOpenCreate() {
   const navigation = useNavigation();
   const { status, isDenied, enableLocation } = useLocationPermission();
 
-  return async function openCreate(
-    params?: RootParamList['Create'],
-  ): Promise<void> {
-    if (!isDenied) {
-      navigation.navigate('Create', params);
-      return;
-    }
+  async function offerLocation() {
     const isConfirmed = await confirmAction({
       title: t('common.tabs.locationTitle'),
       message: t('common.tabs.locationMessage'),
@@ -27,7 +21,15 @@ export function useOpenCreate() {
       cancelLabel: t('common.location.notNow'),
     });
     if (isConfirmed) {
-      await enableLocation();
+      enableLocation();
+    }
+  }
+
+  return function openCreate(params?: RootParamList['Create']): void {
+    if (isDenied) {
+      void offerLocation();
+    } else {
+      navigation.navigate('Create', params);
     }
   };
 }

@@ -65,17 +65,15 @@ export function createRealtimeConnection(
     const acknowledgement: unknown = await socket
       .timeout(ACK_TIMEOUT_MS)
       .emitWithAck(event, payload)
-      .catch((error: Error) => {
+      .catch((error: unknown) => {
         throw new ApiError(
           socket.connected ? 'timeout' : 'network',
-          `${event} failed: ${error.message}`,
+          `${event} failed: ${String(error)}`,
         );
       });
     if (isRefusal(acknowledgement)) {
-      throw new ApiError(
-        acknowledgement.error.code,
-        acknowledgement.error.message,
-      );
+      const { code, message, retryAfterSec } = acknowledgement.error;
+      throw new ApiError(code, message, null, retryAfterSec);
     }
     return acknowledgement;
   }

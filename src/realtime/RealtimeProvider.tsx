@@ -46,7 +46,7 @@ export function RealtimeProvider({
     if (refusalCount === 0) {
       return undefined;
     }
-    queryClient.invalidateQueries({ queryKey: meKeys.user });
+    void queryClient.invalidateQueries({ queryKey: meKeys.user });
     const timer = setTimeout(connection.connect, REFUSAL_RETRY_DELAY_MS);
     return () => clearTimeout(timer);
   }, [connection, queryClient, refusalCount]);

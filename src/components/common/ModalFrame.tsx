@@ -66,6 +66,8 @@ export function ModalFrame({
       backdropOpacity={0.5}
       deviceHeight={deviceHeight}
       statusBarTranslucent
+      useNativeDriver
+      useNativeDriverForBackdrop
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onModalWillShow={occupySlot}

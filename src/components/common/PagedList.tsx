@@ -75,7 +75,7 @@ export function PagedList<Item>({
       !query.isFetchingNextPage &&
       !query.isFetchNextPageError
     ) {
-      query.fetchNextPage({ cancelRefetch: false });
+      void query.fetchNextPage({ cancelRefetch: false });
     }
   }
 
@@ -104,7 +104,7 @@ export function PagedList<Item>({
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing && isOnline}
-          onRefresh={refreshList}
+          onRefresh={() => void refreshList()}
           tintColor={colors.textMuted}
           colors={[colors.action]}
           progressBackgroundColor={colors.elevated}
@@ -130,7 +130,7 @@ function NextPageStatus<Item>({ query }: { query: PagedQuery<Item> }) {
           title={t('common.loadError.nextPage')}
           action={{
             label: t('common.retry'),
-            onPress: () => query.fetchNextPage(),
+            onPress: () => void query.fetchNextPage(),
           }}
         />
       )}

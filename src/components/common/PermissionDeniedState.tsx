@@ -30,7 +30,7 @@ export function PermissionDeniedState({
       message={t(`common.permission.${permission}.message`)}
       action={{
         label: t('common.openSettings'),
-        onPress: () => permissions.openSettings().catch(showErrorToast),
+        onPress: () => void permissions.openSettings().catch(showErrorToast),
       }}
       isCompact={isCompact}
     />

@@ -15,7 +15,7 @@ interface DiscMarkerProps extends MarkerProps {
   count?: number;
 }
 
-export const DiscMarker = memo(function DiscMarker({
+export const DiscMarker = memo(function DiscMarkerContent({
   variant,
   ...markerProps
 }: DiscMarkerProps) {

@@ -10,7 +10,7 @@ interface DotMarkerProps extends Coordinate {
   color?: ColorName;
 }
 
-export const DotMarker = memo(function DotMarker({
+export const DotMarker = memo(function DotMarkerContent({
   lat,
   lng,
   label,

@@ -14,7 +14,7 @@ interface PostMarkerProps
 }
 
 /** A post, a cluster fronted by a post, or a live stream. */
-export const PostMarker = memo(function PostMarker({
+export const PostMarker = memo(function PostMarkerContent({
   kind,
   thumbUrl,
   ...markerProps

@@ -13,7 +13,7 @@ interface PostTileProps {
 }
 
 /** A square that fills its column and opens the post. */
-export const PostTile = memo(function PostTile({
+export const PostTile = memo(function PostTileContent({
   post,
   onLongPress,
 }: PostTileProps) {

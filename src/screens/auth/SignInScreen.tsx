@@ -32,12 +32,14 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
 
   const googleRequest = useMutation({
     mutationFn: async () => {
-      const idToken = await googleSignIn.requestIdToken().catch(error => {
-        throw new ApiError(
-          'google_token_invalid',
-          `requestIdToken failed: ${error}`,
-        );
-      });
+      const idToken = await googleSignIn
+        .requestIdToken()
+        .catch((error: unknown) => {
+          throw new ApiError(
+            'google_token_invalid',
+            `requestIdToken failed: ${String(error)}`,
+          );
+        });
       if (idToken !== null) {
         await signIn(await createGoogleSession(idToken));
       }

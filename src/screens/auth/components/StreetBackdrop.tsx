@@ -84,10 +84,8 @@ export function StreetBackdrop() {
             strokeWidth={5}
             fill="none"
           />
-          <Rect
-            y={208}
-            width={600}
-            height={52}
+          <Path
+            d="M0 208h600v52H0Z"
             fill={colors.mapPark}
             stroke={colors.mapRoad}
             strokeWidth={8}

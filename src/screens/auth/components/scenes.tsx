@@ -50,7 +50,7 @@ export function SunsetScene() {
         d="M0 36 10 31l12 11 8 3 8 7H0Zm80 2-9 2-10 7-9 5h28Z"
         fill={colors.ridge}
       />
-      <Rect y={52} width={80} height={28} fill={colors.lake} />
+      <Path d="M0 52h80v28H0Z" fill={colors.lake} />
       <Path
         d="M33 56h22M37 61h15M40 66h9M43 71h4"
         stroke={colors.duskBottom}
@@ -69,7 +69,7 @@ export function BridgeScene() {
   return (
     <Scene gradientId="bay" skyColors={[colors.dayTop, colors.dayBottom]}>
       <Path d="M0 44c14-10 26-6 40 4s26-6 40-2v20H0Z" fill={colors.hillFar} />
-      <Rect y={58} width={80} height={22} fill={colors.bay} />
+      <Path d="M0 58h80v22H0Z" fill={colors.bay} />
       <G stroke={colors.bridge} fill="none">
         <Path d="M23 18v48M30 18v48M0 53h80" strokeWidth={3} />
         <Path

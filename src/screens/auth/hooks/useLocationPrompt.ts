@@ -16,7 +16,7 @@ export function useLocationPrompt() {
   // Decided once, so that a permission revoked later never replaces the screen that the user is on.
   useEffect(() => {
     if (status !== null && promptState === 'unknown') {
-      AsyncStorage.getItem(STORAGE_KEY)
+      void AsyncStorage.getItem(STORAGE_KEY)
         .catch(logError)
         .then(isDismissed =>
           setPromptState(
