@@ -6,6 +6,8 @@ import {
   visibilitySchema,
 } from '../common/common.schemas.js';
 import { createPageSchema } from '../common/pagination.js';
+import { createTextSchema } from '../common/text.schemas.js';
+import { LIMITS } from '../config/limits.js';
 import { userSummarySchema } from '../users/users.schemas.js';
 
 export const postKindSchema = z
@@ -50,3 +52,14 @@ export type Post = z.infer<typeof postSchema>;
 export const postPageSchema = createPageSchema(postSchema).meta({
   id: 'PostPage',
 });
+
+export const captionSchema = createTextSchema(LIMITS.maxCaptionLength);
+
+export const postUpdateSchema = z
+  .object({ caption: captionSchema, visibility: visibilitySchema })
+  .partial()
+  .meta({ id: 'PostUpdate' });
+export type PostUpdate = z.infer<typeof postUpdateSchema>;
+
+export const bulkUpdateResultSchema = z.object({ updatedCount: z.int() });
+export type BulkUpdateResult = z.infer<typeof bulkUpdateResultSchema>;

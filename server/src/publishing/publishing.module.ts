@@ -1,4 +1,17 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { EventsModule } from '../events/events.module.js';
+import { LayersModule } from '../layers/layers.module.js';
+import { MediaModule } from '../media/media.module.js';
+import { PostsModule } from '../posts/posts.module.js';
+import { PublishingController } from './publishing.controller.js';
+import { PublishingRepository } from './publishing.repository.js';
+import { PublishingService } from './publishing.service.js';
+
+@Module({
+  imports: [EventsModule, LayersModule, MediaModule, PostsModule],
+  controllers: [PublishingController],
+  providers: [PublishingRepository, PublishingService],
+  exports: [PublishingService],
+})
 export class PublishingModule {}

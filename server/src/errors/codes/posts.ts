@@ -4,6 +4,7 @@ export const POST_ERROR_STATUSES = {
   media_too_large: 413,
   media_too_long: 422,
   media_not_found: 422,
+  storage_unavailable: 503,
   fix_inaccurate: 422,
   fix_stale: 422,
   fix_invalid: 422,
