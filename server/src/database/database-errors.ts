@@ -2,8 +2,8 @@ import pg from 'pg';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 const UNIQUE_VIOLATION = '23505';
-/** SQLSTATE class 08 (connection), too many connections, and the 57P shutdown codes. */
-const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53300|57P)/;
+/** SQLSTATE class 08 (connection), a deadlock, too many connections, and the 57P shutdown codes. */
+const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|40P01|53300|57P)/;
 const SOCKET_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET', 'EPIPE'];
 /** node-postgres reports these without a code. */
 const LOST_CONNECTION_PATTERN =
@@ -19,7 +19,7 @@ export function isForeignKeyViolation(error: unknown): boolean {
   );
 }
 
-export function isConnectionError(error: unknown): boolean {
+export function isTransientDatabaseError(error: unknown): boolean {
   if (error instanceof pg.DatabaseError) {
     return UNAVAILABLE_SQLSTATE_PATTERN.test(error.code ?? '');
   }

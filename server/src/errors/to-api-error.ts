@@ -1,7 +1,7 @@
 import { HttpException } from '@nestjs/common';
 
 import {
-  isConnectionError,
+  isTransientDatabaseError,
   isForeignKeyViolation,
 } from '../database/database-errors.js';
 import { ApiError, type ErrorCode } from './api-error.js';
@@ -27,8 +27,8 @@ export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
     return error;
   }
-  if (isConnectionError(error)) {
-    return new ApiError('service_unavailable', 'The database is unreachable', {
+  if (isTransientDatabaseError(error)) {
+    return new ApiError('service_unavailable', 'The database is unavailable', {
       cause: error,
     });
   }
