@@ -1,0 +1,12 @@
+const FILE_SCHEME = 'file://';
+
+export function convertPathToUri(path: string): string {
+  return FILE_SCHEME + path.split('/').map(encodeURIComponent).join('/');
+}
+
+/** A value without the `file://` scheme is already a path. */
+export function convertUriToPath(uri: string): string {
+  return uri.startsWith(FILE_SCHEME)
+    ? decodeURIComponent(uri.slice(FILE_SCHEME.length))
+    : uri;
+}
