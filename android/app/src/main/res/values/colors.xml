@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#FFFFFF</color>
+    <color name="brand">#CF4520</color>
+</resources>
