@@ -21,9 +21,7 @@ import type {
 
 /** Everything that needs a native module. The entry point passes an implementation to `<App>`. */
 export interface PlatformServices
-  extends MapComponents,
-    MediaComponents,
-    SystemComponents {
+  extends MapComponents, MediaComponents, SystemComponents {
   audioRecorder: AudioRecorder;
   config: AppConfig;
   deviceInfo: DeviceInfo;

@@ -59,12 +59,15 @@ export function LiveCamera({
 
   useImperativeHandle(
     ref,
-    () => ({ recordSegment: durationMs => recordFile(videoOutput, durationMs) }),
+    () => ({
+      recordSegment: durationMs => recordFile(videoOutput, durationMs),
+    }),
     [videoOutput],
   );
 
   // iOS defaults to HEVC, and accepts a codec only once the output is connected.
   function selectCodec() {
+    setConfiguredFacing(undefined);
     videoOutput
       .setOutputSettings({ codec: 'h264' })
       .then(() => setConfiguredFacing(facing), onError);

@@ -8,8 +8,12 @@ import Video, {
 import type { MediaPlayerProps } from '../types/media';
 
 function convertToError({ error }: OnVideoErrorData): Error {
-  const code = error.errorCode ?? error.code;
-  const message = error.errorString ?? error.localizedDescription ?? error.error;
+  const code = error.errorCode ?? error.code ?? 'unknown';
+  const message =
+    error.errorString ??
+    error.localizedDescription ??
+    error.error ??
+    'no message';
   return new Error(`Playback failed with code ${code}: ${message}`);
 }
 

@@ -48,15 +48,14 @@ export const fileSystem: FileSystem = {
     return (await exists(path)) ? (await stat(path)).size : null;
   },
 
-  async getFileUri(path) {
-    return convertPathToUri(path);
-  },
+  getFileUri: path => Promise.resolve(convertPathToUri(path)),
 
-  async appendFilePart(formData, fieldName, { path, mimeType }) {
+  appendFilePart(formData, fieldName, { path, mimeType }) {
     formData.append(fieldName, {
       uri: convertPathToUri(path),
       name: path.slice(path.lastIndexOf('/') + 1),
       type: mimeType,
     });
+    return Promise.resolve();
   },
 };

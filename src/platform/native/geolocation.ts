@@ -90,7 +90,7 @@ export function createGeolocation(): Geolocation {
         WATCH_OPTIONS,
       );
       // A stationary iPhone reports rarely, so a late subscriber starts from the latest fix.
-      Promise.resolve().then(() => {
+      void Promise.resolve().then(() => {
         if (latestFix && subscribers.has(subscriber)) {
           onFix(latestFix);
         }

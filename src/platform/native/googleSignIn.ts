@@ -7,7 +7,11 @@ import type { GoogleSignIn } from '../types/system';
 function listMissingSettings(): string[] {
   const requiredSettings =
     Platform.OS === 'ios'
-      ? ['GOOGLE_WEB_CLIENT_ID', 'GOOGLE_IOS_CLIENT_ID', 'GOOGLE_IOS_URL_SCHEME']
+      ? [
+          'GOOGLE_WEB_CLIENT_ID',
+          'GOOGLE_IOS_CLIENT_ID',
+          'GOOGLE_IOS_URL_SCHEME',
+        ]
       : ['GOOGLE_WEB_CLIENT_ID'];
   return requiredSettings.filter(name => !Config[name]);
 }

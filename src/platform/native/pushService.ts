@@ -11,13 +11,16 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
+import { lightColors } from '../../styles/colors';
+import { logError } from '../../utils/logError';
 import type { PushMessage, PushService } from '../types/push';
 
+const CHANNEL_ID = 'activity';
 const TOKEN_STORAGE_KEY = 'push.installationToken';
 
 export interface NativePushService extends PushService {
   /** Receives notifee's foreground and background events. */
-  handleEvent(event: Event): Promise<void>;
+  handleEvent: (event: Event) => Promise<void>;
 }
 
 async function readOrCreateToken(): Promise<string> {
@@ -32,8 +35,8 @@ async function readOrCreateToken(): Promise<string> {
 
 async function buildNotification(message: PushMessage): Promise<Notification> {
   // Creating a channel is idempotent, and a no-op on iOS.
-  const channelId = await notifee.createChannel({
-    id: 'activity',
+  await notifee.createChannel({
+    id: CHANNEL_ID,
     name: 'Activity and reminders',
     importance: AndroidImportance.HIGH,
   });
@@ -43,9 +46,9 @@ async function buildNotification(message: PushMessage): Promise<Notification> {
     body: formatText(message.body),
     data: { url: message.url },
     android: {
-      channelId,
+      channelId: CHANNEL_ID,
       smallIcon: 'ic_notification',
-      color: '#CF4520',
+      color: lightColors.action,
       pressAction: { id: 'default' },
     },
     ios: { sound: 'default' },
@@ -65,22 +68,24 @@ export function createPushService(): NativePushService {
   const pressedIds = new Set<string | undefined>();
   let pendingUrl: string | null = null;
 
+  function deliverUrl(url: string) {
+    pendingUrl = listeners.size === 0 ? url : null;
+    listeners.forEach(listener => listener(url));
+  }
+
   function reportPress(notification: Notification | undefined) {
     const url = notification?.data?.url;
     if (typeof url !== 'string' || pressedIds.has(notification?.id)) {
       return;
     }
     pressedIds.add(notification?.id);
-    pendingUrl = listeners.size === 0 ? url : null;
-    listeners.forEach(listener => listener(url));
+    deliverUrl(url);
   }
 
   async function reportLaunchPress() {
     const initialNotification = await notifee.getInitialNotification();
-    if (pendingUrl !== null && listeners.size > 0) {
-      const url = pendingUrl;
-      pendingUrl = null;
-      listeners.forEach(listener => listener(url));
+    if (pendingUrl !== null) {
+      deliverUrl(pendingUrl);
     }
     reportPress(initialNotification?.notification);
   }
@@ -90,10 +95,11 @@ export function createPushService(): NativePushService {
     listScheduledIds: () => notifee.getTriggerNotificationIds(),
     cancelScheduled: id => notifee.cancelTriggerNotification(id),
 
-    async handleEvent({ type, detail }) {
+    handleEvent({ type, detail }) {
       if (type === EventType.PRESS) {
         reportPress(detail.notification);
       }
+      return Promise.resolve();
     },
 
     async requestPermission() {
@@ -121,7 +127,7 @@ export function createPushService(): NativePushService {
 
     subscribeToPresses(onPress) {
       listeners.add(onPress);
-      reportLaunchPress();
+      reportLaunchPress().catch(logError);
       return () => {
         listeners.delete(onPress);
       };

@@ -8,7 +8,7 @@ export interface DeviceFix extends Coordinate {
 }
 
 export interface Geolocation {
-  /** Streams high-accuracy fixes until the returned function is called. */
+  /** Streams high-accuracy fixes until the returned function is called. Fixes can follow an error. */
   watchPosition(
     onFix: (fix: DeviceFix) => void,
     onError: (error: Error) => void,

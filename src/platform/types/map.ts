@@ -10,6 +10,7 @@ export interface MapCamera {
 }
 
 export interface MapViewport extends MapCamera {
+  /** On phones, the area inside the map's `padding`. */
   bounds: BoundingBox;
 }
 

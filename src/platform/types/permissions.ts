@@ -6,10 +6,7 @@ export type PermissionName = 'camera' | 'microphone' | 'location';
  * `approximate`: location is granted without precise accuracy.
  */
 export type PermissionStatus =
-  | 'granted'
-  | 'requestable'
-  | 'blocked'
-  | 'approximate';
+  'granted' | 'requestable' | 'blocked' | 'approximate';
 
 export interface Permissions {
   checkPermission(name: PermissionName): Promise<PermissionStatus>;

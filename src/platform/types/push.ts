@@ -14,6 +14,7 @@ export interface PushService {
   /** Prepares this installation for display and resolves to its stable token. */
   registerToken(): Promise<string>;
   show(message: PushMessage): Promise<void>;
+  /** Rejects unless `showAt` is in the future. */
   schedule(message: PushMessage, showAt: Date): Promise<void>;
   listScheduledIds(): Promise<string[]>;
   cancelScheduled(id: string): Promise<void>;

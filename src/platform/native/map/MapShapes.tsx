@@ -8,7 +8,9 @@ import type {
 import { convertToLatLng } from './coordinates';
 
 export function MapCircle({ center, radiusM, ...paint }: MapCircleProps) {
-  return <Circle {...paint} center={convertToLatLng(center)} radius={radiusM} />;
+  return (
+    <Circle {...paint} center={convertToLatLng(center)} radius={radiusM} />
+  );
 }
 
 export function MapPolygon({ outerRing, holes, ...paint }: MapPolygonProps) {

@@ -94,13 +94,13 @@ export function MapView({
     }
   }
 
-  async function handleReady() {
+  function handleReady() {
     isReadyRef.current = true;
     if (mapRef.current) {
       pendingCommandRef.current?.(mapRef.current);
       pendingCommandRef.current = null;
     }
-    await reportViewport();
+    void reportViewport();
   }
 
   function handlePress({ nativeEvent }: MapPressEvent) {
@@ -113,7 +113,11 @@ export function MapView({
     const press = convertToCoordinate(nativeEvent.coordinate);
     const viewport = mapRef.current && (await readViewport(mapRef.current));
     if (viewport) {
-      findLongPressTarget(longPressTargets, press, viewport.zoom)?.onLongPress();
+      findLongPressTarget(
+        longPressTargets,
+        press,
+        viewport.zoom,
+      )?.onLongPress();
     }
   }
 
@@ -140,9 +144,9 @@ export function MapView({
           toolbarEnabled={false}
           zoomControlEnabled={false}
           onMapReady={handleReady}
-          onRegionChangeComplete={reportViewport}
+          onRegionChangeComplete={() => void reportViewport()}
           onPress={handlePress}
-          onLongPress={handleLongPress}
+          onLongPress={event => void handleLongPress(event)}
         >
           {children}
         </GoogleMap>

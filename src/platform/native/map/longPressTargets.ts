@@ -4,8 +4,10 @@ import type { Coordinate } from '../../../utils/geoTypes';
 import type { MapMarkerProps } from '../../types/map';
 import { wrapLongitude } from './coordinates';
 
-export interface LongPressTarget
-  extends Pick<MapMarkerProps, 'coordinate' | 'size' | 'anchor'> {
+export interface LongPressTarget extends Pick<
+  MapMarkerProps,
+  'coordinate' | 'size' | 'anchor'
+> {
   zIndex: number;
   onLongPress: () => void;
 }

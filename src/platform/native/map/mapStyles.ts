@@ -1,26 +1,6 @@
 import type { MapStyleElement } from 'react-native-maps';
 
-const LIGHT_PALETTE = {
-  land: '#F1ECE4',
-  building: '#E9E3D9',
-  park: '#D3E9C8',
-  water: '#C5DFEE',
-  road: '#FFFFFF',
-  highway: '#FBE7D3',
-  boundary: '#C9BFB1',
-  label: '#6D6153',
-};
-
-const DARK_PALETTE: typeof LIGHT_PALETTE = {
-  land: '#17181D',
-  building: '#20232A',
-  park: '#1B3122',
-  water: '#101E2C',
-  road: '#30343D',
-  highway: '#41454F',
-  boundary: '#4A505B',
-  label: '#B3B9C4',
-};
+import { type Colors, darkColors, lightColors } from '../../../styles/colors';
 
 function createColorRule(
   featureType: string,
@@ -37,18 +17,21 @@ function createHiddenRule(
   return { featureType, elementType, stylers: [{ visibility: 'off' }] };
 }
 
-function buildMapStyle(palette: typeof LIGHT_PALETTE): MapStyleElement[] {
+function buildMapStyle(colors: Colors): MapStyleElement[] {
   return [
-    createColorRule('all', 'geometry', palette.land),
-    createColorRule('all', 'labels.text.fill', palette.label),
-    createColorRule('all', 'labels.text.stroke', palette.land),
-    createColorRule('administrative', 'geometry.stroke', palette.boundary),
-    createColorRule('landscape.man_made', 'geometry.stroke', palette.building),
-    createColorRule('poi', 'geometry', palette.building),
-    createColorRule('poi.park', 'geometry', palette.park),
-    createColorRule('road', 'geometry', palette.road),
-    createColorRule('road.highway', 'geometry', palette.highway),
-    createColorRule('water', 'geometry', palette.water),
+    createColorRule('all', 'geometry', colors.mapLand),
+    createColorRule('all', 'labels.text.fill', colors.textMuted),
+    createColorRule('all', 'labels.text.stroke', colors.mapLand),
+    createColorRule('administrative', 'geometry.stroke', colors.borderStrong),
+    createColorRule(
+      'landscape.man_made',
+      'geometry.stroke',
+      colors.mapBuilding,
+    ),
+    createColorRule('poi', 'geometry', colors.mapBuilding),
+    createColorRule('poi.park', 'geometry', colors.mapPark),
+    createColorRule('road', 'geometry', colors.mapRoad),
+    createColorRule('water', 'geometry', colors.mapWater),
     // Google's own pins would compete with the posts.
     createHiddenRule('all', 'labels.icon'),
     createHiddenRule('poi.business', 'all'),
@@ -57,6 +40,6 @@ function buildMapStyle(palette: typeof LIGHT_PALETTE): MapStyleElement[] {
 }
 
 export const MAP_STYLES = {
-  light: buildMapStyle(LIGHT_PALETTE),
-  dark: buildMapStyle(DARK_PALETTE),
+  light: buildMapStyle(lightColors),
+  dark: buildMapStyle(darkColors),
 };
