@@ -1,5 +1,6 @@
 import type { Camera, LatLng } from 'react-native-maps';
 
+import { wrapLongitude } from '../../../utils/geo';
 import type { BoundingBox, Coordinate } from '../../../utils/geoTypes';
 import type { MapCamera } from '../../types/map';
 
@@ -14,11 +15,6 @@ export function convertToCoordinate(latLng: LatLng): Coordinate {
 /** Google's zoom levels are those of `MapCamera`: 256 points a world at level 0. */
 export function convertToNativeCamera({ center, zoom }: MapCamera): Camera {
   return { center: convertToLatLng(center), zoom, heading: 0, pitch: 0 };
-}
-
-/** Wraps a longitude, or a difference of two, into [-180, 180). */
-export function wrapLongitude(lng: number): number {
-  return ((lng + 540) % 360) - 180;
 }
 
 /**

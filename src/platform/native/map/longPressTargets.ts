@@ -1,8 +1,8 @@
 import { createContext } from 'react';
 
+import { wrapLongitude } from '../../../utils/geo';
 import type { Coordinate } from '../../../utils/geoTypes';
 import type { MapMarkerProps } from '../../types/map';
-import { wrapLongitude } from './coordinates';
 
 export interface LongPressTarget extends Pick<
   MapMarkerProps,
