@@ -11,7 +11,7 @@ jest.mock('react-native-reanimated', () => ({
 
 test('the shimmer is off under reduced motion', () => {
   render(
-    <Skeleton baseColor="gray" highlightColor="white">
+    <Skeleton baseColor="#F1ECE4" highlightColor="#FAF8F4">
       <View />
     </Skeleton>,
   );

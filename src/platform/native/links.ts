@@ -3,9 +3,7 @@ import { Linking, Platform } from 'react-native';
 import type { Links } from '../types/system';
 
 export const links: Links = {
-  async getInitialUrl() {
-    return (await Linking.getInitialURL()) ?? null;
-  },
+  getInitialUrl: () => Linking.getInitialURL(),
 
   subscribeToUrls(onUrl) {
     const subscription = Linking.addEventListener('url', ({ url }) =>

@@ -52,6 +52,7 @@ export interface KeepAwake {
 
 export interface SkeletonProps {
   baseColor: string;
+  /** A hex, rgb or rgba value; colour names are rejected. */
   highlightColor: string;
   /** Plain `View` elements with explicit sizes; each leaf is drawn as a placeholder. */
   children: ReactElement;
