@@ -65,6 +65,8 @@ function runCodegen(platform, outputDirectory) {
     `--path=${projectRoot}`,
     `--targetPlatform=${platform}`,
     `--outputPath=${path.join(outputDirectory, 'codegen')}`,
+    // Keeps React Native's own artifacts out of node_modules.
+    '--forceOutputPath',
   ]);
   console.log(`${platform}: codegen succeeded`);
 }

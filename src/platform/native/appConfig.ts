@@ -1,19 +1,15 @@
-import { Platform } from 'react-native';
 import Config from 'react-native-config';
 
 import type { AppConfig } from '../types/system';
 
-function getDevelopmentApiUrl(): string {
-  // The Android emulator reaches the host's loopback interface at 10.0.2.2.
-  const host = Platform.OS === 'android' ? '10.0.2.2' : 'localhost';
-  return `http://${host}:3000`;
-}
+// `npm run android` forwards this port from the emulator or phone with `adb reverse`.
+const DEVELOPMENT_API_URL = 'http://localhost:3000';
 
 export function readAppConfig(isDevelopment: boolean): AppConfig {
   const apiUrl = (Config.API_URL ?? '').trim().replace(/\/+$/, '');
   if (isDevelopment) {
     return {
-      apiUrl: apiUrl || getDevelopmentApiUrl(),
+      apiUrl: apiUrl || DEVELOPMENT_API_URL,
       allowsMockedFixes: true,
     };
   }
