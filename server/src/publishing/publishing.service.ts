@@ -6,6 +6,7 @@ import type { PostKind } from '../database/tables.generated.js';
 import { DomainEvents } from '../domain-events/domain-events.js';
 import { ApiError } from '../errors/api-error.js';
 import { EventPostsService } from '../events/event-posts.service.js';
+import { SubmissionsService } from '../layers/submissions/submissions.service.js';
 import { MediaService } from '../media/media.service.js';
 import type { Post } from '../posts/post.schema.js';
 import { PostsService } from '../posts/posts.service.js';
@@ -20,6 +21,7 @@ export class PublishingService {
     private readonly posts: PostsService,
     private readonly media: MediaService,
     private readonly eventPosts: EventPostsService,
+    private readonly submissions: SubmissionsService,
     private readonly domainEvents: DomainEvents,
     private readonly database: Database,
     private readonly clock: Clock,
@@ -81,7 +83,7 @@ export class PublishingService {
     input: PostCreation,
     kind: PostKind,
   ): Promise<void> {
-    const { id, fix, eventId } = input;
+    const { id, fix, eventId, layerId } = input;
     if (eventId) {
       await this.eventPosts.assertCanPost({
         eventId,
@@ -103,6 +105,9 @@ export class PublishingService {
       ...fix,
       createdAt: this.clock.now(),
     });
+    if (layerId) {
+      await this.submissions.submitPost(layerId, id, authorId);
+    }
     await this.domainEvents.publish('post.created', { postId: id });
   }
 }

@@ -31,14 +31,15 @@ export function verifyFix(fix: Fix, now: Date, upload?: UploadInterval): void {
       `fix.accuracyM is ${fix.accuracyM}; the maximum is ${LIMITS.maxFixAccuracyM}`,
     );
   }
-  const exemptMs = upload ? getExemptMs(fix.fixAt, upload) : 0;
-  const ageSec = (now.getTime() - fix.fixAt.getTime() - exemptMs) / SECOND_MS;
-  if (ageSec < -MAX_CLOCK_SKEW_SEC) {
+  const leadSec = (fix.fixAt.getTime() - now.getTime()) / SECOND_MS;
+  if (leadSec > MAX_CLOCK_SKEW_SEC) {
     throw new ApiError(
       'fix_invalid',
-      `fix.fixAt is ${Math.ceil(-ageSec)} s in the future; the maximum is ${MAX_CLOCK_SKEW_SEC} s`,
+      `fix.fixAt is ${Math.ceil(leadSec)} s in the future; the maximum is ${MAX_CLOCK_SKEW_SEC} s`,
     );
   }
+  const exemptMs = upload ? getExemptMs(fix.fixAt, upload) : 0;
+  const ageSec = (now.getTime() - fix.fixAt.getTime() - exemptMs) / SECOND_MS;
   if (ageSec > LIMITS.maxFixAgeAtUploadSec) {
     throw new ApiError(
       'fix_stale',
