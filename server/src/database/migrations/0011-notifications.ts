@@ -42,7 +42,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     -- A copy of the app that displays notifications. Signing out removes it.
     CREATE TABLE installations (
       session_id uuid PRIMARY KEY REFERENCES sessions ON DELETE CASCADE,
-      token text NOT NULL UNIQUE,
+      token text NOT NULL,
       registered_at timestamptz(3) NOT NULL
     );
 
