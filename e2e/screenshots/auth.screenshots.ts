@@ -1,8 +1,14 @@
-import { createUniqueEmail, createUniqueHandle, readSignInCode } from '../support/api';
+import {
+  createUniqueEmail,
+  createUniqueHandle,
+  readSignInCode,
+} from '../support/api';
 import { captureScreen, expect, test } from '../support/screenshots';
 
 test('onboarding', async ({ openDevice }) => {
-  const { page } = await openDevice({ permissions: { location: 'requestable' } });
+  const { page } = await openDevice({
+    permissions: { location: 'requestable' },
+  });
   const email = createUniqueEmail();
   await expect(page.getByLabel('Email address')).toBeVisible();
   await captureScreen(page, 'auth/sign-in');
@@ -13,7 +19,9 @@ test('onboarding', async ({ openDevice }) => {
   await captureScreen(page, 'auth/code');
 
   const code = await readSignInCode(email);
-  await page.getByLabel('Sign-in code').fill(code === '000000' ? '111111' : '000000');
+  await page
+    .getByLabel('Sign-in code')
+    .fill(code === '000000' ? '111111' : '000000');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'auth/code-wrong');
 
@@ -23,7 +31,9 @@ test('onboarding', async ({ openDevice }) => {
   await captureScreen(page, 'auth/handle');
 
   await page.getByRole('button', { name: 'Continue' }).click();
-  await expect(page.getByRole('button', { name: 'Allow location' })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Allow location' }),
+  ).toBeVisible();
   await captureScreen(page, 'auth/location');
 
   await page.getByRole('button', { name: 'Not now' }).click();

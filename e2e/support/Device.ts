@@ -85,6 +85,15 @@ export class Device {
     );
   }
 
+  /** Waits until AsyncStorage holds `text`. The query cache is written up to a second late. */
+  async waitUntilStored(text: string): Promise<void> {
+    await this.page.waitForFunction(
+      expectedText => JSON.stringify(localStorage).includes(expectedText),
+      text,
+      { polling: 100 },
+    );
+  }
+
   listFilePaths(): Promise<string[]> {
     return this.page.evaluate(() => window.device.listFilePaths());
   }
