@@ -5,7 +5,6 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { SessionProvider } from './src/auth/SessionProvider';
 import { OverlayHost } from './src/components/common/OverlayHost';
-import { CrashBoundary } from './src/components/layout/CrashBoundary';
 import { i18n } from './src/i18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { PlatformContext } from './src/platform/PlatformContext';
@@ -18,10 +17,8 @@ export default function App({ platform }: { platform: PlatformServices }) {
         <PlatformContext value={platform}>
           <I18nextProvider i18n={i18n}>
             <SessionProvider>
-              <CrashBoundary>
-                <RootNavigator />
-                <OverlayHost />
-              </CrashBoundary>
+              <RootNavigator />
+              <OverlayHost />
             </SessionProvider>
           </I18nextProvider>
         </PlatformContext>

@@ -24,6 +24,11 @@ export class ApiError extends Error {
   }
 }
 
+/** True when the item is gone, or hidden from the viewer. */
+export function isNotFoundError(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 404;
+}
+
 export function hasErrorCode(
   error: unknown,
   ...codes: ApiErrorCode[]

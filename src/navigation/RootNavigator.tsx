@@ -1,5 +1,6 @@
 import { AccountQueryProvider } from '../api/AccountQueryProvider';
 import { useSession } from '../auth/SessionContext';
+import { CrashBoundary } from '../components/layout/CrashBoundary';
 import { CodeEntryScreen } from '../screens/auth/CodeEntryScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SplashScreen } from '../screens/auth/SplashScreen';
@@ -18,14 +19,16 @@ export function RootNavigator() {
   const token = state.status === 'signedIn' ? state.token : null;
   return (
     <AccountQueryProvider key={token} token={token}>
-      {state.status === 'signedOut' ? (
-        <NavigationFrame>
-          <Stack.Screen name="SignIn" component={SignInScreen} />
-          <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
-        </NavigationFrame>
-      ) : (
-        <SignedInApp token={state.token} initialUser={state.initialUser} />
-      )}
+      <CrashBoundary>
+        {state.status === 'signedOut' ? (
+          <NavigationFrame>
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
+          </NavigationFrame>
+        ) : (
+          <SignedInApp token={state.token} initialUser={state.initialUser} />
+        )}
+      </CrashBoundary>
     </AccountQueryProvider>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ApiError } from '../../api/ApiError';
+import { isNotFoundError } from '../../api/ApiError';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { EmptyState } from './EmptyState';
 
@@ -14,7 +14,7 @@ export function ErrorState({ error, onRetry }: ErrorStateProps) {
   const { t } = useTranslation();
   const message = getErrorMessage(error);
 
-  if (error instanceof ApiError && error.status === 404) {
+  if (isNotFoundError(error)) {
     return (
       <EmptyState
         icon="eye-off-outline"

@@ -8,6 +8,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
+import { isNotFoundError } from '../../api/ApiError';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTheme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
@@ -82,7 +83,7 @@ export function PagedList<Item>({
   return (
     <FlashList
       {...listProps}
-      data={query.data}
+      data={isNotFoundError(query.error) ? undefined : query.data}
       keyExtractor={getKey}
       numColumns={columnCount}
       renderItem={({ item, index }) => (

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ApiError } from '../../api/ApiError';
+import { isNotFoundError } from '../../api/ApiError';
 import { spacing } from '../../styles/tokens';
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
@@ -25,10 +25,9 @@ export function QueryState<Data>({
   children,
 }: QueryStateProps<Data>) {
   const { t } = useTranslation();
-  // Cached data outlives a failed refresh, unless the server says that the viewer has lost access.
-  const isGone = query.error instanceof ApiError && query.error.status === 404;
 
-  if (query.data !== undefined && !isGone) {
+  // Cached data outlives a failed refresh, unless the server says that the viewer has lost access.
+  if (query.data !== undefined && !isNotFoundError(query.error)) {
     return children(query.data);
   }
   if (query.fetchStatus === 'paused') {

@@ -5,6 +5,7 @@ import { Button } from './Button';
 import { PermissionDeniedState } from './PermissionDeniedState';
 import { SearchField } from './SearchField';
 import { SegmentedControl } from './SegmentedControl';
+import { SwitchRow } from './SwitchRow';
 import { TextField } from './TextField';
 
 const FAMILY_EMOJI = '👨‍👩‍👧‍👦';
@@ -67,6 +68,15 @@ it('exposes the selected segment', async () => {
   expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(
     'Global',
   );
+});
+
+it('flips a switch from anywhere in its row', async () => {
+  const onChange = jest.fn();
+  const { user } = await renderComponent(
+    <SwitchRow title="Approve followers" value={false} onChange={onChange} />,
+  );
+  await user.press(screen.getByRole('switch', { name: 'Approve followers' }));
+  expect(onChange).toHaveBeenCalledWith(true);
 });
 
 it('links a denied permission to Settings', async () => {

@@ -8,6 +8,9 @@ import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import { ThemedMap } from './ThemedMap';
 
+/** Lowers the centre, so that a pin standing on it appears centred. */
+const PIN_PADDING: MapPadding = { top: 52, right: 0, bottom: 0, left: 0 };
+
 interface MiniMapProps {
   center: Coordinate;
   zoom?: number;
@@ -29,7 +32,7 @@ export function MiniMap({
   label,
   title,
   detail,
-  padding,
+  padding = PIN_PADDING,
   onPress,
   style,
   children,

@@ -115,8 +115,8 @@ export const common = {
 } as const;
 
 export const commonErrors = {
-  network: 'We can’t reach Hereabouts. Check your connection and try again.',
-  timeout: 'That took too long. Check your connection and try again.',
+  network: 'We can’t reach Hereabouts. Check your connection.',
+  timeout: 'That took too long. Check your connection.',
   invalid_request:
     'Something you entered can’t be used. Check it and try again.',
   forbidden: 'You don’t have permission to do that.',

@@ -38,8 +38,8 @@ export function CodeField({ code, error, onChange }: CodeFieldProps) {
               key={index}
               style={[
                 styles.cell,
-                error !== null && styles.invalidCell,
                 isFocused && index === code.length && styles.activeCell,
+                error !== null && styles.invalidCell,
               ]}
             >
               <AppText
@@ -74,7 +74,7 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   cells: { flexDirection: 'row', gap: spacing.sm },
   cell: {
     flex: 1,
-    minHeight: 62,
+    minHeight: 58,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1.5,
