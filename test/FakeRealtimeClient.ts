@@ -7,7 +7,9 @@ type Listener = (payload: unknown) => void;
 export class FakeRealtimeClient implements RealtimeClient {
   readonly emittedEvents: { event: string; payload: unknown }[] = [];
   /** Produces the acknowledgement of each emitted event. It may throw an `ApiError`. */
-  acknowledge: (event: string, payload: unknown) => unknown = () => ({});
+  acknowledge: (event: string, payload: unknown) => unknown = () => ({
+    ok: true,
+  });
   private readonly subscriptions = new Set<{
     event: string;
     listener: Listener;

@@ -26,11 +26,12 @@ export interface RealtimeConnection extends RealtimeClient {
 
 function isRefusal(
   acknowledgement: unknown,
-): acknowledgement is { error: Schemas['ErrorBody'] } {
+): acknowledgement is Schemas['ErrorBody'] {
   return (
     typeof acknowledgement === 'object' &&
     acknowledgement !== null &&
-    'error' in acknowledgement
+    'ok' in acknowledgement &&
+    acknowledgement.ok === false
   );
 }
 
@@ -72,7 +73,7 @@ export function createRealtimeConnection(
         );
       });
     if (isRefusal(acknowledgement)) {
-      const { code, message, retryAfterSec } = acknowledgement.error;
+      const { code, message, retryAfterSec } = acknowledgement;
       throw new ApiError(code, message, null, retryAfterSec);
     }
     return acknowledgement;
