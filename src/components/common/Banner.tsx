@@ -48,20 +48,23 @@ export function Banner({
     >
       <Icon name={icon} size={18} color={content} />
       <View accessible role={isAlert ? 'alert' : undefined} style={styles.text}>
-        <AppText variant="label" color={content}>
-          {title}
-        </AppText>
+        <View style={styles.titleRow}>
+          <AppText variant="label" color={content} style={styles.title}>
+            {title}
+          </AppText>
+          {Boolean(detail) && (
+            <AppText variant="metadata" color={content}>
+              {detail}
+            </AppText>
+          )}
+        </View>
         {Boolean(message) && (
           <AppText variant="metadata" color={content}>
             {message}
           </AppText>
         )}
       </View>
-      {Boolean(detail) && (
-        <AppText variant="metadata" color={content}>
-          {detail}
-        </AppText>
-      )}
+
       {action && <InlineAction {...action} color={content} />}
     </View>
   );
@@ -77,4 +80,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   text: { flex: 1, gap: 2, paddingVertical: 10 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
 });

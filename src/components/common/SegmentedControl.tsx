@@ -54,6 +54,7 @@ export function SegmentedControl<Value extends string>({
               variant="chip"
               color={color}
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               style={styles.label}
             >
