@@ -1,4 +1,16 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { EventsModule } from '../events/events.module.js';
+import { PostsModule } from '../posts/posts.module.js';
+import { UsersModule } from '../users/users.module.js';
+import { AssociationFilesController } from './association-files.controller.js';
+import { FallbackPagesController } from './fallback-pages.controller.js';
+import { SharingRepository } from './sharing.repository.js';
+import { SharingService } from './sharing.service.js';
+
+@Module({
+  imports: [EventsModule, PostsModule, UsersModule],
+  controllers: [AssociationFilesController, FallbackPagesController],
+  providers: [SharingRepository, SharingService],
+})
 export class SharingModule {}

@@ -63,3 +63,17 @@ export async function createTestAttendee(
   await insertAttendance(server, event, user, state);
   return user;
 }
+
+export async function listEventNotificationTypes(
+  server: TestServer,
+  event: { id: string },
+  recipient: TestUser,
+): Promise<string[]> {
+  const rows = await server.database.query
+    .selectFrom('notifications')
+    .select('type')
+    .where('eventId', '=', event.id)
+    .where('recipientId', '=', recipient.id)
+    .execute();
+  return rows.map(row => row.type);
+}
