@@ -1,6 +1,59 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/common/clock.js';
+import { AttendeesService } from '../../src/events/attendees.service.js';
+import { EventInvitesService } from '../../src/events/event-invites.service.js';
+import type { EventDetails } from '../../src/events/event.schema.js';
+import { EventsService } from '../../src/events/events.service.js';
+import { SEEDED_EVENTS, type SeededEvent } from './events/seeded-events.js';
 import type { SeedContext } from './seed-context.js';
 
-export function seedEvents(context: SeedContext): Promise<void> {
-  context.clock.resumeSystemTime();
-  return Promise.resolve();
+export { KITE_EVENT_ID, KITE_EVENT_PIN } from './events/seeded-events.js';
+
+const LONGITUDE_DEGREES_PER_HOUR = 15;
+
+function getStartMs({ start, fields }: SeededEvent, nowMs: number): number {
+  if ('hourOffset' in start) {
+    return (Math.floor(nowMs / HOUR_MS) + start.hourOffset) * HOUR_MS;
+  }
+  const utcOffsetHours = Math.round(fields.lng / LONGITUDE_DEGREES_PER_HOUR);
+  const dayStartMs = (Math.floor(nowMs / DAY_MS) + start.dayOffset) * DAY_MS;
+  return dayStartMs + (start.localHour - utcOffsetHours) * HOUR_MS;
+}
+
+async function seedAttendees(
+  { app, clock, userIds }: SeedContext,
+  { id, inviteToken }: EventDetails,
+  { attendees }: SeededEvent,
+): Promise<void> {
+  for (const handle of attendees) {
+    clock.advanceBy(40 * MINUTE_MS);
+    if (inviteToken) {
+      await app
+        .get(EventInvitesService)
+        .redeemInvite(id, userIds[handle], inviteToken);
+    }
+    await app.get(AttendeesService).joinEvent(id, userIds[handle]);
+  }
+}
+
+export async function seedEvents(context: SeedContext): Promise<void> {
+  const { app, clock, userIds } = context;
+  const events = app.get(EventsService);
+  const nowMs = clock.now().getTime();
+  for (const seededEvent of SEEDED_EVENTS) {
+    const { organizer, fields, durationHours, isCancelled } = seededEvent;
+    const startMs = getStartMs(seededEvent, nowMs);
+    clock.setTime(new Date(Math.min(startMs, nowMs) - DAY_MS));
+    const event = await events.createEvent(userIds[organizer], {
+      ...fields,
+      startAt: new Date(startMs),
+      endAt:
+        durationHours === null
+          ? null
+          : new Date(startMs + durationHours * HOUR_MS),
+    });
+    await seedAttendees(context, event, seededEvent);
+    if (isCancelled) {
+      await events.cancelEvent(event.id, userIds[organizer]);
+    }
+  }
 }

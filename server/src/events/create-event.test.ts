@@ -32,7 +32,7 @@ describe('POST /events', () => {
       isOrganizer: true,
       attendanceState: 'joined',
       attendeeCount: 1,
-      shareUrl: `${server.url}/e/${response.body.id}`,
+      inviteToken: null,
     });
   });
 

@@ -3,10 +3,10 @@ import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database.js';
 import { DomainEvents } from '../domain-events/domain-events.js';
 import { EventAccess } from './event-access.js';
-import { EventLinks } from './event-links.js';
 import type { EventDetails } from './event.schema.js';
 import { EventsRepository } from './events.repository.js';
 import { EventsService } from './events.service.js';
+import { InviteTokens } from './invite-tokens.js';
 
 @Injectable()
 export class EventInvitesService {
@@ -14,7 +14,7 @@ export class EventInvitesService {
     private readonly repository: EventsRepository,
     private readonly events: EventsService,
     private readonly access: EventAccess,
-    private readonly links: EventLinks,
+    private readonly inviteTokens: InviteTokens,
     private readonly domainEvents: DomainEvents,
     private readonly database: Database,
   ) {}
@@ -27,7 +27,7 @@ export class EventInvitesService {
   ): Promise<EventDetails> {
     return this.database.runInTransaction(async () => {
       const event = await this.repository.lockEvent(eventId);
-      if (event && this.links.verifyInviteToken(event, token)) {
+      if (event && this.inviteTokens.verifyToken(event, token)) {
         await this.repository.insertInvitee(eventId, viewerId);
       }
       return this.events.getEvent(eventId, viewerId);

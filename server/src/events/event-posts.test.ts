@@ -135,6 +135,14 @@ describe("an event's posts", () => {
     expect((await organizer.api.get(`${path}/posts`)).body.items).toEqual([]);
   });
 
+  it('give the event a cover only where they are visible', async () => {
+    const { author, path } = await createEventWithPost({
+      visibility: 'followers',
+    });
+    expect((await author.api.get(path)).body.cover).not.toBeNull();
+    expect((await organizer.api.get(path)).body.cover).toBeNull();
+  });
+
   it("omit a blocked author's", async () => {
     const { author, path } = await createEventWithPost();
     const viewer = await createTestUser(server);

@@ -1,30 +1,45 @@
 import { Injectable } from '@nestjs/common';
 
 import { buildPage, type Page } from '../common/pagination.js';
+import { MediaUrls } from '../media/media-urls.js';
 import { UserMapper } from '../users/user.mapper.js';
-import { EventLinks } from './event-links.js';
 import type { EventRow } from './event.query.js';
 import type { EventDetails } from './event.schema.js';
+import { InviteTokens } from './invite-tokens.js';
 
 @Injectable()
 export class EventMapper {
   constructor(
-    private readonly links: EventLinks,
+    private readonly inviteTokens: InviteTokens,
+    private readonly mediaUrls: MediaUrls,
     private readonly userMapper: UserMapper,
   ) {}
 
   toEvent(row: EventRow, viewerId: string): EventDetails {
+    const isOrganizer = row.organizerId === viewerId;
     return {
       ...row,
       organizer:
         row.organizer && this.userMapper.toUserSummary(row.organizer, viewerId),
       startAt: row.startAt.toISOString(),
       endAt: row.endAt?.toISOString() ?? null,
-      isOrganizer: row.organizerId === viewerId,
+      isOrganizer,
       attendeePreview: row.attendeePreview.map(user =>
         this.userMapper.toUserSummary(user, viewerId),
       ),
-      shareUrl: this.links.buildShareUrl(row, viewerId),
+      cover: row.cover && {
+        thumbUrl: this.mediaUrls.buildUrl(
+          row.cover.mediaId,
+          'thumbnail',
+          viewerId,
+        ),
+        thumbhash: row.cover.thumbhash,
+      },
+      // Only the organizer gets it: otherwise any attendee could undo a revocation.
+      inviteToken:
+        isOrganizer && row.visibility !== 'public'
+          ? this.inviteTokens.createToken(row)
+          : null,
     };
   }
 

@@ -15,6 +15,7 @@ import {
   isEventVisible,
   selectEventCutoff,
 } from '../visibility/event-visibility.js';
+import { isPostVisible } from '../visibility/post-visibility.js';
 import { isNotBlocked } from '../visibility/relations.js';
 import { selectEventState } from './event-expressions.js';
 
@@ -60,6 +61,24 @@ function selectAttendeePreview(viewerId: string): RawBuilder<UserSummaryRow[]> {
   ))`;
 }
 
+interface CoverRow {
+  mediaId: string;
+  thumbhash: string;
+}
+
+function selectCover(viewerId: string): RawBuilder<CoverRow | null> {
+  return sql<CoverRow | null>`(
+    SELECT json_build_object('mediaId', media.id, 'thumbhash', media.thumbhash)
+    FROM posts JOIN media ON media.id = posts.media_id
+    WHERE posts.event_id = events.id
+      AND posts.created_at <= ${selectEventCutoff(viewerId)}
+      AND media.thumbhash IS NOT NULL
+      AND ${isPostVisible(viewerId)}
+    ORDER BY posts.created_at DESC
+    LIMIT 1
+  )`;
+}
+
 /** Selects what `EventMapper` needs, from the events that the viewer may see. */
 export function selectVisibleEvents(
   query: Kysely<DB>,
@@ -96,6 +115,7 @@ export function selectVisibleEvents(
         .as('organizer'),
       selectAttendeeCount(viewerId).as('attendeeCount'),
       selectAttendeePreview(viewerId).as('attendeePreview'),
+      selectCover(viewerId).as('cover'),
     ])
     .where(isEventVisible(viewerId));
 }

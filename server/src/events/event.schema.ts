@@ -41,11 +41,15 @@ export const eventSchema = z
       .describe('Null when the viewer has never joined.'),
     attendeeCount: z.int(),
     attendeePreview: z.array(userSummarySchema),
-    shareUrl: z
+    cover: z
+      .object({ thumbUrl: z.string(), thumbhash: z.string() })
+      .nullable()
+      .describe('From the newest post that the viewer may see.'),
+    inviteToken: z
       .string()
       .nullable()
       .describe(
-        'Holds the invite token for the organizer of a restricted event. Null for anyone else at a private event.',
+        'For the organizer of a followers or private event. The link is `/e/{id}?invite={inviteToken}`.',
       ),
   })
   .meta({ id: 'Event' });

@@ -8,7 +8,6 @@ import { AttendeesRepository } from './attendees.repository.js';
 import { AttendeesService } from './attendees.service.js';
 import { EventAccess } from './event-access.js';
 import { EventInvitesService } from './event-invites.service.js';
-import { EventLinks } from './event-links.js';
 import { EventListsRepository } from './event-lists.repository.js';
 import { EventListsService } from './event-lists.service.js';
 import { EventPostsController } from './event-posts.controller.js';
@@ -18,6 +17,7 @@ import { EventMapper } from './event.mapper.js';
 import { EventsController } from './events.controller.js';
 import { EventsRepository } from './events.repository.js';
 import { EventsService } from './events.service.js';
+import { InviteTokens } from './invite-tokens.js';
 
 @Module({
   imports: [NotificationsModule, PostsModule, UsersModule],
@@ -27,7 +27,6 @@ import { EventsService } from './events.service.js';
     AttendeesService,
     EventAccess,
     EventInvitesService,
-    EventLinks,
     EventListsRepository,
     EventListsService,
     EventMapper,
@@ -35,6 +34,7 @@ import { EventsService } from './events.service.js';
     EventPostsService,
     EventsRepository,
     EventsService,
+    InviteTokens,
   ],
   exports: [EventPostsService, EventsService],
 })

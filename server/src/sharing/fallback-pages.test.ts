@@ -3,7 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
 import { insertEvent } from '../../test/factories/events.js';
-import { insertLayer, insertSubmission } from '../../test/factories/layers.js';
+import {
+  createTestLayer,
+  postSubmission,
+} from '../../test/factories/layers.js';
 import { insertPost } from '../../test/factories/posts.js';
 import { createTestUser } from '../../test/factories/users.js';
 import { startTestServer } from '../../test/test-server.js';
@@ -83,9 +86,9 @@ describe('the event page', () => {
 
   it('passes the invite token to the app and to nobody else', async () => {
     const { id } = await insertEvent(server, author, { visibility: 'private' });
-    const { shareUrl } = (await author.api.get(`/events/${id}`)).body;
-    const { pathname, search } = new URL(shareUrl);
-    const response = await server.anonymous.get(pathname + search);
+    const { inviteToken } = (await author.api.get(`/events/${id}`)).body;
+    const search = `?invite=${inviteToken}`;
+    const response = await server.anonymous.get(`/e/${id}${search}`);
     expect(response.text).toContain(`href="hereabouts://e/${id}${search}"`);
     expect(response.text.split(search)).toHaveLength(2);
     expect(response.text).not.toContain('A test event');
@@ -95,15 +98,15 @@ describe('the event page', () => {
 
 describe('the Layer page', () => {
   it('shows approved public posts only', async () => {
-    const layer = await insertLayer(server, author);
+    const layer = await createTestLayer(author, { approvalMode: 'manual' });
+    const submitter = await createTestUser(server);
     const approvedPost = await insertPost(server, author);
-    const pendingPost = await insertPost(server, author);
     const privatePost = await insertPost(server, author, {
       visibility: 'private',
     });
-    await insertSubmission(server, layer, approvedPost, 'approved');
-    await insertSubmission(server, layer, pendingPost, 'pending');
-    await insertSubmission(server, layer, privatePost, 'approved');
+    await postSubmission(author, layer, approvedPost);
+    await postSubmission(author, layer, privatePost);
+    await postSubmission(submitter, layer, await insertPost(server, submitter));
     const { text } = await fetchPage('l', layer.id);
     expect(text.match(/href="\/p\/[^"]+"/g)).toEqual([
       `href="/p/${approvedPost.id}"`,
@@ -158,7 +161,7 @@ describe('user text', () => {
     [
       'l',
       async () =>
-        (await insertLayer(server, author, { name: MARKUP, rules: MARKUP })).id,
+        (await createTestLayer(author, { name: MARKUP, rules: MARKUP })).id,
     ],
     [
       'u',

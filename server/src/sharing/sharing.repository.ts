@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 
 import { Database } from '../database/database.js';
 import { type PostRow, selectVisiblePosts } from '../posts/post.query.js';
+import { isLayerVisible } from '../visibility/layer-visibility.js';
 import { ANONYMOUS_VIEWER_ID } from '../visibility/relations.js';
 
 const GRID_POST_COUNT = 6;
@@ -16,6 +17,7 @@ export class SharingRepository {
       .selectFrom('layers')
       .select(['name', 'type', 'rules'])
       .where('id', '=', id)
+      .where(isLayerVisible(ANONYMOUS_VIEWER_ID))
       .executeTakeFirst();
   }
 
