@@ -1,6 +1,7 @@
 import type { DynamicModule } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
+import { IoAdapter } from '@nestjs/platform-socket.io';
 import compression from 'compression';
 import helmet from 'helmet';
 
@@ -13,6 +14,7 @@ import {
   createRequestLogger,
   createRootLogger,
 } from './logging/logging.js';
+import { SOCKET_ADAPTER_OPTIONS } from './realtime/socket-options.js';
 
 /** Large enough for a Layer boundary with the maximum number of vertices. */
 const MAX_JSON_BODY_SIZE = '1mb';
@@ -40,5 +42,6 @@ export async function createApplication(
   app.use(compression());
   app.useBodyParser('json', { limit: MAX_JSON_BODY_SIZE });
   app.getHttpServer().requestTimeout = LIMITS.uploadTimeoutSec * SECOND_MS;
+  app.useWebSocketAdapter(new IoAdapter(app, SOCKET_ADAPTER_OPTIONS));
   return app;
 }

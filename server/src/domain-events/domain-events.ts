@@ -27,16 +27,24 @@ export interface DomainEventMap {
 
 type DomainEventName = keyof DomainEventMap;
 
+type Listener<Name extends DomainEventName> = (
+  payload: DomainEventMap[Name],
+) => Promise<void>;
+
 @Injectable()
 export class DomainEvents {
   constructor(private readonly emitter: EventEmitter2) {}
 
-  /** Runs the listeners in the caller's transaction. A listener's error fails the caller. */
+  /** Runs the listeners in turn, in the caller's transaction. A listener's error fails the caller. */
   async publish<Name extends DomainEventName>(
     name: Name,
     payload: DomainEventMap[Name],
   ): Promise<void> {
-    await this.emitter.emitAsync(name, payload);
+    // `emitAsync` would run them concurrently, on the transaction's one connection.
+    const listeners = this.emitter.listeners(name) as Listener<Name>[];
+    for (const listener of [...listeners]) {
+      await listener(payload);
+    }
   }
 }
 
