@@ -1,4 +1,3 @@
-import { GRANTED_PERMISSIONS } from '../dev/device/deviceState';
 import { createUniqueEmail, createUniqueHandle } from './support/api';
 import { expect, test } from './support/fixtures';
 import {
@@ -38,7 +37,7 @@ test('a returning user is not asked for a handle', async ({
   account,
   openDevice,
 }) => {
-  const { page } = await openDevice({ permissions: GRANTED_PERMISSIONS });
+  const { page } = await openDevice({ permissions: { location: 'granted' } });
   await signInWithEmail(page, account.email);
 
   await expect(getMapTab(page)).toBeVisible();
@@ -83,7 +82,7 @@ test('Google signs in to the existing account with the same address', async ({
 }) => {
   const { page } = await openDevice({
     googleEmail: account.email,
-    permissions: GRANTED_PERMISSIONS,
+    permissions: { location: 'granted' },
   });
   await page.getByRole('button', { name: 'Continue with Google' }).click();
 
@@ -120,7 +119,7 @@ test('a session survives a restart without a connection', async ({
   account,
   openDevice,
 }) => {
-  const device = await openDevice({ permissions: GRANTED_PERMISSIONS });
+  const device = await openDevice({ permissions: { location: 'granted' } });
   await signInWithEmail(device.page, account.email);
   await device.waitUntilStored(account.handle);
 

@@ -16,7 +16,8 @@ import { collectErrors } from './collectErrors';
 import { Device } from './Device';
 import { allocateLocation } from './testLocations';
 
-interface DeviceOptions extends Partial<DeviceState> {
+interface DeviceOptions extends Partial<Omit<DeviceState, 'permissions'>> {
+  permissions?: Partial<DeviceState['permissions']>;
   /** Signs the phone in and grants its permissions. Without it, the phone is a fresh install. */
   account?: Account;
   /** The deep link that launches the app. */
@@ -50,24 +51,29 @@ export const test = baseTest.extend<Fixtures>({
     const contexts: BrowserContext[] = [];
     const errors: string[] = [];
 
-    await provide(async ({ account, link, ...stateOverrides } = {}) => {
-      const context = await browser.newContext({
-        storageState: buildStorageState(baseURL ?? '', {
-          ...FRESH_INSTALL_STATE,
-          ...(account && {
-            sessionToken: account.token,
-            permissions: GRANTED_PERMISSIONS,
+    await provide(
+      async ({ account, link, permissions, ...stateOverrides } = {}) => {
+        const context = await browser.newContext({
+          storageState: buildStorageState(baseURL ?? '', {
+            ...FRESH_INSTALL_STATE,
+            sessionToken: account?.token ?? null,
+            permissions: {
+              ...(account
+                ? GRANTED_PERMISSIONS
+                : FRESH_INSTALL_STATE.permissions),
+              ...permissions,
+            },
+            position: location,
+            ...stateOverrides,
           }),
-          position: location,
-          ...stateOverrides,
-        }),
-      });
-      contexts.push(context);
-      collectErrors(context, errors);
-      const device = new Device(await context.newPage());
-      await device.launchApp(link);
-      return device;
-    });
+        });
+        contexts.push(context);
+        collectErrors(context, errors);
+        const device = new Device(await context.newPage());
+        await device.launchApp(link);
+        return device;
+      },
+    );
 
     await Promise.all(contexts.map(context => context.close()));
     expect(errors, 'console errors and uncaught exceptions').toEqual([]);
