@@ -1,10 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 
 import { HOUR_MS } from '../../src/common/clock.js';
+import type { Coordinate } from '../../src/common/common.schemas.js';
 import { AvatarsService } from '../../src/media/avatars.service.js';
 import { Ffmpeg } from '../../src/media/ffmpeg/ffmpeg.js';
 import { withTemporaryDirectory } from '../../src/media/temporary-directory.js';
 import { UploadsService } from '../../src/media/uploads.service.js';
+import type { Post } from '../../src/posts/post.schema.js';
 import { PublishingService } from '../../src/publishing/publishing.service.js';
 import { TEST_LOGINS, type TestHandle } from '../test-logins.js';
 import {
@@ -100,4 +103,30 @@ export async function seedPosts(context: SeedContext): Promise<void> {
       fix: { lat, lng, accuracyM, fixAt: clock.now() },
     });
   }
+}
+
+interface PhotoPostOptions extends Coordinate {
+  author: TestHandle;
+  photoName: string;
+  caption: string;
+  placeName?: string;
+  eventId?: string;
+}
+
+/** Creates one more public photo post at the clock's time, for the later seed steps. */
+export async function createPhotoPost(
+  context: SeedContext,
+  { author, photoName, lat, lng, ...fields }: PhotoPostOptions,
+): Promise<Post> {
+  const { app, clock, userIds } = context;
+  const mediaId = await uploadFile(context, author, filePath =>
+    writePhoto(photoName, 1, filePath),
+  );
+  return app.get(PublishingService).createPost(userIds[author], {
+    ...fields,
+    id: randomUUID(),
+    mediaId,
+    visibility: 'public',
+    fix: { lat, lng, accuracyM: 8, fixAt: clock.now() },
+  });
 }

@@ -2,7 +2,10 @@ import { type InferResult, type Kysely, sql } from 'kysely';
 
 import type { DB } from '../database/tables.generated.js';
 import { selectUserSummary } from '../users/user-summary.query.js';
-import { isEventVisible } from '../visibility/event-visibility.js';
+import {
+  isEventVisible,
+  selectEventCutoff,
+} from '../visibility/event-visibility.js';
 import { isPostVisible } from '../visibility/post-visibility.js';
 
 /** Selects what `PostMapper` needs, from all posts. The caller must add an access condition. */
@@ -36,6 +39,7 @@ export function selectUnfilteredPosts(query: Kysely<DB>, viewerId: string) {
       sql<string | null>`(
         SELECT events.id FROM events
         WHERE events.id = posts.event_id AND ${isEventVisible(viewerId)}
+          AND posts.created_at <= ${selectEventCutoff(viewerId)}
       )`.as('eventId'),
       sql<boolean>`EXISTS (
         SELECT FROM saved_spots AS viewer_saves
