@@ -94,7 +94,7 @@ async function handleRequest(
   };
   handler.requests.push(request);
   try {
-    const body: unknown = await handler.getReply(request as never);
+    const body = await handler.getReply(request as never);
     return { data: body, status: 200, statusText: '', headers: {}, config };
   } catch (error) {
     throw error instanceof ApiError ? toAxiosError(error, config) : error;

@@ -1,7 +1,11 @@
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import {
+  persistQueryClientSave,
+  PersistQueryClientProvider,
+} from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { usePlatform } from '../platform/PlatformContext';
+import { logError } from '../utils/logError';
 import { hasToken } from './axiosInstance';
 import { createQueryClient } from './queryClient';
 import { createPersistOptions } from './queryPersistence';
@@ -28,6 +32,12 @@ export function AccountQueryProvider({
     <PersistQueryClientProvider
       client={queryClient}
       persistOptions={persistOptions}
+      // The account from sign-in enters the cache before the persister has subscribed to changes.
+      onSuccess={() =>
+        void persistQueryClientSave({ queryClient, ...persistOptions }).catch(
+          logError,
+        )
+      }
     >
       {children}
     </PersistQueryClientProvider>

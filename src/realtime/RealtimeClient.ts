@@ -26,7 +26,7 @@ export interface RealtimeConnection extends RealtimeClient {
 
 function isRefusal(
   acknowledgement: unknown,
-): acknowledgement is Schemas['ErrorBody'] {
+): acknowledgement is Schemas['SocketFailure'] {
   return (
     typeof acknowledgement === 'object' &&
     acknowledgement !== null &&
