@@ -2,6 +2,16 @@ import { type Kysely, sql } from 'kysely';
 
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
+    -- Set from the deletion request until the row is erased.
+    ALTER TABLE users ADD deletion_requested_at timestamptz(3);
+    CREATE INDEX ON users (deletion_requested_at) WHERE deletion_requested_at IS NOT NULL;
+
+    -- Every word follows a space, so that a search can match the start of any word.
+    ALTER TABLE users ADD search_text text
+      GENERATED ALWAYS AS (' ' || handle || ' ' || display_name) STORED;
+    CREATE INDEX ON users USING gin (fold_text(search_text) gin_trgm_ops);
+    CREATE INDEX ON users (handle COLLATE "C");
+
     CREATE TYPE follow_state AS ENUM ('pending', 'active');
 
     CREATE TABLE user_follows (
@@ -23,6 +33,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       CHECK (blocker_id <> blocked_id)
     );
     CREATE INDEX ON blocks (blocked_id, blocker_id);
+    CREATE INDEX ON blocks (blocker_id, created_at, blocked_id);
 
     CREATE TABLE saved_spots (
       user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -32,6 +43,20 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     CREATE INDEX ON saved_spots (user_id, created_at, post_id);
     CREATE INDEX ON saved_spots (post_id);
+
+    -- A trigger keeps posts.save_count right for cascading deletes too.
+    CREATE FUNCTION update_save_counts() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      UPDATE posts
+      SET save_count = save_count + CASE TG_OP WHEN 'INSERT' THEN row_count ELSE -row_count END
+      FROM (SELECT post_id, count(*) AS row_count FROM changed_saves GROUP BY post_id) AS changes
+      WHERE posts.id = changes.post_id;
+      RETURN NULL;
+    END $$;
+    CREATE TRIGGER increment_save_counts AFTER INSERT ON saved_spots
+      REFERENCING NEW TABLE AS changed_saves EXECUTE FUNCTION update_save_counts();
+    CREATE TRIGGER decrement_save_counts AFTER DELETE ON saved_spots
+      REFERENCING OLD TABLE AS changed_saves EXECUTE FUNCTION update_save_counts();
 
     CREATE TABLE privacy_zones (
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

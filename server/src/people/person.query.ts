@@ -1,0 +1,35 @@
+import { type InferResult, type Kysely, sql } from 'kysely';
+
+import type { DB } from '../database/tables.generated.js';
+import type { FollowState } from './people.schemas.js';
+
+/** True for a user who has finished signing up and is neither suspended nor being deleted. */
+export const isUserActive = sql<boolean>`(
+  users.handle IS NOT NULL AND users.suspended_at IS NULL
+)`;
+
+/** The base of every people list. It does not apply blocks. */
+export function selectPeople(query: Kysely<DB>, viewerId: string) {
+  return query
+    .selectFrom('users')
+    .select([
+      'users.id',
+      'users.handle',
+      'users.displayName',
+      'users.avatarMediaId',
+      sql<FollowState>`coalesce((
+        SELECT outgoing.state::text FROM user_follows AS outgoing
+        WHERE outgoing.follower_id = ${viewerId} AND outgoing.followee_id = users.id
+      ), 'none')`.as('followState'),
+      sql<boolean>`EXISTS (
+        SELECT FROM user_follows AS incoming
+        WHERE incoming.follower_id = users.id
+          AND incoming.followee_id = ${viewerId}
+          AND incoming.state = 'active'
+      )`.as('followsViewer'),
+    ])
+    .where(isUserActive)
+    .$narrowType<{ handle: string }>();
+}
+
+export type PersonRow = InferResult<ReturnType<typeof selectPeople>>[number];
