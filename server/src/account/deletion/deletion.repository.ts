@@ -1,0 +1,118 @@
+import { Injectable } from '@nestjs/common';
+import { type RawBuilder, sql } from 'kysely';
+
+import { Database } from '../../database/database.js';
+import { rowCount } from '../../database/expressions.js';
+import { isEventOpen } from '../../events/event-expressions.js';
+import type { DeletionSummary } from './deletion.schemas.js';
+
+const hasCoModerator = sql`EXISTS (
+  SELECT FROM layer_moderators WHERE layer_id = layers.id AND role = 'co' AND state = 'active'
+)`;
+
+function countRows(table: string, condition: RawBuilder<unknown>) {
+  return sql<number>`(SELECT ${rowCount} FROM ${sql.table(table)} WHERE ${condition})`;
+}
+
+@Injectable()
+export class DeletionRepository {
+  constructor(private readonly database: Database) {}
+
+  getSummary(userId: string, now: Date): Promise<DeletionSummary> {
+    return this.database.query
+      .selectNoFrom([
+        countRows('posts', sql`author_id = ${userId} AND status = 'active'`).as(
+          'postCount',
+        ),
+        countRows(
+          'chatMessages',
+          sql`sender_id = ${userId} AND NOT deleted`,
+        ).as('messageCount'),
+        countRows(
+          'userFollows',
+          sql`followee_id = ${userId} AND state = 'active'`,
+        ).as('followerCount'),
+        countRows(
+          'userFollows',
+          sql`follower_id = ${userId} AND state = 'active'`,
+        ).as('followingCount'),
+        countRows('savedSpots', sql`user_id = ${userId}`).as('savedSpotCount'),
+        countRows(
+          'layers',
+          sql`owner_id = ${userId} AND NOT ${hasCoModerator}`,
+        ).as('deletedLayerCount'),
+        countRows('layers', sql`owner_id = ${userId} AND ${hasCoModerator}`).as(
+          'transferredLayerCount',
+        ),
+        countRows(
+          'events',
+          sql`organizer_id = ${userId} AND removed_at IS NULL AND ${isEventOpen(now)}`,
+        ).as('openEventCount'),
+      ])
+      .executeTakeFirstOrThrow();
+  }
+
+  /** Also releases the address, so that its owner can sign up again before the erasure ends. */
+  async markForDeletion(
+    userId: string,
+    deletionRequestedAt: Date,
+  ): Promise<void> {
+    await this.database.query
+      .deleteFrom('emailCodes')
+      .using('users')
+      .whereRef('emailCodes.email', '=', 'users.email')
+      .where('users.id', '=', userId)
+      .execute();
+    await this.database.query
+      .updateTable('users')
+      .set({ deletionRequestedAt, email: `${userId}@deleted.invalid` })
+      .where('id', '=', userId)
+      .execute();
+  }
+
+  /** Returns a user who awaits erasure and whom no other process is erasing. */
+  async lockNextMarkedUserId(): Promise<string | undefined> {
+    const row = await this.database.query
+      .selectFrom('users')
+      .select('id')
+      .where('deletionRequestedAt', 'is not', null)
+      .orderBy('deletionRequestedAt')
+      .limit(1)
+      .forNoKeyUpdate()
+      .skipLocked()
+      .executeTakeFirst();
+    return row?.id;
+  }
+
+  async listPostIds(userId: string, limit: number): Promise<string[]> {
+    const rows = await this.database.query
+      .selectFrom('posts')
+      .select('id')
+      .where('authorId', '=', userId)
+      .limit(limit)
+      .execute();
+    return rows.map(row => row.id);
+  }
+
+  /** Returns the number of deleted rows. */
+  async deleteSaves(userId: string, limit: number): Promise<number> {
+    const batch = this.database.query
+      .selectFrom('savedSpots')
+      .select('postId')
+      .where('userId', '=', userId)
+      .limit(limit);
+    const { numDeletedRows } = await this.database.query
+      .deleteFrom('savedSpots')
+      .where('userId', '=', userId)
+      .where('postId', 'in', batch)
+      .executeTakeFirstOrThrow();
+    return Number(numDeletedRows);
+  }
+
+  async deleteUser(userId: string): Promise<void> {
+    await this.database.query
+      .deleteFrom('users')
+      .where('id', '=', userId)
+      .execute();
+  }
+}

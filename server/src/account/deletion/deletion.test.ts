@@ -1,0 +1,167 @@
+import { readdir } from 'node:fs/promises';
+
+import { sql } from 'kysely';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+
+import { createPopulatedAccount } from '../../../test/factories/accounts.js';
+import { getSaveCount } from '../../../test/factories/people.js';
+import { insertPost } from '../../../test/factories/posts.js';
+import {
+  createTestUser,
+  type TestUser,
+} from '../../../test/factories/users.js';
+import { startTestServer } from '../../../test/test-server.js';
+import { PostsService } from '../../posts/posts.service.js';
+import { UsersService } from '../../users/users.service.js';
+import { DeletionRepository } from './deletion.repository.js';
+import { DeletionService, ERASURE_BATCH_SIZE } from './deletion.service.js';
+
+const server = await startTestServer();
+
+/** Searches the text of every row of every table, the job queue's included. */
+async function listTablesMentioning({
+  id,
+  email,
+  handle,
+}: TestUser): Promise<string[]> {
+  const { rows: tables } = await sql<{ name: string }>`
+    SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_tables
+    WHERE schemaname NOT IN ('pg_catalog', 'information_schema') AND tablename <> 'spatial_ref_sys'
+  `.execute(server.database.query);
+  const searches = tables.map(
+    ({ name }) => sql`
+      SELECT ${name}::text AS name FROM ${sql.raw(name)} AS scanned
+      WHERE scanned::text LIKE ANY(${[id, email, handle].map(text => `%${text}%`)})`,
+  );
+  const { rows } = await sql<{
+    name: string;
+  }>`${sql.join(searches, sql` UNION `)}`.execute(server.database.query);
+  return rows.map(row => row.name);
+}
+
+async function listStoredFiles(mediaIds: string[]): Promise<string[]> {
+  const paths = await readdir(server.config.MEDIA_DIRECTORY, {
+    recursive: true,
+  });
+  return paths.filter(path => mediaIds.some(id => path.includes(id)));
+}
+
+async function deleteAccount(user: TestUser): Promise<void> {
+  await user.api.delete('/me').expect(204);
+  await expect
+    .poll(() =>
+      server.database.query
+        .selectFrom('users')
+        .select('id')
+        .where('id', '=', user.id)
+        .execute(),
+    )
+    .toEqual([]);
+}
+
+function pauseErasure(): void {
+  const spy = vi
+    .spyOn(server.app.get(DeletionService), 'eraseMarkedAccounts')
+    .mockResolvedValue();
+  onTestFinished(() => {
+    spy.mockRestore();
+  });
+}
+
+describe('account deletion', () => {
+  it('is summarized beforehand', async () => {
+    const { user } = await createPopulatedAccount(server);
+    expect((await user.api.get('/me/deletion-summary')).body).toEqual({
+      postCount: 1,
+      messageCount: 1,
+      followerCount: 1,
+      followingCount: 1,
+      savedSpotCount: 1,
+      deletedLayerCount: 1,
+      transferredLayerCount: 1,
+      openEventCount: 1,
+    });
+  });
+
+  it("leaves no row with the account's id, address or handle", async () => {
+    const { user } = await createPopulatedAccount(server);
+    expect(await listTablesMentioning(user)).toContain('public.email_codes');
+    await deleteAccount(user);
+    expect(await listTablesMentioning(user)).toEqual([]);
+  });
+
+  it("leaves none of the account's files", async () => {
+    const { user, mediaIds } = await createPopulatedAccount(server);
+    expect(await listStoredFiles(mediaIds)).not.toEqual([]);
+    await deleteAccount(user);
+    await expect.poll(() => listStoredFiles(mediaIds)).toEqual([]);
+  });
+
+  it('lowers the save counts of the posts that it saved', async () => {
+    const { user, peerPost } = await createPopulatedAccount(server);
+    await deleteAccount(user);
+    expect(await getSaveCount(server, peerPost)).toBe(0);
+  });
+
+  it('passes a Layer to its co-moderator', async () => {
+    const { user, peer, sharedLayer } = await createPopulatedAccount(server);
+    await deleteAccount(user);
+    const response = await peer.api.get(`/layers/${sharedLayer.id}`);
+    expect(response.body).toMatchObject({ owner: { id: peer.id } });
+  });
+
+  it("keeps other people's posts in its events", async () => {
+    const { user, peer, peerPost, event } =
+      await createPopulatedAccount(server);
+    await deleteAccount(user);
+    const response = await peer.api.get(`/posts/${peerPost.id}`);
+    expect(response.body).toMatchObject({ eventId: event.id });
+  });
+
+  it('hides the posts before the erasure runs', async () => {
+    pauseErasure();
+    const user = await createTestUser(server);
+    const viewer = await createTestUser(server);
+    const post = await insertPost(server, user);
+    await user.api.delete('/me').expect(204);
+    expect((await viewer.api.get(`/posts/${post.id}`)).status).toBe(404);
+  });
+
+  it('frees the address before the erasure runs', async () => {
+    pauseErasure();
+    const user = await createTestUser(server);
+    await user.api.delete('/me').expect(204);
+    const newUser = await server.app
+      .get(UsersService)
+      .findOrCreateUser(user.email);
+    expect(newUser.id).not.toBe(user.id);
+  });
+
+  it('resumes after a failed batch without repeating the earlier ones', async () => {
+    const deletion = server.app.get(DeletionService);
+    await deletion.eraseMarkedAccounts();
+    const user = await createTestUser(server);
+    for (let postCount = 0; postCount <= ERASURE_BATCH_SIZE; postCount++) {
+      await insertPost(server, user);
+    }
+    await server.app
+      .get(DeletionRepository)
+      .markForDeletion(user.id, server.clock.now());
+    const posts = server.app.get(PostsService);
+    const deletePosts = posts.deletePosts.bind(posts);
+    const spy = vi
+      .spyOn(posts, 'deletePosts')
+      .mockImplementationOnce(deletePosts)
+      .mockRejectedValueOnce(new Error('Interrupted'));
+
+    await expect(deletion.eraseMarkedAccounts()).rejects.toThrow('Interrupted');
+    await deletion.eraseMarkedAccounts();
+
+    expect(spy.mock.calls.map(([ids]) => ids.length).slice(0, 3)).toEqual([
+      ERASURE_BATCH_SIZE,
+      1,
+      1,
+    ]);
+    expect(await listTablesMentioning(user)).toEqual([]);
+  });
+});
