@@ -1,0 +1,141 @@
+import { type RawBuilder, sql } from 'kysely';
+
+import { isPostVisible } from '../visibility/post-visibility.js';
+import { KEY_BIT_COUNT, MAX_STORED_BIT_COUNT } from './geohash-grid.js';
+import {
+  compareCellWithArea,
+  isInArea,
+  isInView,
+  selectCellPrefix,
+} from './map-area.query.js';
+import { hasFilters } from './map-filters.query.js';
+import type { MapView, PostCell } from './map-view.js';
+
+/** Reading this many posts costs less than descending to a cell's children. */
+const MAX_SCANNED_POST_COUNT = 32;
+
+export interface AggregatedCell extends PostCell {
+  /** True when the bounds and `topRank` may come from a blocked author's post. */
+  hasHiddenPosts: boolean;
+}
+
+/** Totals a group of posts in the column order of `map_cells`. */
+const POST_TOTALS = sql`
+  count(*), sum(lat), sum(lng), min(lng), min(lat), max(lng), max(lat), max(rank)
+`;
+
+export function canUseAggregates(view: MapView): boolean {
+  return (
+    view.grid.bitCount <= MAX_STORED_BIT_COUNT &&
+    view.isLive !== true &&
+    !hasFilters(view.filters, view.viewerId)
+  );
+}
+
+/** Walks down from the grid's cells, splitting those that the area's edge crosses. */
+function selectVisitedCells({ area, grid }: MapView): RawBuilder<unknown> {
+  const { isInside, isOutside } = compareCellWithArea(area);
+  const action = sql`CASE
+    WHEN ${isInside} THEN 'count'
+    WHEN ${isOutside} THEN 'skip'
+    WHEN post_count > ${sql.lit(MAX_SCANNED_POST_COUNT)}
+      AND bit_count < ${sql.lit(MAX_STORED_BIT_COUNT)} THEN 'split'
+    ELSE 'scan'
+  END`;
+  return sql`
+    SELECT prefix AS grid_prefix, map_cells.*, ${action} AS action
+    FROM map_cells
+    WHERE bit_count = ${grid.bitCount} AND prefix = ANY(${grid.prefixes}::bigint[])
+    UNION ALL
+    SELECT parents.grid_prefix, children.*
+    FROM visited_cells AS parents, LATERAL (
+      SELECT map_cells.*, ${action} FROM map_cells
+      WHERE bit_count = parents.bit_count + 2
+        AND prefix >= parents.prefix << 2 AND prefix < (parents.prefix + 1) << 2
+      LIMIT 4
+    ) AS children
+    WHERE parents.action = 'split'
+  `;
+}
+
+const INTERIOR_TOTALS = sql`
+  SELECT grid_prefix, post_count, lat_sum, lng_sum, west, south, east, north, top_rank
+  FROM visited_cells WHERE action = 'count'
+`;
+
+function selectEdgeTotals({ area }: MapView): RawBuilder<unknown> {
+  const shift = sql`(${sql.lit(KEY_BIT_COUNT)} - bit_count)`;
+  return sql`
+    SELECT grid_prefix, totals.*
+    FROM visited_cells, LATERAL (
+      SELECT ${POST_TOTALS} FROM posts
+      WHERE posts.status = 'active' AND posts.is_aggregated
+        AND posts.geohash_key >= prefix << ${shift}
+        AND posts.geohash_key < (prefix + 1) << ${shift}
+        AND ${isInArea('posts', area)}
+      HAVING count(*) > 0
+    ) AS totals
+    WHERE action = 'scan'
+  `;
+}
+
+/** The posts that `map_cells` leaves out, but this viewer may see. */
+function selectRestrictedTotals(view: MapView): RawBuilder<unknown> {
+  return sql`
+    SELECT ${selectCellPrefix('posts', view.grid)}, ${POST_TOTALS} FROM posts
+    WHERE posts.author_id = ANY(
+        ${view.viewerId}::uuid
+        || ARRAY(SELECT followee_id FROM user_follows WHERE follower_id = ${view.viewerId})
+      )
+      AND NOT posts.is_aggregated AND NOT posts.is_live
+      AND ${isInView('posts', view)} AND ${isPostVisible(view.viewerId)}
+    GROUP BY 1
+  `;
+}
+
+/** The posts that `map_cells` counts, but a block hides from this viewer, as negative totals. */
+function selectHiddenTotals(view: MapView): RawBuilder<unknown> {
+  return sql`
+    SELECT ${selectCellPrefix('posts', view.grid)}, -count(*), -sum(lat), -sum(lng),
+      NULL, NULL, NULL, NULL, NULL
+    FROM posts
+    WHERE posts.author_id = ANY(ARRAY(
+        SELECT blocked_id FROM blocks WHERE blocker_id = ${view.viewerId}
+        UNION SELECT blocker_id FROM blocks WHERE blocked_id = ${view.viewerId}
+      ))
+      AND posts.status = 'active' AND posts.is_aggregated AND ${isInView('posts', view)}
+    GROUP BY 1
+  `;
+}
+
+/** Returns the counts and centroids of the direct read, without reading the posts of interior cells. */
+export function selectAggregatedCells(
+  view: MapView,
+): RawBuilder<AggregatedCell> {
+  return sql<AggregatedCell>`
+    WITH RECURSIVE visited_cells AS (${selectVisitedCells(view)})
+    SELECT grid_prefix::double precision AS prefix, sum(post_count)::integer AS item_count,
+      sum(lat_sum) / sum(post_count) AS lat, sum(lng_sum) / sum(post_count) AS lng,
+      min(west) AS west, min(south) AS south, max(east) AS east, max(north) AS north,
+      max(top_rank) AS top_rank, min(post_count) < 0 AS has_hidden_posts
+    FROM (
+      ${INTERIOR_TOTALS}
+      UNION ALL ${selectEdgeTotals(view)}
+      UNION ALL ${selectRestrictedTotals(view)}
+      UNION ALL ${selectHiddenTotals(view)}
+    ) AS totals
+    GROUP BY grid_prefix
+    HAVING sum(post_count) > 0
+  `;
+}
+
+/** Counts the public posts of `view`, which is enough to choose how to list them. */
+export function selectPublicPostCount(
+  view: MapView,
+): RawBuilder<{ postCount: number }> {
+  return sql<{ postCount: number }>`
+    WITH RECURSIVE visited_cells AS (${selectVisitedCells(view)})
+    SELECT coalesce(sum(post_count), 0)::integer AS post_count
+    FROM visited_cells WHERE action = 'count'
+  `;
+}

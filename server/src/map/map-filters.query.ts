@@ -1,0 +1,69 @@
+import { type Expression, type RawBuilder, sql } from 'kysely';
+
+import { isAnyUuid } from '../database/expressions.js';
+import {
+  isEventVisible,
+  selectEventCutoff,
+} from '../visibility/event-visibility.js';
+import { isFollowing, isNotBlocked } from '../visibility/relations.js';
+import type { MapFilters } from './map-request.schemas.js';
+
+export type Condition = RawBuilder<unknown>;
+
+function isInLayers(viewerId: string, isChosen: Expression<unknown>): Condition {
+  return sql`posts.id IN (
+    SELECT layer_submissions.post_id
+    FROM layers JOIN layer_submissions ON layer_submissions.layer_id = layers.id
+    WHERE ${isChosen}
+      AND ${isNotBlocked(viewerId, 'layers.ownerId')}
+      AND layer_submissions.state = 'approved'
+  )`;
+}
+
+function isInEvent(viewerId: string, eventId: string): Condition {
+  return sql`posts.event_id = ${eventId} AND posts.created_at <= (
+    SELECT ${selectEventCutoff(viewerId)} FROM events
+    WHERE events.id = ${eventId} AND ${isEventVisible(viewerId)}
+  )`;
+}
+
+/** The conditions of every filter but Following. */
+export function listFilterConditions(
+  filters: MapFilters,
+  viewerId: string,
+): Condition[] {
+  const { since, layerIds, authorId, placeId, eventId } = filters;
+  const isFollowedLayer = sql`layers.id IN (SELECT layer_id FROM layer_follows WHERE follower_id = ${viewerId})`;
+  return [
+    filters.picks && sql`posts.editor_pick`,
+    since && sql`posts.created_at >= ${since}`,
+    filters.followedLayers && isInLayers(viewerId, isFollowedLayer),
+    layerIds && isInLayers(viewerId, isAnyUuid('layers.id', layerIds)),
+    filters.saved &&
+      sql`posts.id IN (SELECT post_id FROM saved_spots WHERE user_id = ${viewerId})`,
+    authorId && sql`posts.author_id = ${authorId}`,
+    placeId &&
+      sql`posts.id IN (SELECT post_id FROM post_places WHERE place_id = ${placeId})`,
+    eventId && isInEvent(viewerId, eventId),
+  ].filter(condition => typeof condition === 'object');
+}
+
+/** The Following filter as two disjoint conditions. Joined by OR, neither could use its index. */
+export function listFollowingBranches(viewerId: string): Condition[] {
+  const isByFollowedUser = isFollowing(viewerId, 'posts.authorId');
+  const isInFollowedPlace = sql`posts.id IN (
+    SELECT post_places.post_id FROM place_follows JOIN post_places USING (place_id)
+    WHERE place_follows.follower_id = ${viewerId}
+  )`;
+  return [
+    isByFollowedUser,
+    sql`${isInFollowedPlace} AND NOT ${isByFollowedUser}`,
+  ];
+}
+
+export function hasFilters(filters: MapFilters, viewerId: string): boolean {
+  return (
+    filters.following === true ||
+    listFilterConditions(filters, viewerId).length > 0
+  );
+}
