@@ -51,9 +51,7 @@ export const clusterKeySchema = z
   .max(MAX_KEY_LENGTH)
   .transform((key): unknown => splitClusterKey(key))
   .pipe(clusterPartsSchema)
-  .transform(
-    ({ type, bitCount, prefixes }): Cluster => ({
-      type,
-      grid: createGrid(bitCount, prefixes),
-    }),
-  );
+  .transform(({ type, bitCount, prefixes }): Cluster => ({
+    type,
+    grid: createGrid(bitCount, prefixes),
+  }));

@@ -62,7 +62,10 @@ function isNearGrid(grid: Grid): Condition {
 export function selectMatchingPosts(view: MapView): RawBuilder<unknown> {
   const { filters, viewerId, grid } = view;
   if (!hasFilters(filters, viewerId)) {
-    return selectViewPosts(view, view.isLive ? sql`posts` : joinKeyRanges(grid));
+    return selectViewPosts(
+      view,
+      view.isLive ? sql`posts` : joinKeyRanges(grid),
+    );
   }
   const conditions = [
     isNearGrid(grid),

@@ -25,7 +25,11 @@ export function isInArea(
     return isInBounds(table, bounds);
   }
   const row = sql.table(table);
-  const distanceM = selectDistanceM(localCenter, sql`${row}.lat`, sql`${row}.lng`);
+  const distanceM = selectDistanceM(
+    localCenter,
+    sql`${row}.lat`,
+    sql`${row}.lng`,
+  );
   return sql<boolean>`(${isInBounds(table, bounds)} AND ${distanceM} <= ${LIMITS.localRadiusM})`;
 }
 

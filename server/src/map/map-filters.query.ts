@@ -10,7 +10,10 @@ import type { MapFilters } from './map-request.schemas.js';
 
 export type Condition = RawBuilder<unknown>;
 
-function isInLayers(viewerId: string, isChosen: Expression<unknown>): Condition {
+function isInLayers(
+  viewerId: string,
+  isChosen: Expression<unknown>,
+): Condition {
   return sql`posts.id IN (
     SELECT layer_submissions.post_id
     FROM layers JOIN layer_submissions ON layer_submissions.layer_id = layers.id
