@@ -1,7 +1,7 @@
 import { execFile, type ExecFileException } from 'node:child_process';
 import { setMaxListeners } from 'node:events';
 import { availableParallelism } from 'node:os';
-import type { Readable } from 'node:stream';
+import { finished, type Readable } from 'node:stream';
 import { promisify } from 'node:util';
 
 import {
@@ -85,6 +85,8 @@ export class Ffmpeg implements OnModuleInit, OnModuleDestroy {
 
   /** Runs `ffmpeg` and returns its standard output. */
   run(args: string[], options: RunOptions = {}): Promise<Buffer> {
+    // The input can fail while it waits for a slot. `execute` reports that error.
+    options.input?.on('error', () => undefined);
     return this.limitConcurrency(() =>
       this.execute('ffmpeg', ['-nostdin', '-y', ...args], options),
     );
@@ -112,7 +114,8 @@ export class Ffmpeg implements OnModuleInit, OnModuleDestroy {
       // The exit code reports a process that stopped reading.
       child.stdin.on('error', () => undefined);
       // FFmpeg would treat a failed input as a complete one, and exit with 0.
-      input.on('error', () => child.kill('SIGKILL')).pipe(child.stdin);
+      finished(input, error => error && child.kill('SIGKILL'));
+      input.pipe(child.stdin);
     }
     try {
       return (await execution).stdout;
