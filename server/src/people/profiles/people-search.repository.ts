@@ -30,6 +30,8 @@ export class PeopleSearchRepository {
   searchPeople(terms: string[], viewerId: string): Promise<PersonRow[]> {
     const phrase = terms.join(' ');
     const matchesAllTerms = sql<boolean>`${sql.join(terms.map(matchesTerm), sql` AND `)}`;
+    // Symbols yield no trigram, so searching all users for them would scan the table.
+    const hasTrigram = /[\p{L}\p{N}]/u.test(phrase);
     // The nearest handles and followed users are candidates even when thousands match.
     const isCandidate = sql<boolean>`users.id IN (
       (
@@ -39,7 +41,7 @@ export class PeopleSearchRepository {
         SELECT id FROM users WHERE ${matchesAllTerms} AND ${isFollowing(viewerId, 'users.id')}
         LIMIT ${MAX_CANDIDATE_COUNT}
       ) UNION (
-        SELECT id FROM users WHERE ${matchesAllTerms} LIMIT ${MAX_CANDIDATE_COUNT}
+        SELECT id FROM users WHERE ${hasTrigram} AND ${matchesAllTerms} LIMIT ${MAX_CANDIDATE_COUNT}
       )
     )`;
     return selectPeople(this.database.query, viewerId)
