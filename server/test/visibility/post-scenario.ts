@@ -74,13 +74,11 @@ async function referToPost(
   post: Post,
 ): Promise<string> {
   await viewer.api.put(`/posts/${post.id}/save`).expect(204);
-  await server.app
-    .get(NotificationsService)
-    .notify({
-      type: 'live_started',
-      recipientIds: [viewer.id],
-      postId: post.id,
-    });
+  await server.app.get(NotificationsService).notify({
+    type: 'live_started',
+    recipientIds: [viewer.id],
+    postId: post.id,
+  });
   const layer = await createTestLayer(viewer, { approvalMode: 'manual' });
   const submitter = viewer === author ? await createTestUser(server) : author;
   await postSubmission(submitter, layer, post).expect(201);

@@ -8,7 +8,9 @@ import {
 } from './post-scenario.js';
 import { EVENT_READ_PATHS } from './read-paths/events.js';
 import { LAYER_READ_PATHS } from './read-paths/layers.js';
+import { MAP_READ_PATHS } from './read-paths/map.js';
 import { PEOPLE_READ_PATHS } from './read-paths/people.js';
+import { PLACE_READ_PATHS } from './read-paths/places.js';
 import { POST_READ_PATHS } from './read-paths/posts.js';
 import type { ReadPath } from './read-paths/read-path.js';
 import { isTextServed } from './responses.js';
@@ -33,6 +35,8 @@ const POST_STATES = Object.keys(EXPECTED_ACCESS) as PostState[];
 
 const READ_PATHS = [
   ...POST_READ_PATHS,
+  ...MAP_READ_PATHS,
+  ...PLACE_READ_PATHS,
   ...PEOPLE_READ_PATHS,
   ...LAYER_READ_PATHS,
   ...EVENT_READ_PATHS,

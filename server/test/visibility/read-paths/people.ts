@@ -1,4 +1,9 @@
-import { detectByCaption, detectByCount, type ReadPath } from './read-path.js';
+import {
+  detectByCaption,
+  detectByCount,
+  PUBLIC_POST_STATES,
+  type ReadPath,
+} from './read-path.js';
 
 export const PEOPLE_READ_PATHS: ReadPath[] = [
   {
@@ -14,6 +19,6 @@ export const PEOPLE_READ_PATHS: ReadPath[] = [
   {
     name: 'picks',
     canRead: detectByCaption(() => '/picks'),
-    states: ['public', 'underReview'],
+    states: PUBLIC_POST_STATES,
   },
 ];

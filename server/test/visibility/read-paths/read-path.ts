@@ -12,6 +12,9 @@ export interface ReadPath {
   states?: PostState[];
 }
 
+/** The states in which a post is active and its visibility is public. */
+export const PUBLIC_POST_STATES: PostState[] = ['public', 'underReview'];
+
 type PathBuilder = (scenario: PostScenario, viewer: TestUser) => string;
 
 export function detectByCaption(buildPath: PathBuilder): ReadPath['canRead'] {
