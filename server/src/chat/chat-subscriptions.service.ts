@@ -92,7 +92,9 @@ export class ChatSubscriptionsService {
       }
     } catch (error) {
       // Their access is unknown. The clients reconnect and join again.
-      subscriptions.forEach(({ socket }) => socket.conn.close());
+      subscriptions.forEach(({ socket }) => {
+        socket.conn.close();
+      });
       throw error;
     }
     if ('userIds' in scope && scope.shouldReload) {

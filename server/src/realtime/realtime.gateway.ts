@@ -47,7 +47,9 @@ export class RealtimeGateway implements OnGatewayInit {
     // Until it listens again, this process misses messages, bans and sign-outs. Its clients
     // reconnect, which checks their access again and makes them catch up.
     this.cluster.onConnectionLost(() => {
-      server.sockets.sockets.forEach(socket => socket.conn.close());
+      server.sockets.sockets.forEach(socket => {
+        socket.conn.close();
+      });
     });
   }
 
