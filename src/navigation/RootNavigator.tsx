@@ -1,6 +1,7 @@
 import { AccountQueryProvider } from '../api/AccountQueryProvider';
 import { useSession } from '../auth/SessionContext';
 import { CrashBoundary } from '../components/layout/CrashBoundary';
+import { useClearRemindersAtSignOut } from '../notifications/useClearRemindersAtSignOut';
 import { CodeEntryScreen } from '../screens/auth/CodeEntryScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SplashScreen } from '../screens/auth/SplashScreen';
@@ -12,6 +13,7 @@ import { Stack } from './Stack';
 export function RootNavigator() {
   const { state } = useSession();
   useIncomingLinks();
+  useClearRemindersAtSignOut();
 
   if (state.status === 'restoring') {
     return <SplashScreen />;

@@ -1,12 +1,12 @@
 import type { Schemas } from '../api/types';
 
-/** The payload of each event that the server emits. */
+/** The payload of each event that the server emits, as a schema of the OpenAPI file. */
 export interface ServerEvents {
   'chat:message': Schemas['ChatMessage'];
   'chat:delete': Schemas['ChatDeletion'];
   'chat:status': Schemas['ChatStatus'];
   'chat:reload': Schemas['ChatRoom'];
-  'notifications:changed': undefined;
+  'notifications:changed': Record<string, never>;
 }
 
 /** The `request` and `response` of each event that the app emits. */

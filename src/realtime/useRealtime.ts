@@ -52,7 +52,7 @@ export function useRealtimeEvent<Event extends keyof ServerEvents>(
   );
 }
 
-type EmitEvent = <Event extends keyof ClientEvents>(
+export type EmitEvent = <Event extends keyof ClientEvents>(
   event: Event,
   request: ClientEvents[Event]['request'],
 ) => Promise<ClientEvents[Event]['response']>;

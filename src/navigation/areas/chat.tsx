@@ -1,3 +1,7 @@
+import { EventChatScreen } from '../../screens/chat/EventChatScreen';
 import type { Area } from '../Area';
+import { Stack } from '../Stack';
 
-export const chatArea: Area = {};
+export const chatArea: Area = {
+  screens: <Stack.Screen name="EventChat" component={EventChatScreen} />,
+};

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { ChatRoom, ChatStatus } from '../../api/chatApi';
+import { Banner } from '../../components/common/Banner';
+
+interface ReadOnlyNoticeProps {
+  room: ChatRoom;
+  access: Exclude<ChatStatus['access'], 'writable'>;
+}
+
+export function ReadOnlyNotice({ room, access }: ReadOnlyNoticeProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openEventAction = {
+    label: t('chat.readOnly.viewEvent'),
+    onPress: () =>
+      navigation.navigate('Event', { eventId: room.roomId }, { pop: true }),
+  };
+  return (
+    <Banner
+      icon="lock-closed-outline"
+      title={t('chat.readOnly.title')}
+      message={t(`chat.readOnly.${access}`)}
+      action={access === 'not_joined' ? openEventAction : undefined}
+    />
+  );
+}

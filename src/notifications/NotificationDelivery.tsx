@@ -1,0 +1,58 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { ApiError } from '../api/ApiError';
+import { notificationKeys, type Notification } from '../api/notificationsApi';
+import { useIsForeground } from '../hooks/useIsForeground';
+import { usePlatform } from '../platform/PlatformContext';
+import {
+  useIsRealtimeConnected,
+  useRealtimeEvent,
+} from '../realtime/useRealtime';
+import { logError } from '../utils/logError';
+import { NotificationDisplay } from './NotificationDisplay';
+
+/** The first element of the query keys that a notification makes out of date. */
+function getAffectedResource({ type, event, layer }: Notification): string {
+  if (layer) {
+    return 'layers';
+  }
+  if (event || type.startsWith('attendee_')) {
+    return 'events';
+  }
+  return type.startsWith('follow') ? 'users' : 'posts';
+}
+
+/** Displays new notifications: as they arrive, and after the socket or the app was away. */
+export function NotificationDelivery() {
+  const { pushService } = usePlatform();
+  const queryClient = useQueryClient();
+  const isConnected = useIsRealtimeConnected();
+  const isForeground = useIsForeground();
+  const [display] = useState(() => new NotificationDisplay(pushService));
+
+  async function syncNotifications() {
+    void queryClient.invalidateQueries({ queryKey: notificationKeys.inbox });
+    try {
+      const notifications = await display.showNewNotifications();
+      for (const resource of new Set(notifications.map(getAffectedResource))) {
+        void queryClient.invalidateQueries({ queryKey: [resource] });
+      }
+    } catch (error) {
+      // A failed request is repeated by the next sync.
+      if (!(error instanceof ApiError)) {
+        logError(error);
+      }
+    }
+  }
+
+  const onResume = useEffectEvent(syncNotifications);
+  useRealtimeEvent('notifications:changed', () => void syncNotifications());
+  useEffect(() => {
+    if (isConnected) {
+      void onResume();
+    }
+  }, [isConnected, isForeground]);
+
+  return null;
+}

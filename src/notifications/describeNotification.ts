@@ -1,0 +1,105 @@
+import type { Notification, NotificationType } from '../api/notificationsApi';
+import type { IconName } from '../components/common/Icon';
+import { i18n } from '../i18n';
+import type { Tone } from '../styles/tones';
+
+interface NotificationKind {
+  icon: IconName;
+  tone: Tone;
+  /** The link path of the target, or null when the recipient may not see it. */
+  getPath: (notification: Notification) => string | null;
+}
+
+const getActorPath = ({ actor }: Notification) => actor && `u/${actor.handle}`;
+const getLayerPath = ({ layer }: Notification) => layer && `l/${layer.id}`;
+const getEventPath = ({ event }: Notification) => event && `e/${event.id}`;
+const getPostPath = ({ post }: Notification) =>
+  post && `${post.isLive ? 'live' : 'p'}/${post.id}`;
+const getQueuePath = ({ layer }: Notification) =>
+  layer && `l/${layer.id}/moderation`;
+
+const KINDS: Record<NotificationType, NotificationKind> = {
+  follow: { icon: 'person-add', tone: 'action', getPath: getActorPath },
+  follow_request: {
+    icon: 'person-add',
+    tone: 'action',
+    getPath: () => 'follow-requests',
+  },
+  follow_accepted: {
+    icon: 'checkmark',
+    tone: 'verified',
+    getPath: getActorPath,
+  },
+  layer_invitation: { icon: 'layers', tone: 'action', getPath: getLayerPath },
+  layer_submission: { icon: 'layers', tone: 'action', getPath: getQueuePath },
+  layer_transferred: { icon: 'key', tone: 'action', getPath: getLayerPath },
+  submission_approved: {
+    icon: 'layers',
+    tone: 'verified',
+    getPath: getLayerPath,
+  },
+  submission_rejected: {
+    icon: 'layers',
+    tone: 'neutral',
+    getPath: getLayerPath,
+  },
+  submission_removed: {
+    icon: 'layers',
+    tone: 'neutral',
+    getPath: getLayerPath,
+  },
+  event_changed: { icon: 'calendar', tone: 'event', getPath: getEventPath },
+  event_cancelled: { icon: 'calendar', tone: 'danger', getPath: getEventPath },
+  event_reminder: { icon: 'alarm', tone: 'event', getPath: getEventPath },
+  attendee_removed: {
+    icon: 'person-remove',
+    tone: 'danger',
+    getPath: getEventPath,
+  },
+  attendee_banned: { icon: 'ban', tone: 'danger', getPath: getEventPath },
+  event_post_removed: {
+    icon: 'calendar',
+    tone: 'neutral',
+    getPath: getPostPath,
+  },
+  post_picked: { icon: 'star', tone: 'pick', getPath: getPostPath },
+  content_removed: { icon: 'shield', tone: 'danger', getPath: () => null },
+  live_started: { icon: 'radio', tone: 'live', getPath: getPostPath },
+};
+
+export interface NotificationDescription {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  body: string;
+  path: string | null;
+}
+
+/** The wording and target of a notification, for the inbox and for the system's display. */
+export function describeNotification(
+  notification: Notification,
+): NotificationDescription {
+  const { actor, event, layer, post } = notification;
+  // A newer server can send a type that this version of the app does not know.
+  const type = notification.type in KINDS ? notification.type : null;
+  if (!type) {
+    const body = i18n.t('notifications.unknown');
+    const title = i18n.t('common.appName');
+    return { icon: 'notifications', tone: 'neutral', title, body, path: null };
+  }
+  const { icon, tone, getPath } = KINDS[type];
+  const names = {
+    actor: actor ? `@${actor.handle}` : i18n.t('notifications.someone'),
+    event: event?.title ?? i18n.t('notifications.anEvent'),
+    layer: layer?.name ?? i18n.t('notifications.aLayer'),
+  };
+  const hasStreamEnded = type === 'live_started' && !post?.isLive;
+  const key = hasStreamEnded ? 'live_ended' : type;
+  return {
+    icon,
+    tone,
+    title: i18n.t(`notifications.types.${key}.title`, names),
+    body: i18n.t(`notifications.types.${key}.body`, names),
+    path: getPath(notification),
+  };
+}

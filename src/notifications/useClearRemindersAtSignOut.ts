@@ -1,0 +1,17 @@
+import { useEffect } from 'react';
+
+import { useSession } from '../auth/SessionContext';
+import { usePlatform } from '../platform/PlatformContext';
+import { logError } from '../utils/logError';
+import { syncReminders } from './reminders';
+
+/** Call it above the signed-in screens: they also unmount when the app closes, and reminders must stay then. */
+export function useClearRemindersAtSignOut(): void {
+  const { pushService } = usePlatform();
+  const isSignedOut = useSession().state.status === 'signedOut';
+  useEffect(() => {
+    if (isSignedOut) {
+      syncReminders(pushService, []).catch(logError);
+    }
+  }, [isSignedOut, pushService]);
+}
