@@ -33,17 +33,36 @@ function mapDeep(
   return value;
 }
 
-function containsEntity(value: unknown, id: string): boolean {
-  return (
-    isEntity(value, id) ||
-    (isObject(value) &&
-      Object.values(value).some(child => containsEntity(child, id)))
+/** Lists every object with this `id` inside `value`. */
+function collectEntities(value: unknown, id: string): JsonObject[] {
+  if (!isObject(value)) {
+    return [];
+  }
+  const nested = Object.values(value).flatMap(child =>
+    collectEntities(child, id),
   );
+  return isEntity(value, id) ? [value, ...nested] : nested;
 }
 
 /** A filter for the queries whose data holds the entity, for `invalidateQueries` and the like. */
 export function matchEntityQueries(id: string) {
-  return { predicate: (query: Query) => containsEntity(query.state.data, id) };
+  return {
+    predicate: (query: Query) =>
+      collectEntities(query.state.data, id).length > 0,
+  };
+}
+
+/** Returns a cached copy of the entity. `isComplete` tells a full copy from a summary. */
+export function findCachedEntity<Entity extends object>(
+  queryClient: QueryClient,
+  id: string,
+  isComplete: (entity: object) => entity is Entity,
+): Entity | undefined {
+  return queryClient
+    .getQueryCache()
+    .getAll()
+    .flatMap((query): object[] => collectEntities(query.state.data, id))
+    .find(isComplete);
 }
 
 function transformQueries(

@@ -1,27 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { createThemedStyles } from '../../styles/theme';
+import { getBarPercents } from '../media/waveform';
 
 const BAR_COUNT = 13;
-const MIN_BAR_PERCENT = 14;
-
-/** Reduces the peaks to `BAR_COUNT` heights in percent, with the loudest at 100. */
-function getBarPercents(waveform: readonly number[]): number[] {
-  const bucketSize = waveform.length / BAR_COUNT;
-  const peaks = Array.from({ length: BAR_COUNT }, (_, index) =>
-    Math.max(
-      0,
-      ...waveform.slice(
-        Math.floor(index * bucketSize),
-        Math.ceil((index + 1) * bucketSize),
-      ),
-    ),
-  );
-  const loudestPeak = Math.max(1, ...peaks);
-  return peaks.map(peak =>
-    Math.max(MIN_BAR_PERCENT, (peak / loudestPeak) * 100),
-  );
-}
 
 /** Stands where other posts have a thumbnail. It fills its parent. */
 export function VoiceArtwork({
@@ -33,7 +15,7 @@ export function VoiceArtwork({
   return (
     <View style={[StyleSheet.absoluteFill, styles.artwork]}>
       <View style={styles.bars}>
-        {getBarPercents(waveform ?? []).map((percent, index) => (
+        {getBarPercents(waveform ?? [], BAR_COUNT).map((percent, index) => (
           <View key={index} style={[styles.bar, { height: `${percent}%` }]} />
         ))}
       </View>

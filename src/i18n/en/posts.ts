@@ -1,6 +1,62 @@
 import type { ErrorMessages } from '../ErrorMessages';
 
-export const posts = {} as const;
+export const posts = {
+  title: 'Post',
+  save: 'Save spot',
+  saved: 'Saved',
+  addToLayer: 'Add to Layer',
+  edited: 'edited',
+  shareTitle: '{{title}} · Hereabouts',
+  openProfile: '{{name}}, @{{handle}}, {{time}}',
+  viewPhoto: 'View photo full screen',
+  showOnMap: 'Show on map',
+  unnamedSpot: 'this spot',
+  watchReplay: 'Watch with chat',
+  watchLive: 'Watch live',
+  liveNow: 'This stream is live now.',
+  verification: {
+    title: 'Verified here',
+    message:
+      'This was posted from where its pin is. The phone’s GPS placed it within {{accuracy}}, and the pin can’t be moved.',
+  },
+  underReview: {
+    title: 'Under review',
+    message:
+      'This post was reported, so only you can see it until an editor has looked at it.',
+  },
+  menu: {
+    title: 'Post options',
+    edit: 'Edit post',
+    delete: 'Delete post',
+    directions: 'Directions',
+    place: 'More from {{name}}',
+    report: 'Report post',
+    block: 'Block @{{handle}}',
+  },
+  deletion: {
+    title: 'Delete this post?',
+    message:
+      'It leaves the map, its Layers and its event, and its media is erased. This can’t be undone.',
+    done: 'Post deleted',
+  },
+  edit: {
+    title: 'Edit post',
+    caption: 'Caption',
+    fixedTitle: 'The media and the pin stay as they are',
+    fixedMessage: 'To change them, delete this post and make a new one.',
+    done: 'Post updated',
+  },
+  player: {
+    play: 'Play',
+    pause: 'Pause',
+    mute: 'Mute',
+    unmute: 'Unmute',
+    position: 'Playback position',
+    positionText: '{{position}} of {{duration}}',
+    time: '{{position}} / {{duration}}',
+    failed: 'We couldn’t play this. Check your connection.',
+  },
+} as const;
 
 export const postsErrors = {
   post_deleted: 'This post has been deleted.',

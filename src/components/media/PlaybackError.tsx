@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { createThemedStyles } from '../../styles/theme';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+
+/** Covers its parent, a player. */
+export function PlaybackError({ onRetry }: { onRetry: () => void }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const message = t('posts.player.failed');
+  useAnnouncement(message);
+  return (
+    <View role="alert" style={[StyleSheet.absoluteFill, styles.cover]}>
+      <AppText variant="label" color="onFill" align="center">
+        {message}
+      </AppText>
+      <Button
+        label={t('common.retry')}
+        icon="refresh"
+        variant="soft"
+        size="medium"
+        onPress={onRetry}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  cover: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    padding: spacing.xl,
+    backgroundColor: colors.scrim,
+  },
+}));
