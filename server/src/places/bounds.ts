@@ -70,12 +70,14 @@ export function toPointBounds({ lat, lng }: Coordinate): Bounds {
 }
 
 function encloseWithoutWrapping(boxes: Bounds[]): Bounds {
-  return boxes.reduce((total, box) => ({
-    west: Math.min(total.west, box.west),
-    south: Math.min(total.south, box.south),
-    east: Math.max(total.east, box.east),
-    north: Math.max(total.north, box.north),
-  }));
+  const total = { west: 180, south: 90, east: -180, north: -90 };
+  for (const { west, south, east, north } of boxes) {
+    total.west = Math.min(total.west, west);
+    total.south = Math.min(total.south, south);
+    total.east = Math.max(total.east, east);
+    total.north = Math.max(total.north, north);
+  }
+  return total;
 }
 
 /** Encloses one or more boxes, across the antimeridian when that is narrower. */

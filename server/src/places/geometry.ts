@@ -13,9 +13,9 @@ function listPositions({ type, coordinates }: SimpleGeometry): Position[] {
       return coordinates;
     case 'MultiLineString':
     case 'Polygon':
-      return coordinates.flat();
+      return coordinates.flatMap(line => line);
     case 'MultiPolygon':
-      return coordinates.flat(2);
+      return coordinates.flatMap(([outerRing = []]) => outerRing);
   }
 }
 

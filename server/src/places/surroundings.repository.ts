@@ -11,7 +11,7 @@ import {
   selectDistanceM,
   splitAtAntimeridian,
 } from './bounds.js';
-import { selectVisiblePlaces, toPoint } from './place.query.js';
+import { HAS_POLYGON, selectVisiblePlaces, toPoint } from './place.query.js';
 
 /** No city is named from farther away, and none has a larger radius. */
 export const MAX_CITY_DISTANCE_M = 30_000;
@@ -90,7 +90,7 @@ export class SurroundingsRepository {
       WITH nearby AS (
         SELECT ${NEARBY_PLACE_COLUMNS}, ${distanceM} AS distance_m, ST_Point(lng, lat, 4326) AS point
         FROM places
-        WHERE kind IN ('city', 'neighbourhood')
+        WHERE kind IN ('city', 'neighbourhood') AND NOT ${HAS_POLYGON}
           AND ${isInBounds('places', getBoundsAround(coordinate, MAX_CITY_DISTANCE_M))}
           AND ${distanceM} <= ${MAX_CITY_DISTANCE_M}
       )

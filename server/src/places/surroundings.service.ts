@@ -21,6 +21,7 @@ export interface Surroundings {
   /** The context line of a new place at the coordinate. */
   context: string;
   searchContext: string;
+  countryCode: string | null;
 }
 
 function isWithinRadius(place: NearbyPlace): boolean {
@@ -53,6 +54,7 @@ export class SurroundingsService {
         ...regions,
       ],
       nameablePlaces: [...importedPlaces, ...settlements, ...regions],
+      countryCode: parent?.countryCode ?? null,
       context: [parent?.name, parent?.context].filter(Boolean).join(', '),
       searchContext: parent
         ? `${parent.searchName} ${parent.searchContext}`

@@ -29,6 +29,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       -- Identifies an imported feature, so that a repeated import updates it.
       import_key text
     );
+    -- Coordinates hardly compress, and each point test would have to decompress them.
+    ALTER TABLE places ALTER shape SET STORAGE EXTERNAL;
     CREATE INDEX places_search_name ON places (search_name);
     CREATE INDEX places_position ON places (lat, lng) WHERE kind IN ('city', 'neighbourhood');
     CREATE INDEX places_prominent_name ON places (search_name) WHERE is_prominent;

@@ -1,8 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 
-import type { Geometry } from 'geojson';
-
 import type { PlaceKind } from '../../database/tables.generated.js';
 import { toSearchText } from '../search-text.js';
 
@@ -33,7 +31,8 @@ export interface BundledPlace {
   radiusM: number;
   countryCode: string;
   bounds?: number[];
-  shape?: Geometry;
+  /** Well-known binary. */
+  shape?: Buffer;
 }
 
 /** Derives the id from the source's own, so it is the same in every database, and loads in order. */

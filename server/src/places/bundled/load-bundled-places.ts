@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../database/database.js';
 import { toSearchText } from '../search-text.js';
@@ -15,50 +15,63 @@ const REBUILT_INDEX_NAMES = [
   'place_aliases_search_name',
 ];
 
+/**
+ * Sends a column as one tab-separated text, which is several times faster than an array parameter.
+ * The bundled data has no tabs.
+ */
+function selectColumn<Row>(
+  rows: Row[],
+  getValue: (row: Row) => string | number | boolean | undefined,
+): RawBuilder<unknown> {
+  return sql`string_to_table(${rows.map(getValue).join('\t')}, E'\t')`;
+}
+
 async function insertPlaces(
   database: Database,
   places: BundledPlace[],
 ): Promise<void> {
-  const listValues = (getValue: (place: BundledPlace) => unknown) =>
-    places.map(getValue);
   await sql`
     INSERT INTO places (
       id, kind, name, search_name, context, search_context, importance, is_prominent,
       lat, lng, radius_m, country_code, bounds, shape
     )
     SELECT
-      unnest(${listValues(place => place.id)}::uuid[]),
-      unnest(${listValues(place => place.kind)}::place_kind[]),
-      unnest(${listValues(place => place.name)}::text[]),
-      unnest(${listValues(place => toSearchText(place.name))}::text[]),
-      unnest(${listValues(place => place.context)}::text[]),
-      unnest(${listValues(place => place.searchContext)}::text[]),
-      unnest(${listValues(place => place.importance)}::real[]),
-      unnest(${listValues(place => place.isProminent)}::boolean[]),
-      unnest(${listValues(place => place.lat)}::double precision[]),
-      unnest(${listValues(place => place.lng)}::double precision[]),
-      unnest(${listValues(place => place.radiusM)}::integer[]),
-      unnest(${listValues(place => place.countryCode)}::text[]),
-      string_to_array(unnest(${listValues(place => place.bounds?.join())}::text[]), ',')::double precision[],
-      ST_GeomFromGeoJSON(unnest(${listValues(place => place.shape)}::text[]))
+      ${selectColumn(places, place => place.id)}::uuid,
+      ${selectColumn(places, place => place.kind)}::place_kind,
+      ${selectColumn(places, place => place.name)},
+      ${selectColumn(places, place => toSearchText(place.name))},
+      ${selectColumn(places, place => place.context)},
+      ${selectColumn(places, place => place.searchContext)},
+      ${selectColumn(places, place => place.importance)}::real,
+      ${selectColumn(places, place => place.isProminent)}::boolean,
+      ${selectColumn(places, place => place.lat)}::double precision,
+      ${selectColumn(places, place => place.lng)}::double precision,
+      ${selectColumn(places, place => place.radiusM)}::integer,
+      ${selectColumn(places, place => place.countryCode)},
+      nullif(string_to_array(${selectColumn(places, place => place.bounds?.join())}, ','), '{}')::double precision[],
+      ST_GeomFromWKB(nullif(decode(${selectColumn(places, place => place.shape?.toString('hex'))}, 'hex'), ''), 4326)
   `.execute(database.query);
+}
+
+function listAliasRows({ id, name, aliases }: BundledPlace) {
+  const otherNames = aliases.filter(alias => alias !== name);
+  if (otherNames.length === 0) {
+    return [];
+  }
+  const searchNames = new Set(otherNames.map(toSearchText));
+  searchNames.delete('');
+  searchNames.delete(toSearchText(name));
+  return [...searchNames].map(searchName => ({ searchName, id }));
 }
 
 async function insertAliases(
   database: Database,
   places: BundledPlace[],
 ): Promise<void> {
-  const rows = places.flatMap(({ id, name, aliases }) => {
-    const searchNames = new Set(
-      aliases.filter(alias => alias !== name).map(toSearchText),
-    );
-    searchNames.delete('');
-    searchNames.delete(toSearchText(name));
-    return [...searchNames].map(searchName => ({ searchName, id }));
-  });
+  const rows = places.flatMap(listAliasRows);
   await sql`
     INSERT INTO place_aliases (search_name, place_id)
-    SELECT unnest(${rows.map(row => row.searchName)}::text[]), unnest(${rows.map(row => row.id)}::uuid[])
+    SELECT ${selectColumn(rows, row => row.searchName)}, ${selectColumn(rows, row => row.id)}::uuid
   `.execute(database.query);
 }
 
@@ -102,9 +115,12 @@ export async function loadBundledPlaces(database: Database): Promise<void> {
       await insertPlaces(database, states);
       const settlements = await readSettlements();
       const countries = await readCountries(states, settlements);
-      await insertPlaces(database, [...countries, ...settlements]);
+      await insertPlaces(database, countries);
+      await insertPlaces(database, settlements);
       await insertAliases(database, [...countries, ...states, ...settlements]);
     });
-    await sql`ANALYZE places, place_aliases`.execute(database.query);
+    await sql`ANALYZE places (kind, search_name, is_prominent, lat, lng, import_key), place_aliases`.execute(
+      database.query,
+    );
   });
 }

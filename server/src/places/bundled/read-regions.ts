@@ -10,6 +10,7 @@ import {
   getCountryName,
   readPackageJson,
 } from './bundled-place.js';
+import { encodeWellKnownBinary } from './well-known-binary.js';
 
 /** A country ranks above its cities in search, and a state with a mid-sized one. */
 const COUNTRY_IMPORTANCE = 7.5;
@@ -50,7 +51,7 @@ function toState({ properties, geometry }: StateFeature): BundledPlace {
     radiusM: 0,
     countryCode,
     bounds: toBoundsArray(getGeometryBounds(geometry)),
-    shape: geometry,
+    shape: encodeWellKnownBinary(geometry),
     ...createContext(countryCode),
   };
 }

@@ -83,7 +83,7 @@ function parseLine(
     kind: isCity ? 'city' : 'neighbourhood',
     name: getField('name'),
     aliases: [getField('asciiName'), ...aliases],
-    importance: Math.log10(population),
+    importance: Math.round(100 * Math.log10(population)) / 100,
     isProminent: population >= MIN_PROMINENT_POPULATION,
     lat: Number(getField('lat')),
     lng: Number(getField('lng')),
