@@ -24,7 +24,7 @@ const moduleTypes = { '.js': 'jsx' } as const;
 function compileWorklets() {
   return babel({
     exclude:
-      /node_modules[/\\](?!react-native-(gesture-handler|reanimated|worklets)[/\\])|\0/,
+      /node_modules[/\\](?!react-native-(gesture-handler|reanimated|worklets|zoom-toolkit)[/\\])|\0/,
     presets: [
       {
         preset: () => ({ plugins: ['react-native-worklets/plugin'] }),

@@ -35,6 +35,7 @@ export type RootParamList = {
   // Posts
   Post: { postId: string };
   EditPost: { postId: string };
+  Photo: { postId: string };
 
   // Create
   Create:
