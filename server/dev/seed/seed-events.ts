@@ -5,6 +5,7 @@ import type { EventDetails } from '../../src/events/event.schema.js';
 import { EventsService } from '../../src/events/events.service.js';
 import { SEEDED_EVENTS, type SeededEvent } from './events/seeded-events.js';
 import type { SeedContext } from './seed-context.js';
+import { createPhotoPost } from './seed-posts.js';
 
 export { KITE_EVENT_ID, KITE_EVENT_PIN } from './events/seeded-events.js';
 
@@ -35,6 +36,28 @@ async function seedAttendees(
   }
 }
 
+/** Spreads the posts over the first hour, on a spiral around the pin. */
+async function seedEventPosts(
+  context: SeedContext,
+  { id, lat, lng, placeName, startAt }: EventDetails,
+  { photos = [] }: SeededEvent,
+): Promise<void> {
+  context.clock.setTime(new Date(startAt));
+  for (const [index, [author, photoName, caption]] of photos.entries()) {
+    context.clock.advanceBy(9 * MINUTE_MS);
+    const offsetDegrees = 0.0003 + index * 0.0001;
+    await createPhotoPost(context, {
+      author,
+      photoName,
+      caption,
+      placeName,
+      eventId: id,
+      lat: lat + offsetDegrees * Math.sin(index * 2),
+      lng: lng + offsetDegrees * Math.cos(index * 2),
+    });
+  }
+}
+
 export async function seedEvents(context: SeedContext): Promise<void> {
   const { app, clock, userIds } = context;
   const events = app.get(EventsService);
@@ -52,7 +75,8 @@ export async function seedEvents(context: SeedContext): Promise<void> {
           : new Date(startMs + durationHours * HOUR_MS),
     });
     await seedAttendees(context, event, seededEvent);
-    if (isCancelled) {
+    await seedEventPosts(context, event, seededEvent);
+if (isCancelled) {
       await events.cancelEvent(event.id, userIds[organizer]);
     }
   }

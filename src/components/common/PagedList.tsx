@@ -33,6 +33,8 @@ export interface PagedListProps<Item> extends Pick<
   /** Scrolls with the items and stays visible in every state. */
   header?: ReactNode;
   skeleton?: ReactNode;
+  /** Shown beneath `header` instead of the items, for a tab that is not a list. */
+  replacement?: ReactElement;
   columnCount?: number;
   /** The space between rows and between columns. */
   gap?: number;
@@ -49,6 +51,7 @@ export function PagedList<Item>({
   emptyState,
   header,
   skeleton = <RowsSkeleton />,
+  replacement,
   columnCount = 1,
   gap = 0,
   horizontalPadding = spacing.screen,
@@ -83,7 +86,9 @@ export function PagedList<Item>({
   return (
     <FlashList
       {...listProps}
-      data={isNotFoundError(query.error) ? undefined : query.data}
+      data={
+        replacement || isNotFoundError(query.error) ? undefined : query.data
+      }
       keyExtractor={getKey}
       numColumns={columnCount}
       renderItem={({ item, index }) => (
@@ -94,13 +99,15 @@ export function PagedList<Item>({
       ListHeaderComponent={<View style={inset}>{header}</View>}
       ListEmptyComponent={
         <View style={inset}>
-          <QueryState query={query} skeleton={skeleton}>
-            {() => emptyState}
-          </QueryState>
+          {replacement ?? (
+            <QueryState query={query} skeleton={skeleton}>
+              {() => emptyState}
+            </QueryState>
+          )}
         </View>
       }
       ListFooterComponent={<NextPageStatus query={query} />}
-      onEndReached={loadNextPage}
+      onEndReached={replacement ? undefined : loadNextPage}
       onEndReachedThreshold={1}
       refreshControl={
         <RefreshControl

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import type { EventState } from '../../../api/eventsApi';
+import { Badge } from '../../../components/common/Badge';
+import type { IconName } from '../../../components/common/Icon';
+import type { Tone } from '../../../styles/tones';
+
+const appearances: Record<EventState, { icon: IconName; tone: Tone }> = {
+  upcoming: { icon: 'calendar', tone: 'action' },
+  ongoing: { icon: 'ellipse', tone: 'event' },
+  ended: { icon: 'checkmark-circle', tone: 'neutral' },
+  cancelled: { icon: 'close-circle', tone: 'danger' },
+};
+
+export function EventStateBadge({ state }: { state: EventState }) {
+  const { t } = useTranslation();
+  return <Badge label={t(`events.state.${state}`)} {...appearances[state]} />;
+}

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { EventDetails } from '../../../../api/eventsApi';
+import { ActionMenu } from '../../../../components/common/ActionMenu';
+import type { SheetControlProps } from '../../../../components/common/Sheet';
+import { useOrganizerActions } from '../../hooks/useOrganizerActions';
+
+interface EventMenuProps extends SheetControlProps {
+  event: EventDetails;
+  onLeave: () => void;
+}
+
+export function EventMenu({ event, onLeave, ...sheetProps }: EventMenuProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const organizerActions = useOrganizerActions(event);
+  const { id: eventId, isOrganizer } = event;
+
+  return (
+    <ActionMenu
+      {...sheetProps}
+      title={event.title}
+      actions={[
+        isOrganizer && {
+          label: t('events.detail.edit'),
+          icon: 'create-outline',
+          onPress: () => navigation.navigate('EditEvent', { eventId }),
+        },
+        ...organizerActions,
+        !isOrganizer &&
+          event.attendanceState === 'joined' && {
+            label: t('events.detail.leave'),
+            icon: 'exit-outline',
+            onPress: onLeave,
+          },
+      ]}
+    />
+  );
+}

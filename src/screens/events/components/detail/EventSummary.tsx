@@ -1,0 +1,133 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { EventDetails } from '../../../../api/eventsApi';
+import { AppText } from '../../../../components/common/AppText';
+import { Badge } from '../../../../components/common/Badge';
+import { Button } from '../../../../components/common/Button';
+import { ListRow } from '../../../../components/common/ListRow';
+import { Touchable } from '../../../../components/common/Touchable';
+import { visibilityIcons } from '../../../../components/common/VisibilitySheet';
+import { useNow } from '../../../../hooks/useNow';
+import { useDistanceText } from '../../../../location/position';
+import { usePlatform } from '../../../../platform/PlatformContext';
+import { sizes, spacing } from '../../../../styles/tokens';
+import { isEventOpen } from '../../eventRules';
+import { formatCountdown, formatSchedule } from '../../eventTime';
+import { AttendeeSummary, getAttendanceText } from '../AttendeeSummary';
+import { EventStateBadge } from '../EventStateBadge';
+
+const CLOCK_INTERVAL_MS = 15_000;
+
+interface EventSummaryProps {
+  event: EventDetails;
+  onShowOnMap: () => void;
+  onLeave: () => void;
+}
+
+export function EventSummary({
+  event,
+  onShowOnMap,
+  onLeave,
+}: EventSummaryProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { deviceInfo } = usePlatform();
+  const nowMs = useNow(CLOCK_INTERVAL_MS);
+  const distance = useDistanceText(event);
+  const { id: eventId, organizer, visibility } = event;
+  const canLeave =
+    event.attendanceState === 'joined' &&
+    !event.isOrganizer &&
+    isEventOpen(event);
+
+  return (
+    <View>
+      <View style={styles.badges}>
+        <EventStateBadge state={event.state} />
+        {visibility !== 'public' && (
+          <Badge
+            icon={visibilityIcons[visibility]}
+            label={t(`common.visibility.${visibility}`)}
+          />
+        )}
+        {organizer && (
+          <Badge
+            label={t('events.byOrganizer', { handle: organizer.handle })}
+            onPress={() =>
+              navigation.navigate('UserProfile', { handle: organizer.handle })
+            }
+          />
+        )}
+      </View>
+      <AppText
+        role="heading"
+        variant="title"
+        style={[styles.title, event.state === 'cancelled' && styles.cancelled]}
+      >
+        {event.title}
+      </AppText>
+      <ListRow
+        icon="time-outline"
+        title={formatSchedule(event, deviceInfo, nowMs)}
+        description={formatCountdown(event, nowMs)}
+      />
+      <ListRow
+        icon="location-outline"
+        title={event.placeName}
+        description={
+          distance
+            ? t('common.location.away', { distance })
+            : t('events.detail.showOnMap')
+        }
+        onPress={onShowOnMap}
+      />
+      <View style={styles.attendance}>
+        <Touchable
+          aria-label={getAttendanceText(event)}
+          onPress={() => navigation.navigate('EventAttendees', { eventId })}
+          style={styles.attendees}
+        >
+          <AttendeeSummary event={event} avatarSize={26} />
+        </Touchable>
+        {canLeave && (
+          <Button
+            variant="soft"
+            size="small"
+            icon="checkmark"
+            label={t('events.detail.joined')}
+            onPress={onLeave}
+          />
+        )}
+        {event.isOrganizer && (
+          <Button
+            variant="soft"
+            size="small"
+            icon="shield-checkmark-outline"
+            label={t('events.detail.moderate')}
+            onPress={() => navigation.navigate('EventModeration', { eventId })}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  title: { marginTop: spacing.sm, marginBottom: spacing.xs },
+  cancelled: { textDecorationLine: 'line-through' },
+  attendance: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    marginTop: spacing.xs,
+  },
+  attendees: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+  },
+});

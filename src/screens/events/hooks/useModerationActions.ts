@@ -1,0 +1,89 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { patchCachedEntity } from '../../../api/entityCache';
+import {
+  banAttendee,
+  banAttendeeAndDeleteMessages,
+  removeAttendee,
+  removeEventPost,
+  unbanAttendee,
+} from '../../../api/eventModerationApi';
+import { eventKeys } from '../../../api/eventsApi';
+import type { Post, UserSummary } from '../../../api/types';
+import type { MenuAction } from '../../../components/common/ActionMenu';
+import { confirmAction } from '../../../components/common/confirmAction';
+import { showErrorToast, showToast } from '../../../components/common/toast';
+
+const actions = {
+  removePost: { icon: 'trash-outline', sendRequest: removeEventPost },
+  remove: { icon: 'person-remove-outline', sendRequest: removeAttendee },
+  ban: { icon: 'ban-outline', sendRequest: banAttendee },
+  banAndDelete: {
+    icon: 'chatbubbles-outline',
+    sendRequest: banAttendeeAndDeleteMessages,
+  },
+  unban: { icon: 'person-add-outline', sendRequest: unbanAttendee },
+} as const;
+
+type ActionName = keyof typeof actions;
+type Attendee = Pick<UserSummary, 'id' | 'handle'>;
+
+interface ActionRequest {
+  name: ActionName;
+  targetId: string;
+  successMessage: string;
+}
+
+/** Returns a builder of the organizer's actions against an attendee, or against their post. Each asks first. */
+export function useModerationActions(eventId: string) {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const { mutate } = useMutation({
+    mutationFn: ({ name, targetId }: ActionRequest) =>
+      actions[name].sendRequest(eventId, targetId),
+    onSuccess: (_, { name, targetId, successMessage }) => {
+      showToast(successMessage);
+      if (name === 'removePost') {
+        patchCachedEntity<Post>(queryClient, targetId, { eventId: null });
+      }
+    },
+    onError: showErrorToast,
+    onSettled: () => queryClient.invalidateQueries({ queryKey: eventKeys.all }),
+  });
+
+  /** `targetId` is the post's id for `removePost`. */
+  return function buildAction(
+    name: ActionName,
+    attendee: Attendee,
+    targetId = attendee.id,
+  ): MenuAction {
+    const text = t(`events.moderation.actions.${name}`, {
+      returnObjects: true,
+      handle: attendee.handle,
+    });
+    const isDestructive = name !== 'unban';
+
+    async function runAction() {
+      const {
+        title,
+        message,
+        confirm: confirmLabel,
+        done: successMessage,
+      } = text;
+      if (
+        await confirmAction({ title, message, confirmLabel, isDestructive })
+      ) {
+        mutate({ name, targetId, successMessage });
+      }
+    }
+
+    return {
+      label: text.label,
+      description: text.description,
+      icon: actions[name].icon,
+      isDestructive,
+      onPress: () => void runAction(),
+    };
+  };
+}
