@@ -6,24 +6,17 @@ export const posts = {
   saved: 'Saved',
   addToLayer: 'Add to Layer',
   edited: 'edited',
-  shareTitle: '{{title}} · Hereabouts',
-  openProfile: '{{name}}, @{{handle}}, {{time}}',
   viewPhoto: 'View photo full screen',
   showOnMap: 'Show on map',
-  unnamedSpot: 'this spot',
   watchReplay: 'Watch with chat',
   watchLive: 'Watch live',
-  liveNow: 'This stream is live now.',
   verification: {
-    title: 'Verified here',
+    title: 'Confirmed by GPS to within {{accuracy}}',
     message:
-      'This was posted from where its pin is. The phone’s GPS placed it within {{accuracy}}, and the pin can’t be moved.',
+      'This was posted from the spot where its pin is. Nobody can move the pin, not even its author.',
   },
-  underReview: {
-    title: 'Under review',
-    message:
-      'This post was reported, so only you can see it until an editor has looked at it.',
-  },
+  underReview:
+    'This post was reported, so only you can see it until an editor has looked at it.',
   menu: {
     title: 'Post options',
     edit: 'Edit post',

@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { usePost, useUpdatePost } from '../../api/postsApi';
+import type { Post } from '../../api/types';
+import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { ErrorBanner } from '../../components/common/ErrorBanner';
+import { QueryState } from '../../components/common/QueryState';
+import { TextField } from '../../components/common/TextField';
+import { showToast } from '../../components/common/toast';
+import { FormScreen } from '../../components/layout/FormScreen';
+import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { PostThumbnail } from '../../components/post/PostThumbnail';
+import { LIMITS } from '../../config/limits';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import type { RootScreenProps } from '../../navigation/routes';
+import { spacing } from '../../styles/tokens';
+import { countGraphemes } from '../../utils/text';
+
+export function EditPostScreen({ route }: RootScreenProps<'EditPost'>) {
+  const query = usePost(route.params.postId);
+  return query.data ? (
+    <EditPostForm post={query.data} />
+  ) : (
+    <Screen header={<EditPostHeader />}>
+      <QueryState query={query}>{() => null}</QueryState>
+    </Screen>
+  );
+}
+
+function EditPostHeader() {
+  const { t } = useTranslation();
+  return <Header title={t('posts.edit.title')} leading="close" />;
+}
+
+function EditPostForm({ post }: { post: Post }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const update = useUpdatePost(post.id);
+  // Only what the user changed is sent, so a stale copy of the other field overwrites nothing.
+  const [changes, setChanges] = useState<
+    Partial<Pick<Post, 'caption' | 'visibility'>>
+  >({});
+  const { caption, visibility } = { ...post, ...changes };
+  const allowLeaving = useDiscardGuard(
+    caption !== post.caption || visibility !== post.visibility,
+  );
+
+  function saveChanges() {
+    update.mutate(changes, {
+      onSuccess: () => {
+        showToast(t('posts.edit.done'));
+        allowLeaving();
+        navigation.goBack();
+      },
+    });
+  }
+
+  return (
+    <FormScreen
+      header={<EditPostHeader />}
+      footer={
+        <>
+          <ErrorBanner error={update.error} />
+          <Button
+            label={t('common.save')}
+            isLoading={update.isPending}
+            isDisabled={countGraphemes(caption) > LIMITS.maxCaptionLength}
+            onPress={saveChanges}
+          />
+        </>
+      }
+    >
+      <View style={styles.media}>
+        <PostThumbnail post={post} hasMarks={false} style={styles.thumbnail} />
+        <View style={styles.mediaText}>
+          <AppText variant="label">{t('posts.edit.fixedTitle')}</AppText>
+          <AppText variant="metadata">{t('posts.edit.fixedMessage')}</AppText>
+        </View>
+      </View>
+      <TextField
+        multiline
+        label={t('posts.edit.caption')}
+        value={caption}
+        maxGraphemes={LIMITS.maxCaptionLength}
+        onChangeText={text => setChanges({ ...changes, caption: text })}
+      />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  media: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  thumbnail: { width: 88, height: 88 },
+  mediaText: { flex: 1, gap: spacing.xs },
+});

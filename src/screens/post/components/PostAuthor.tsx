@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Post } from '../../../api/types';
+import { UserRow } from '../../../components/common/UserRow';
+import { formatTimeAgo } from '../../../utils/formatTime';
+import { joinMetadata } from '../../../utils/text';
+
+export function PostAuthor({ post }: { post: Post }) {
+  const { t } = useTranslation();
+  return (
+    <UserRow
+      user={post.author}
+      detail={joinMetadata(
+        formatTimeAgo(post.createdAt),
+        post.editedAt && t('posts.edited'),
+      )}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import type { Post } from '../../../api/types';
+import { OverlayHeader } from '../../../components/layout/OverlayHeader';
+import { Screen } from '../../../components/layout/Screen';
+import { createThemedStyles } from '../../../styles/theme';
+import { PostDetails } from './PostDetails';
+import { PostFooter } from './PostFooter';
+import { PostHeaderActions } from './PostHeaderActions';
+import { getMediaHeight, MEDIA_OVERLAP, PostMedia } from './PostMedia';
+
+export function PostContent({ post }: { post: Post }) {
+  const styles = useStyles();
+  const mediaHeight = getMediaHeight(post, useWindowDimensions());
+  const [isMediaUnderStatusBar, setIsMediaUnderStatusBar] = useState(true);
+
+  return (
+    <Screen
+      edges={[]}
+      hasLightStatusBar={isMediaUnderStatusBar}
+      footer={<PostFooter post={post} />}
+    >
+      <ScrollView
+        bounces={false}
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent }) =>
+          setIsMediaUnderStatusBar(
+            nativeEvent.contentOffset.y < mediaHeight - MEDIA_OVERLAP,
+          )
+        }
+        contentContainerStyle={styles.content}
+      >
+        <PostMedia post={post} height={mediaHeight} />
+        <View style={styles.details}>
+          <PostDetails post={post} />
+        </View>
+      </ScrollView>
+      <OverlayHeader
+        variant="translucent"
+        trailing={<PostHeaderActions post={post} />}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
+  content: { flexGrow: 1 },
+  details: {
+    flexGrow: 1,
+    gap: spacing.md,
+    marginTop: -MEDIA_OVERLAP,
+    padding: spacing.screen,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useSaveToggle } from '../../../api/postsApi';
+import type { Post } from '../../../api/types';
+import { Button } from '../../../components/common/Button';
+import { spacing } from '../../../styles/tokens';
+
+export function PostFooter({ post }: { post: Post }) {
+  const { t } = useTranslation();
+  const toggleSaved = useSaveToggle(post);
+  return (
+    <View style={styles.actions}>
+      <Button
+        variant={post.isSaved ? 'soft' : 'filled'}
+        icon={post.isSaved ? 'bookmark' : 'bookmark-outline'}
+        label={t(post.isSaved ? 'posts.saved' : 'posts.save')}
+        onPress={toggleSaved}
+        style={styles.action}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Post } from '../../../api/types';
+import { useCurrentUser } from '../../../auth/useCurrentUser';
+import { ActionMenu } from '../../../components/common/ActionMenu';
+import { IconButton } from '../../../components/common/IconButton';
+import { showErrorToast } from '../../../components/common/toast';
+import { getPostTitle } from '../../../components/post/postText';
+import { useShareLink } from '../../../navigation/useShareLink';
+import { usePlatform } from '../../../platform/PlatformContext';
+import { useConfirmedDeletion } from '../hooks/useConfirmedDeletion';
+
+export function PostHeaderActions({ post }: { post: Post }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { links } = usePlatform();
+  const shareLink = useShareLink();
+  const confirmDeletion = useConfirmedDeletion(post.id);
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const isAuthor = useCurrentUser().id === post.author.id;
+  const { id: postId, lat, lng, placeId, placeName } = post;
+  const title = getPostTitle(post);
+
+  function openDirections() {
+    links
+      .openDirections({ lat, lng, name: placeName ?? title })
+      .catch(showErrorToast);
+  }
+
+  return (
+    <>
+      {/* The link to a private post would open for nobody else. */}
+      {post.visibility !== 'private' && (
+        <IconButton
+          variant="translucent"
+          icon="share-outline"
+          label={t('common.share')}
+          onPress={() => shareLink({ title, path: `p/${postId}` })}
+        />
+      )}
+      <IconButton
+        variant="translucent"
+        icon="ellipsis-horizontal"
+        label={t('common.more')}
+        onPress={() => setIsMenuVisible(true)}
+      />
+      <ActionMenu
+        title={t('posts.menu.title')}
+        isVisible={isMenuVisible}
+        onClose={() => setIsMenuVisible(false)}
+        actions={[
+          isAuthor && {
+            icon: 'create-outline',
+            label: t('posts.menu.edit'),
+            onPress: () => navigation.navigate('EditPost', { postId }),
+          },
+          {
+            icon: 'navigate-outline',
+            label: t('posts.menu.directions'),
+            onPress: openDirections,
+          },
+          placeId !== null && {
+            icon: 'location-outline',
+            label: t('posts.menu.place', { name: placeName }),
+            onPress: () => navigation.navigate('Place', { placeId }),
+          },
+          isAuthor && {
+            icon: 'trash-outline',
+            label: t('posts.menu.delete'),
+            isDestructive: true,
+            onPress: () => void confirmDeletion(),
+          },
+        ]}
+      />
+    </>
+  );
+}
