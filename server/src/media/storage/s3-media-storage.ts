@@ -12,7 +12,7 @@ import {
   PutObjectCommand,
   S3Client,
 } from '@aws-sdk/client-s3';
-import type { OnApplicationShutdown } from '@nestjs/common';
+import { Logger, type OnApplicationShutdown } from '@nestjs/common';
 
 import type { Config } from '../../config/config.js';
 import { type ByteRange, MediaStorage } from './media-storage.js';
@@ -21,6 +21,19 @@ const CONNECTION_TIMEOUT_MS = 5000;
 const SOCKET_IDLE_TIMEOUT_MS = 60_000;
 /** Each file that is being served holds a socket, and the SDK's default is 50. */
 const MAX_SOCKET_COUNT = 1000;
+
+const logger = new Logger('S3Client');
+const ignoreMessage = () => undefined;
+
+/** Without a logger, the SDK prints warnings outside the JSON log. Errors reach it as causes. */
+const SDK_LOGGER = {
+  debug: ignoreMessage,
+  info: ignoreMessage,
+  warn: (message: unknown) => {
+    logger.warn(message);
+  },
+  error: ignoreMessage,
+};
 
 export type S3Config = Pick<
   Config,
@@ -31,6 +44,7 @@ export function createS3Client(config: S3Config): S3Client {
   const accessKeyId = config.S3_ACCESS_KEY_ID;
   const secretAccessKey = config.S3_SECRET_ACCESS_KEY;
   return new S3Client({
+    logger: SDK_LOGGER,
     region: config.S3_REGION,
     endpoint: config.S3_ENDPOINT,
     forcePathStyle: config.S3_ENDPOINT !== undefined,
