@@ -1,47 +1,12 @@
-import { randomUUID } from 'node:crypto';
-import { fileURLToPath } from 'node:url';
-
-import type { UploadedMedia } from '../../src/media/media.schemas.js';
 import type { Post } from '../../src/posts/post.schema.js';
 import type { TestServer } from '../test-server.js';
 import { createChatMessage } from './chat.js';
 import { insertAttendance, insertEvent } from './events.js';
 import { addCoModerator, createTestLayer, postSubmission } from './layers.js';
+import { uploadFile } from './media.js';
 import { postReport, toPostTarget } from './moderation.js';
-import { insertPost, SAN_FRANCISCO } from './posts.js';
+import { insertPost, publishPost, SAN_FRANCISCO } from './posts.js';
 import { createTestUser, type TestUser } from './users.js';
-
-const PHOTO_PATH = fileURLToPath(
-  new URL('../../dev/photos/fig.jpg', import.meta.url),
-);
-
-async function uploadPhoto(user: TestUser): Promise<string> {
-  const response = await user.api
-    .post('/media')
-    .attach('file', PHOTO_PATH)
-    .expect(201);
-  return (response.body as UploadedMedia).id;
-}
-
-/** Uploads and publishes a photo through the API, so that the post has files. */
-export async function publishPhoto(
-  server: TestServer,
-  author: TestUser,
-  fields: object = {},
-): Promise<{ post: Post; mediaId: string }> {
-  const mediaId = await uploadPhoto(author);
-  const response = await author.api
-    .post('/posts')
-    .send({
-      id: randomUUID(),
-      mediaId,
-      visibility: 'public',
-      fix: { ...SAN_FRANCISCO, accuracyM: 10, fixAt: server.clock.now() },
-      ...fields,
-    })
-    .expect(201);
-  return { post: response.body as Post, mediaId };
-}
 
 async function addPeopleData(
   server: TestServer,
@@ -92,13 +57,14 @@ async function addEventData(
 export async function createPopulatedAccount(server: TestServer) {
   const user = await createTestUser(server);
   const peer = await createTestUser(server, { isEditor: true });
-  const { post, mediaId } = await publishPhoto(server, user, {
+  const post = await publishPost(server, user, {
     caption: 'First figs',
     placeName: 'Corner stall',
   });
-  const avatarMediaId = await uploadPhoto(user);
+  const { id: avatarMediaId } = await uploadFile(user);
   await user.api.put('/me/avatar').send({ mediaId: avatarMediaId }).expect(200);
   await peer.api.put(`/posts/${post.id}/pick`).expect(204);
+  await user.api.put(`/places/${String(post.placeId)}/follow`).expect(204);
   await addPeopleData(server, user, peer);
   const sharedLayer = await addLayerData(user, peer, post);
   const event = await addEventData(server, user, peer);
@@ -112,6 +78,6 @@ export async function createPopulatedAccount(server: TestServer) {
     peerPost,
     sharedLayer,
     event,
-    mediaIds: [mediaId, avatarMediaId],
+    mediaIds: [post.mediaId, avatarMediaId],
   };
 }

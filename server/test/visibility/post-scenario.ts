@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import type { Coordinate } from '../../src/common/common.schemas.js';
 import { NotificationsService } from '../../src/notifications/notifications.service.js';
 import type { Post } from '../../src/posts/post.schema.js';
-import { publishPhoto } from '../factories/accounts.js';
 import { insertAttendance, insertEvent } from '../factories/events.js';
 import { createTestLayer, postSubmission } from '../factories/layers.js';
 import {
@@ -11,6 +10,7 @@ import {
   postRemoval,
   toPostTarget,
 } from '../factories/moderation.js';
+import { buildFix, publishPost } from '../factories/posts.js';
 import { createTestUser, type TestUser } from '../factories/users.js';
 import type { TestServer } from '../test-server.js';
 import { createViewers, relateViewers, type Viewers } from './viewers.js';
@@ -96,10 +96,10 @@ export async function createPostScenario(
   const layer = await createTestLayer(curator);
   const event = await insertEvent(server, curator, coordinate);
   await insertAttendance(server, event, author);
-  const { post, mediaId } = await publishPhoto(server, author, {
+  const { mediaId, ...post } = await publishPost(server, author, {
     caption: randomUUID(),
     placeName: randomUUID().replaceAll('-', ''),
-    fix: { ...coordinate, accuracyM: 10, fixAt: server.clock.now() },
+    fix: buildFix(server, coordinate),
     layerId: layer.id,
     eventId: event.id,
   });

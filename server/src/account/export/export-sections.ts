@@ -1,11 +1,17 @@
-import { type RawBuilder, sql } from 'kysely';
+import { type Kysely, type RawBuilder, sql } from 'kysely';
 
+import type { DB } from '../../database/tables.generated.js';
 import { isNotificationVisible } from '../../notifications/notification-visibility.js';
+import { selectVisiblePlaces } from '../../places/place.query.js';
 import { isCurrentEventVisible } from '../../visibility/event-visibility.js';
 import { isLayerVisible } from '../../visibility/layer-visibility.js';
+import { isPostVisible } from '../../visibility/post-visibility.js';
 
 /** Selects one user's rows. Its `id` column is unique among them and is the pagination key. */
-export type SectionQuery = (userId: string) => RawBuilder<unknown>;
+export type SectionQuery = (
+  userId: string,
+  query: Kysely<DB>,
+) => RawBuilder<unknown>;
 
 /**
  * One JSON file of the export per key. Columns are listed explicitly, and other people's content
@@ -34,11 +40,15 @@ export const EXPORT_SECTIONS: Record<string, SectionQuery> = {
     SELECT blocked_id AS id, handle, blocks.created_at
     FROM blocks JOIN users ON users.id = blocked_id WHERE blocker_id = ${userId}`,
 
-  'followed-places': userId => sql`
-    SELECT place_id AS id, created_at FROM place_follows WHERE follower_id = ${userId}`,
+  'followed-places': (userId, query) => sql`
+    SELECT place_id AS id, place_follows.created_at, name, lat, lng
+    FROM place_follows LEFT JOIN ${selectVisiblePlaces(query, userId)} AS places ON places.id = place_id
+    WHERE follower_id = ${userId}`,
 
   'saved-spots': userId => sql`
-    SELECT post_id AS id, created_at FROM saved_spots WHERE user_id = ${userId}`,
+    SELECT post_id AS id, saved_spots.created_at, caption, place_name, lat, lng
+    FROM saved_spots LEFT JOIN posts ON posts.id = post_id AND ${isPostVisible(userId)}
+    WHERE user_id = ${userId}`,
 
   'privacy-zones': userId => sql`
     SELECT id, name, lat, lng, radius_m, created_at FROM privacy_zones WHERE user_id = ${userId}`,

@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 
 import { Database } from '../../database/database.js';
+import type { SectionQuery } from './export-sections.js';
 
 export const EXPORT_BATCH_SIZE = 500;
 
@@ -23,7 +24,11 @@ export class ExportRepository {
   }
 
   /** Reads in batches, so that a slow download holds neither a connection nor all of the rows. */
-  async *iterateRows(source: RawBuilder<unknown>): AsyncGenerator<Row> {
+  async *iterateRows(
+    selectRows: SectionQuery,
+    userId: string,
+  ): AsyncGenerator<Row> {
+    const source = selectRows(userId, this.database.query);
     let lastId: string | undefined;
     do {
       const { rows }: { rows: Row[] } = await sql<Row>`

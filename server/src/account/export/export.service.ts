@@ -88,7 +88,7 @@ export class ExportService {
   /** Yields a JSON file per section, then each media file under the `mediaId` that the JSON names. */
   async *generateEntries(userId: string): AsyncGenerator<ZipEntry> {
     for (const [name, selectRows] of Object.entries(EXPORT_SECTIONS)) {
-      const rows = this.repository.iterateRows(selectRows(userId));
+      const rows = this.repository.iterateRows(selectRows, userId);
       yield {
         path: `${name}.json`,
         content: Readable.from(serializeJsonArray(rows)),
@@ -96,7 +96,8 @@ export class ExportService {
       };
     }
     for await (const { id } of this.repository.iterateRows(
-      selectOwnedMedia(userId),
+      selectOwnedMedia,
+      userId,
     )) {
       const file = await this.media.openFile(id);
       if (file) {

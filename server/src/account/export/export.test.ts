@@ -53,7 +53,8 @@ describe('an export', () => {
     ['following', { handle: account.peer.handle }],
     ['followers', { handle: account.peer.handle }],
     ['blocks', { handle: expect.any(String) }],
-    ['saved-spots', { id: account.peerPost.id }],
+    ['followed-places', { name: 'Corner stall' }],
+    ['saved-spots', { id: account.peerPost.id, caption: 'A test post' }],
     ['privacy-zones', { name: 'Home', radiusM: 200 }],
     ['reports', { targetId: account.peerPost.id }],
     ['layers', { id: account.sharedLayer.id }],
@@ -85,6 +86,18 @@ describe('an export', () => {
 
   it('does not reveal who reported the user', () => {
     expect(parseRows(files, 'reports')).toHaveLength(1);
+  });
+
+  it('has no content of a saved post that became private', async () => {
+    const { user, peer, peerPost } = await createPopulatedAccount(server);
+    await peer.api
+      .patch(`/posts/${peerPost.id}`)
+      .send({ visibility: 'private' })
+      .expect(200);
+    const rows = parseRows(await downloadFiles(user), 'saved-spots');
+    expect(rows).toMatchObject([
+      { caption: null, placeName: null, lat: null, lng: null },
+    ]);
   });
 
   it('has each row once when a section spans batches', async () => {
