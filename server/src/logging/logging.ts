@@ -31,8 +31,8 @@ export function createRequestLogger(logger: Logger): HttpLogger {
       }),
       err: stdSerializers.errWithCause,
     },
-    customLogLevel: (_request, response) =>
-      response.statusCode >= 500 ? 'error' : 'info',
+    // A response that fails after its headers were sent still has status 200.
+    customLogLevel: (_request, response) => (response.err ? 'error' : 'info'),
   });
 }
 
