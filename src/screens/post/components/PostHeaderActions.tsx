@@ -61,11 +61,12 @@ export function PostHeaderActions({ post }: { post: Post }) {
             label: t('posts.menu.directions'),
             onPress: openDirections,
           },
-          placeId !== null && {
-            icon: 'location-outline',
-            label: t('posts.menu.place', { name: placeName }),
-            onPress: () => navigation.navigate('Place', { placeId }),
-          },
+          placeId !== null &&
+            placeName !== null && {
+              icon: 'location-outline',
+              label: t('posts.menu.place', { name: placeName }),
+              onPress: () => navigation.navigate('Place', { placeId }),
+            },
           isAuthor && {
             icon: 'trash-outline',
             label: t('posts.menu.delete'),
