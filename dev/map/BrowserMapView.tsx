@@ -71,7 +71,7 @@ export function BrowserMapView({
     if (map) {
       reportViewport(map);
     }
-  }, [map]);
+  }, [map, padding.top, padding.bottom]);
 
   useImperativeHandle<MapViewHandle | null, MapViewHandle | null>(
     ref,

@@ -18,6 +18,8 @@ interface PagedQueryOptions<Item> {
   }) => Promise<Page<Item>>;
   enabled?: boolean;
   staleTime?: number;
+  gcTime?: number;
+  refetchInterval?: number;
   /** Shows the previous key's items while a new key loads, as for a search. */
   keepsPreviousItems?: boolean;
 }

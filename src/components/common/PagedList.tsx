@@ -20,13 +20,27 @@ import { showErrorToast } from './toast';
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
+/** The part of a paged query that a list reads. */
+export type PagedListQuery<Item> = Pick<
+  PagedQuery<Item>,
+  | 'data'
+  | 'error'
+  | 'fetchStatus'
+  | 'isFetching'
+  | 'refetch'
+  | 'hasNextPage'
+  | 'fetchNextPage'
+  | 'isFetchingNextPage'
+  | 'isFetchNextPageError'
+>;
+
 export interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
   'getItemType' | 'extraData' | 'onScroll' | 'scrollEnabled'
 > {
   ref?: Ref<FlashListRef<Item>>;
   /** The result of `usePagedQuery`. */
-  query: PagedQuery<Item>;
+  query: PagedListQuery<Item>;
   renderItem: (item: Item, index: number) => ReactElement;
   getKey: (item: Item) => string;
   emptyState: ReactNode;
@@ -127,7 +141,7 @@ export function PagedList<Item>({
   );
 }
 
-function NextPageStatus<Item>({ query }: { query: PagedQuery<Item> }) {
+function NextPageStatus<Item>({ query }: { query: PagedListQuery<Item> }) {
   const { t } = useTranslation();
   return (
     <View style={styles.footer}>

@@ -1,4 +1,10 @@
-import { useImperativeHandle, useRef, useState } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import GoogleMap, {
   type LongPressEvent,
@@ -93,6 +99,10 @@ export function MapView({
       onViewportChange(viewport);
     }
   }
+
+  // A new padding changes the bounds without a camera movement.
+  const handlePaddingChange = useEffectEvent(() => void reportViewport());
+  useEffect(() => handlePaddingChange(), [padding?.top, padding?.bottom]);
 
   function handleReady() {
     isReadyRef.current = true;
