@@ -2,17 +2,22 @@ import { z } from 'zod';
 
 import { idSchema } from '../common/common.schemas.js';
 
+/** What an upload and a post both tell about their media. */
+export const mediaPropertiesSchema = z.object({
+  thumbUrl: z.string().nullable(),
+  thumbhash: z.string().nullable().describe('Base64.'),
+  width: z.int().nullable(),
+  height: z.int().nullable(),
+  durationSec: z.number().nullable(),
+  waveform: z.array(z.int()).nullable().describe('Peaks from 0 to 100.'),
+});
+
 export const uploadedMediaSchema = z
   .object({
     id: idSchema,
     kind: z.enum(['photo', 'voice', 'video']).meta({ id: 'MediaKind' }),
     url: z.string(),
-    thumbUrl: z.string().nullable(),
-    thumbhash: z.string().nullable().describe('Base64.'),
-    width: z.int().nullable(),
-    height: z.int().nullable(),
-    durationSec: z.number().nullable(),
-    waveform: z.array(z.int()).nullable().describe('Peaks from 0 to 100.'),
+    ...mediaPropertiesSchema.shape,
   })
   .meta({ id: 'UploadedMedia' });
 export type UploadedMedia = z.infer<typeof uploadedMediaSchema>;

@@ -8,6 +8,7 @@ import {
 import { createPageSchema } from '../common/pagination.js';
 import { createTextSchema } from '../common/text.schemas.js';
 import { LIMITS } from '../config/limits.js';
+import { mediaPropertiesSchema } from '../media/media.schemas.js';
 import { userSummarySchema } from '../users/users.schemas.js';
 
 export const postKindSchema = z
@@ -23,12 +24,7 @@ export const postSchema = z
       .boolean()
       .describe('True while the stream with the same id has no replay yet.'),
     mediaUrl: z.string().describe('Answers 404 while `isLive` is true.'),
-    thumbUrl: z.string().nullable(),
-    thumbhash: z.string().nullable().describe('Base64.'),
-    width: z.int().nullable(),
-    height: z.int().nullable(),
-    durationSec: z.number().nullable(),
-    waveform: z.array(z.int()).nullable().describe('Peaks from 0 to 100.'),
+    ...mediaPropertiesSchema.shape,
     caption: z.string(),
     lat: z.number(),
     lng: z.number(),
