@@ -1,3 +1,4 @@
+import { DraftUploader } from '../../drafts/DraftUploader';
 import type { Area } from '../Area';
 
-export const createArea: Area = {};
+export const createArea: Area = { services: <DraftUploader /> };

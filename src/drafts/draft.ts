@@ -1,0 +1,105 @@
+import { v4 as createUuid } from 'uuid';
+
+import type { ApiErrorCode } from '../api/ApiError';
+import type { Schemas } from '../api/types';
+import { LIMITS } from '../config/limits';
+import { convertToServerFix } from '../location/fixRules';
+import type { DeviceFix } from '../platform/types/location';
+import type { Draft } from './draftSchema';
+
+/** Recorders stop slightly after their limit, and the server accepts this much more. */
+const DURATION_TOLERANCE_SEC = 3;
+
+const mediaLimits = {
+  photo: { sizeBytes: LIMITS.maxPhotoBytes, durationSec: 0 },
+  voice: {
+    sizeBytes: LIMITS.maxVoiceBytes,
+    durationSec: LIMITS.maxVoiceDurationSec,
+  },
+  video: {
+    sizeBytes: LIMITS.maxVideoBytes,
+    durationSec: LIMITS.maxVideoDurationSec,
+  },
+};
+
+export type DestinationType = 'layer' | 'event';
+
+const refusingDestinations: Partial<Record<ApiErrorCode, DestinationType>> = {
+  post_outside_layer: 'layer',
+  layer_not_found: 'layer',
+  event_not_found: 'event',
+  event_not_joined: 'event',
+  event_not_ongoing: 'event',
+  event_too_far: 'event',
+  attendee_banned: 'event',
+};
+
+export function createDraft(fields: Partial<Draft>): Draft {
+  return {
+    id: createUuid(),
+    createdAtMs: Date.now(),
+    kind: 'photo',
+    media: null,
+    caption: '',
+    placeName: null,
+    suggestedPlaceName: null,
+    visibility: 'private',
+    hasAcceptedZoneWarning: false,
+    layer: null,
+    event: null,
+    status: 'editing',
+    fix: null,
+    mediaId: null,
+    mayBePosted: false,
+    refusalCode: null,
+    ...fields,
+  };
+}
+
+export function isFinished({ status }: Draft): boolean {
+  return status === 'posted' || status === 'discarded';
+}
+
+/** True for a draft that is stored and listed: it holds something that the user would miss. */
+export function hasUnsentContent(draft: Draft): boolean {
+  const hasText = Boolean(draft.caption.trim() || draft.placeName?.trim());
+  return !isFinished(draft) && (draft.media !== null || hasText);
+}
+
+export function getPlaceName(draft: Draft): string | null {
+  return (draft.placeName ?? draft.suggestedPlaceName)?.trim() || null;
+}
+
+/** Finds what the server would refuse, before a slow upload. */
+export function findMediaProblem({ kind, media }: Draft) {
+  if (!media || kind === 'live') {
+    return null;
+  }
+  const limits = mediaLimits[kind];
+  if ((media.durationSec ?? 0) > limits.durationSec + DURATION_TOLERANCE_SEC) {
+    return 'media_too_long';
+  }
+  return media.sizeBytes > limits.sizeBytes ? 'media_too_large' : null;
+}
+
+/** Whether `code` is a refusal by the post's Layer or by its event. */
+export function findRefusingDestination(
+  code: ApiErrorCode | null,
+): DestinationType | null {
+  return (code && refusingDestinations[code]) ?? null;
+}
+
+export function buildPostFields(
+  draft: Draft,
+  fix: DeviceFix,
+): Omit<Schemas['PostCreation'], 'mediaId'> {
+  return {
+    id: draft.id,
+    caption: draft.caption,
+    visibility: draft.visibility,
+    placeName: getPlaceName(draft),
+    layerId: draft.layer?.id,
+    eventId: draft.event?.id,
+    fix: convertToServerFix(fix),
+  };
+}
