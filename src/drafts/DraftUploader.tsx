@@ -21,7 +21,7 @@ export function DraftUploader() {
 
   const handlePosted = useEffectEvent((post: Post) => {
     queryClient.setQueryData(postKeys.detail(post.id), post);
-    void invalidatePostLists(queryClient);
+    invalidatePostLists(queryClient);
     // Create opens the post itself.
     if (store.state.getState().openDraftId !== post.id) {
       showToast(t('create.drafts.posted'), {
