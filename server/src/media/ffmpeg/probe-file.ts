@@ -6,11 +6,12 @@ import type { Ffmpeg } from './ffmpeg.js';
 /** The PQ and HLG transfer functions. */
 const HDR_TRANSFERS = ['smpte2084', 'arib-std-b67'];
 const PROBED_ENTRIES =
-  'format=duration:stream=codec_type,codec_name,width,height,pix_fmt,color_transfer:stream_side_data=rotation';
+  'format=duration:stream=codec_type,codec_name,duration,width,height,pix_fmt,color_transfer:stream_side_data=rotation';
 
 const streamSchema = z.object({
   codec_type: z.string().optional(),
   codec_name: z.string().default('unknown'),
+  duration: z.coerce.number().catch(0),
   width: z.int().default(0),
   height: z.int().default(0),
   pix_fmt: z.string().default('unknown'),
@@ -28,6 +29,8 @@ const outputSchema = z.object({
 export interface VideoStream {
   codec: string;
   pixelFormat: string;
+  /** The container's duration also includes audio that outlasts the video. */
+  durationSec: number;
   /** As stored, before the rotation. */
   width: number;
   height: number;
@@ -46,6 +49,7 @@ function toVideoStream(stream: z.infer<typeof streamSchema>): VideoStream {
   return {
     codec: stream.codec_name,
     pixelFormat: stream.pix_fmt,
+    durationSec: stream.duration,
     width: stream.width,
     height: stream.height,
     rotationDeg:

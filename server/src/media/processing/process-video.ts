@@ -19,7 +19,7 @@ import { createThumbnail } from './images.js';
 import { assertDuration, type ProcessedMedia } from './processed-media.js';
 
 export const RENDITION_TIMEOUT_MS = 15 * MINUTE_MS;
-const MAX_VIDEO_SIZE_PX = 1920;
+export const MAX_VIDEO_SIZE_PX = 1920;
 const POSTER_SIZE_PX = 1080;
 const PORTABLE_PIXEL_FORMATS = ['yuv420p', 'yuvj420p'];
 const TONE_MAPPING_FILTERS = [
@@ -45,7 +45,7 @@ export async function probeVideo(
   return { ...probed, video };
 }
 
-function isPlayableEverywhere(video: VideoStream): boolean {
+export function isPlayableEverywhere(video: VideoStream): boolean {
   return (
     video.codec === 'h264' &&
     PORTABLE_PIXEL_FORMATS.includes(video.pixelFormat) &&
@@ -54,14 +54,14 @@ function isPlayableEverywhere(video: VideoStream): boolean {
   );
 }
 
-function getUprightSize({ width, height, rotationDeg }: VideoStream) {
+export function getUprightSize({ width, height, rotationDeg }: VideoStream) {
   return Math.abs(rotationDeg) % 180 === 90
     ? { width: height, height: width }
     : { width, height };
 }
 
 /** Shrinks to `maxSizePx` and converts to 8-bit SDR. FFmpeg applies the rotation before these filters. */
-function buildFilters(
+export function buildFilters(
   ffmpeg: Ffmpeg,
   video: VideoStream,
   maxSizePx: number,
