@@ -42,9 +42,9 @@ async function seedEventPosts(
   { id, lat, lng, placeName, startAt }: EventDetails,
   { photos = [] }: SeededEvent,
 ): Promise<void> {
-  context.clock.setTime(new Date(startAt));
   for (const [index, [author, photoName, caption]] of photos.entries()) {
-    context.clock.advanceBy(9 * MINUTE_MS);
+    const postedAtMs = Date.parse(startAt) + (index + 1) * 9 * MINUTE_MS;
+    context.clock.setTime(new Date(postedAtMs));
     const offsetDegrees = 0.0003 + index * 0.0001;
     await createPhotoPost(context, {
       author,
