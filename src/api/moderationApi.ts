@@ -1,0 +1,92 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { api } from './client';
+import { mapKeys } from './mapApi';
+import { invalidatePostLists } from './postsApi';
+import type { Post, Schemas } from './types';
+import { useOptimisticToggle } from './useOptimisticToggle';
+import { usePagedQuery } from './usePagedQuery';
+
+export type ModerationAction = Schemas['ModerationAction'];
+export type QueueItem = Schemas['ModerationQueueItem'];
+export type ReportInput = Schemas['ReportInput'];
+export type ReportReason = Schemas['ReportReason'];
+export type ReportTarget = Pick<ReportInput, 'targetType' | 'targetId'>;
+export type Decision = 'dismiss' | 'remove';
+
+export const moderationKeys = {
+  all: ['moderation'] as const,
+  queue: ['moderation', 'queue'] as const,
+  actions: ['moderation', 'actions'] as const,
+  picks: ['posts', 'list', 'picks'] as const,
+};
+
+export function useSendReport() {
+  return useMutation({
+    mutationFn: (body: ReportInput) => api.post('/reports', { body }),
+  });
+}
+
+export function useModerationQueue() {
+  return usePagedQuery({
+    queryKey: moderationKeys.queue,
+    fetchPage: ({ cursor, signal }) =>
+      api.get('/moderation/queue', { query: { cursor }, signal }),
+    staleTime: 0,
+  });
+}
+
+export function useDecideReports() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: ({
+      decision,
+      ...body
+    }: ReportTarget & { decision: Decision }) =>
+      decision === 'dismiss'
+        ? api.post('/moderation/dismissals', { body })
+        : api.post('/moderation/removals', { body }),
+    // Also after a failure: another editor may have decided first.
+    onSettled: () => {
+      invalidatePostLists(queryClient);
+      return queryClient.invalidateQueries({ queryKey: moderationKeys.all });
+    },
+  });
+}
+
+export function useModerationActionLog() {
+  return usePagedQuery({
+    queryKey: moderationKeys.actions,
+    fetchPage: ({ cursor, signal }) =>
+      api.get('/moderation/actions', { query: { cursor }, signal }),
+    staleTime: 0,
+  });
+}
+
+export function usePicks() {
+  return usePagedQuery({
+    queryKey: moderationKeys.picks,
+    fetchPage: ({ cursor, signal }) =>
+      api.get('/picks', { query: { cursor }, signal }),
+    // Removing a pick leaves its row in the open list, so that it can be undone.
+    staleTime: 0,
+  });
+}
+
+export function usePickToggle(
+  post: Pick<Post, 'id' | 'editorPick'>,
+  onSuccess?: (isPick: boolean) => void,
+): () => void {
+  const path = { id: post.id };
+  return useOptimisticToggle({
+    entity: post,
+    isOn: post.editorPick,
+    getPatch: editorPick => ({ editorPick }),
+    sendRequest: isPick =>
+      isPick
+        ? api.put('/posts/{id}/pick', { path })
+        : api.delete('/posts/{id}/pick', { path }),
+    invalidates: [mapKeys.all],
+    onSuccess,
+  });
+}
