@@ -1,0 +1,32 @@
+import { SECOND_MS } from '../../common/clock.js';
+import { SEGMENT_DURATION_MS } from '../stream-timing.js';
+
+interface PlaylistSegment {
+  uri: string;
+  durationMs: number;
+}
+
+/** Builds an HLS EVENT playlist (RFC 8216). The segments share one timeline. */
+export function buildPlaylist(
+  segments: PlaylistSegment[],
+  { isComplete }: { isComplete: boolean },
+): string {
+  const maxDurationMs = Math.max(
+    SEGMENT_DURATION_MS,
+    ...segments.map(segment => segment.durationMs),
+  );
+  const lines = [
+    '#EXTM3U',
+    '#EXT-X-VERSION:3',
+    '#EXT-X-PLAYLIST-TYPE:EVENT',
+    '#EXT-X-INDEPENDENT-SEGMENTS',
+    `#EXT-X-TARGETDURATION:${Math.round(maxDurationMs / SECOND_MS)}`,
+    '#EXT-X-MEDIA-SEQUENCE:0',
+    ...segments.flatMap(({ uri, durationMs }) => [
+      `#EXTINF:${(durationMs / SECOND_MS).toFixed(3)},`,
+      uri,
+    ]),
+    ...(isComplete ? ['#EXT-X-ENDLIST'] : []),
+  ];
+  return `${lines.join('\n')}\n`;
+}
