@@ -13,6 +13,7 @@ import {
 import { buildFix, publishPost } from '../factories/posts.js';
 import { createTestUser, type TestUser } from '../factories/users.js';
 import type { TestServer } from '../test-server.js';
+import { attachStream } from './read-paths/live.js';
 import { createViewers, relateViewers, type Viewers } from './viewers.js';
 
 /** One post that every feature refers to. It is alone in its area, place, Layers and event. */
@@ -103,6 +104,7 @@ export async function createPostScenario(
     layerId: layer.id,
     eventId: event.id,
   });
+  await attachStream(server, { id: post.id, mediaId }, curator.id);
   const pendingLayerIds = new Map<string, string>();
   for (const viewer of Object.values(viewers)) {
     pendingLayerIds.set(

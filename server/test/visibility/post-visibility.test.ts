@@ -8,6 +8,7 @@ import {
 } from './post-scenario.js';
 import { EVENT_READ_PATHS } from './read-paths/events.js';
 import { LAYER_READ_PATHS } from './read-paths/layers.js';
+import { LIVE_READ_PATHS } from './read-paths/live.js';
 import { MAP_READ_PATHS } from './read-paths/map.js';
 import { PEOPLE_READ_PATHS } from './read-paths/people.js';
 import { PLACE_READ_PATHS } from './read-paths/places.js';
@@ -40,6 +41,7 @@ const READ_PATHS = [
   ...PEOPLE_READ_PATHS,
   ...LAYER_READ_PATHS,
   ...EVENT_READ_PATHS,
+  ...LIVE_READ_PATHS,
 ];
 
 function listExpectedReaders(

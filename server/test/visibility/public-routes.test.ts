@@ -14,6 +14,8 @@ const PUBLIC_ROUTES = [
 
   // A signature in the URL names the viewer.
   'GET /export',
+  'GET /live/{id}/playlist.m3u8',
+  'GET /live/{id}/segments/{sequenceNumber}.ts',
   'GET /media/{id}/{variant}',
 ];
 

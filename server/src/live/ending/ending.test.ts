@@ -92,7 +92,9 @@ describe('the timeout', () => {
     const stream = await startStream(server);
     server.clock.advanceBy(TIMEOUT_MS);
     await expect
-      .poll(async () => (await stream.host.api.get(`/posts/${stream.id}`)).status)
+      .poll(
+        async () => (await stream.host.api.get(`/posts/${stream.id}`)).status,
+      )
       .toBe(404);
     expect(await fetchStream(stream)).toMatchObject({ state: 'failed' });
   });

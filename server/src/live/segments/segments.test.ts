@@ -160,13 +160,16 @@ describe('POST /live/:id/segments', () => {
   it.each([
     ['public', 403],
     ['private', 404],
-  ])("refuses another user's segment on a %s stream", async (visibility, expectedStatus) => {
-    const stream = await startStream(server, { visibility });
-    const host = await createTestUser(server);
-    const file = await generateSegment();
-    await sendSegment({ ...stream, host }, 0, file).expect(expectedStatus);
-    expect(await countSegments(stream)).toBe(0);
-  });
+  ])(
+    "refuses another user's segment on a %s stream",
+    async (visibility, expectedStatus) => {
+      const stream = await startStream(server, { visibility });
+      const host = await createTestUser(server);
+      const file = await generateSegment();
+      await sendSegment({ ...stream, host }, 0, file).expect(expectedStatus);
+      expect(await countSegments(stream)).toBe(0);
+    },
+  );
 
   it.each([-1, 0.5, MAX_SEQUENCE_LEAD + 1])(
     'refuses the sequenceNumber %d',

@@ -42,7 +42,11 @@ export class ViewerCountsService {
     const viewerIdsByStream = new Map<string, Set<string>>();
     const subscriptions = this.chatSubscriptions.listLocalSubscriptions();
     for (const { room, userId, status } of subscriptions) {
-      if (room.roomType === 'stream' && status && status.moderatorId !== userId) {
+      if (
+        room.roomType === 'stream' &&
+        status &&
+        status.moderatorId !== userId
+      ) {
         const viewerIds = viewerIdsByStream.get(room.roomId) ?? new Set();
         viewerIdsByStream.set(room.roomId, viewerIds.add(userId));
       }

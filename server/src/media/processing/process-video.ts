@@ -54,7 +54,11 @@ export function isPlayableEverywhere(video: VideoStream): boolean {
   );
 }
 
-export function getUprightSize({ width, height, rotationDeg }: VideoStream) {
+export function getUprightSize({
+  width,
+  height,
+  rotationDeg,
+}: Pick<VideoStream, 'width' | 'height' | 'rotationDeg'>) {
   return Math.abs(rotationDeg) % 180 === 90
     ? { width: height, height: width }
     : { width, height };
