@@ -50,13 +50,6 @@ export function banAttendee(id: string, userId: string) {
   return api.put('/events/{id}/bans/{userId}', { path: { id, userId } });
 }
 
-export async function banAttendeeAndDeleteMessages(id: string, userId: string) {
-  await banAttendee(id, userId);
-  await api.delete('/chats/{roomType}/{roomId}/senders/{senderId}/messages', {
-    path: { roomType: 'event', roomId: id, senderId: userId },
-  });
-}
-
 export function unbanAttendee(id: string, userId: string) {
   return api.delete('/events/{id}/bans/{userId}', { path: { id, userId } });
 }

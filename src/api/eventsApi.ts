@@ -11,6 +11,7 @@ import type { Coordinate } from '../utils/geoTypes';
 import { isNotFoundError } from './ApiError';
 import { api } from './client';
 import { patchCachedEntity } from './entityCache';
+import { mapKeys } from './mapApi';
 import type { Schemas } from './types';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -140,7 +141,7 @@ function cacheEvent(queryClient: QueryClient, event: EventDetails): void {
   patchCachedEntity(queryClient, event.id, event);
   queryClient.setQueryData(eventKeys.detail(event.id), event);
   void queryClient.invalidateQueries({ queryKey: eventKeys.lists });
-  void queryClient.invalidateQueries({ queryKey: ['map'] });
+  void queryClient.invalidateQueries({ queryKey: mapKeys.all });
 }
 
 /** Runs a request that returns the changed event, and shows the change everywhere. */

@@ -26,9 +26,9 @@ export interface EventFormValues extends EventSchedule {
   visibility: Visibility;
 }
 
-export interface Venue extends Coordinate {
-  /** Empty until a search or the user names the spot. */
-  name: string;
+export interface EnteredValues extends Omit<EventFormValues, 'placeName'> {
+  /** Null until a search or the user names the spot. The form then shows the nearest place. */
+  placeName: string | null;
 }
 
 export type EventFormErrors = Partial<
@@ -86,21 +86,23 @@ export function toFormValues(event: EventDetails): EventFormValues {
 }
 
 /** A small adjustment of the pin keeps the venue's name. */
-export function moveVenue(
-  venue: Venue | null,
+export function movePin(
+  { pin, placeName }: Pick<EventFormValues, 'pin' | 'placeName'>,
   { lat, lng }: Coordinate,
-): Venue {
+): Partial<EnteredValues> {
   const isNear =
-    venue !== null &&
-    getDistanceM(venue, { lat, lng }) <= LIMITS.eventPostRadiusM;
-  return { lat, lng: wrapLongitude(lng), name: isNear ? venue.name : '' };
+    pin !== null && getDistanceM(pin, { lat, lng }) <= LIMITS.eventPostRadiusM;
+  return {
+    pin: { lat, lng: wrapLongitude(lng) },
+    placeName: isNear && placeName ? placeName : null,
+  };
 }
 
 /** Keeps what the clocks show: 20:00 stays 20:00 when the pin moves to another zone. */
-export function moveToTimeZone(
-  values: EventFormValues,
+export function moveToTimeZone<Values extends EventSchedule>(
+  values: Values,
   timeZone: string,
-): EventFormValues {
+): Values {
   if (timeZone === values.timeZone) {
     return values;
   }

@@ -7,10 +7,12 @@ import {
 } from '../../../api/eventsApi';
 import { useOptimisticToggle } from '../../../api/useOptimisticToggle';
 import { confirmAction } from '../../../components/common/confirmAction';
+import { useEnableEventNotifications } from '../../../notifications/useEnableEventNotifications';
 
 /** Returns a function that joins the event, or leaves it after a confirmation. */
 export function useAttendance(event: EventDetails): () => void {
   const { t } = useTranslation();
+  const enableNotifications = useEnableEventNotifications();
   const isJoined = event.attendanceState === 'joined';
   const toggleAttendance = useOptimisticToggle({
     entity: event,
@@ -25,6 +27,11 @@ export function useAttendance(event: EventDetails): () => void {
           },
     sendRequest: isJoining => setAttendance(event.id, isJoining),
     invalidates: [eventKeys.all],
+    onSuccess: hasJoined => {
+      if (hasJoined) {
+        enableNotifications();
+      }
+    },
   });
 
   async function confirmLeaving() {

@@ -1,4 +1,4 @@
-import { useNavigation, StackActions } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,8 +11,10 @@ import {
   useEventMutation,
   type EventDetails,
 } from '../../../api/eventsApi';
+import { useReversePlaceName } from '../../../api/placesApi';
 import { showToast } from '../../../components/common/toast';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useEnableEventNotifications } from '../../../notifications/useEnableEventNotifications';
 import { usePlatform } from '../../../platform/PlatformContext';
 import type { Coordinate } from '../../../utils/geoTypes';
 import { getServerTimeMs } from '../../../utils/serverClock';
@@ -24,8 +26,8 @@ import {
   moveToTimeZone,
   toFormValues,
   toRequestFields,
+  type EnteredValues,
   type EventFormErrors,
-  type EventFormValues,
 } from '../eventForm';
 import { isEventOpen } from '../eventRules';
 
@@ -35,9 +37,10 @@ export function useEventForm(event: EventDetails | undefined) {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { deviceInfo } = usePlatform();
+  const enableNotifications = useEnableEventNotifications();
   // A retry after a lost response reuses the id, so it cannot create a second event.
   const [newEventId] = useState(() => createUuid());
-  const [initialValues] = useState(() =>
+  const [initialValues] = useState<EnteredValues>(() =>
     event
       ? toFormValues(event)
       : createFormValues(deviceInfo.timeZone, getServerTimeMs()),
@@ -51,7 +54,13 @@ export function useEventForm(event: EventDetails | undefined) {
   const { data: venueTimeZone = enteredValues.timeZone } = useQuery(
     createTimeZoneQueryOptions(enteredValues.pin),
   );
-  const values = moveToTimeZone(enteredValues, venueTimeZone);
+  const suggestedPlaceName = useReversePlaceName(
+    enteredValues.placeName === null ? enteredValues.pin : null,
+  );
+  const values = {
+    ...moveToTimeZone(enteredValues, venueTimeZone),
+    placeName: enteredValues.placeName ?? suggestedPlaceName ?? '',
+  };
   const isScheduleEditable = !event || isEventOpen(event);
   const requiredFieldErrors = getRequiredFieldErrors(values);
   const endError = isScheduleEditable
@@ -74,6 +83,7 @@ export function useEventForm(event: EventDetails | undefined) {
 
   function leaveForm({ id }: EventDetails) {
     allowLeaving();
+    enableNotifications();
     showToast(t(event ? 'events.form.saved' : 'events.form.created'));
     navigation.dispatch(
       event
@@ -102,7 +112,7 @@ export function useEventForm(event: EventDetails | undefined) {
     isScheduleEditable,
     isSaving: saving.isPending,
     saveError: saving.error,
-    changeValues: (patch: Partial<EventFormValues>) =>
+    changeValues: (patch: Partial<EnteredValues>) =>
       setEnteredValues(current => ({
         ...moveToTimeZone(current, venueTimeZone),
         ...patch,

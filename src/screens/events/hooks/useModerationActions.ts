@@ -1,10 +1,10 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useDeleteSenderMessages } from '../../../api/chatApi';
 import { patchCachedEntity } from '../../../api/entityCache';
 import {
   banAttendee,
-  banAttendeeAndDeleteMessages,
   removeAttendee,
   removeEventPost,
   unbanAttendee,
@@ -21,7 +21,7 @@ const actions = {
   ban: { icon: 'ban-outline', sendRequest: banAttendee },
   banAndDelete: {
     icon: 'chatbubbles-outline',
-    sendRequest: banAttendeeAndDeleteMessages,
+    sendRequest: banAttendee,
   },
   unban: { icon: 'person-add-outline', sendRequest: unbanAttendee },
 } as const;
@@ -39,9 +39,17 @@ interface ActionRequest {
 export function useModerationActions(eventId: string) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
+  const messageDeletion = useDeleteSenderMessages({
+    roomType: 'event',
+    roomId: eventId,
+  });
   const { mutate } = useMutation({
-    mutationFn: ({ name, targetId }: ActionRequest) =>
-      actions[name].sendRequest(eventId, targetId),
+    mutationFn: async ({ name, targetId }: ActionRequest) => {
+      await actions[name].sendRequest(eventId, targetId);
+      if (name === 'banAndDelete') {
+        await messageDeletion.mutateAsync(targetId);
+      }
+    },
     onSuccess: (_, { name, targetId, successMessage }) => {
       showToast(successMessage);
       if (name === 'removePost') {

@@ -6,6 +6,7 @@ import { IconButton } from '../../../../components/common/IconButton';
 import { StatusPill } from '../../../../components/common/StatusPill';
 import { showToast } from '../../../../components/common/toast';
 import { DiscMarker } from '../../../../components/map/DiscMarker';
+import { STREET_ZOOM } from '../../../../components/map/mapGeometry';
 import { ThemedMap } from '../../../../components/map/ThemedMap';
 import { getCurrentPosition } from '../../../../location/position';
 import { useLocationPermission } from '../../../../location/useLocationPermission';
@@ -13,7 +14,6 @@ import type { MapViewHandle } from '../../../../platform/types/map';
 import { createThemedStyles } from '../../../../styles/theme';
 import type { Coordinate } from '../../../../utils/geoTypes';
 
-const STREET_ZOOM = 15.5;
 const WORLD_CAMERA = { center: { lat: 25, lng: 0 }, zoom: 1 };
 
 interface PinMapProps {

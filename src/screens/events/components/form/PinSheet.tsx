@@ -9,51 +9,44 @@ import {
 } from '../../../../components/common/Sheet';
 import { getCurrentPosition } from '../../../../location/position';
 import { spacing } from '../../../../styles/tokens';
-import { moveVenue, type Venue } from '../../eventForm';
+import type { Coordinate } from '../../../../utils/geoTypes';
 import { PinMap } from './PinMap';
 
-interface PinSheetProps extends SheetControlProps {
-  initialVenue: Venue | null;
-  onConfirm: (venue: Venue) => void;
+interface PinPickerProps {
+  initialPin: Coordinate | null;
+  onConfirm: (pin: Coordinate) => void;
 }
 
 export function PinSheet({
-  initialVenue,
+  initialPin,
   onConfirm,
   ...sheetProps
-}: PinSheetProps) {
+}: PinPickerProps & SheetControlProps) {
   const { t } = useTranslation();
   return (
-    <Sheet {...sheetProps} hasList title={t('events.form.choosePin')}>
+    <Sheet {...sheetProps} hasList title={t('events.pin.title')}>
       <PinPicker
-        initialVenue={initialVenue}
-        onConfirm={venue => {
+        initialPin={initialPin}
+        onConfirm={pin => {
           sheetProps.onClose();
-          onConfirm(venue);
+          onConfirm(pin);
         }}
       />
     </Sheet>
   );
 }
 
-/** Mounts each time that the sheet opens, so it always starts from the form's pin. */
-function PinPicker({
-  initialVenue,
-  onConfirm,
-}: Pick<PinSheetProps, 'initialVenue' | 'onConfirm'>) {
+/** Mounts each time that the sheet opens, so it starts from the form's pin or the user's position. */
+function PinPicker({ initialPin, onConfirm }: PinPickerProps) {
   const { t } = useTranslation();
-  const [venue, setVenue] = useState(() => {
-    const position = getCurrentPosition();
-    return initialVenue ?? (position && moveVenue(null, position));
-  });
-
+  const [pin, setPin] = useState(() => initialPin ?? getCurrentPosition());
   return (
     <View style={styles.picker}>
-      <PinMap pin={venue} onChange={pin => setVenue(moveVenue(venue, pin))} />
+      <PinMap pin={pin} onChange={setPin} />
       <Button
         label={t('events.pin.confirm')}
-        isDisabled={venue === null}
-        onPress={() => venue && onConfirm(venue)}
+        isDisabled={pin === null}
+        onPress={() => pin && onConfirm(pin)}
       />
     </View>
   );

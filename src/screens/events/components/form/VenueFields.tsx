@@ -2,14 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '../../../../components/common/Button';
 import { FieldError } from '../../../../components/common/FieldError';
-import { ListRow } from '../../../../components/common/ListRow';
 import { SectionHeader } from '../../../../components/common/SectionHeader';
 import { TextField } from '../../../../components/common/TextField';
 import { DiscMarker } from '../../../../components/map/DiscMarker';
+import { STREET_ZOOM } from '../../../../components/map/mapGeometry';
 import { MiniMap } from '../../../../components/map/MiniMap';
+import { PlacePickerSheet } from '../../../../components/place/PlacePickerSheet';
 import { LIMITS } from '../../../../config/limits';
 import { spacing } from '../../../../styles/tokens';
+import { movePin } from '../../eventForm';
 import type { EventForm } from '../../hooks/useEventForm';
 import { PinSheet } from './PinSheet';
 
@@ -18,64 +21,80 @@ const MAP_PADDING = { top: 40, right: 0, bottom: 0, left: 0 };
 
 export function VenueFields({ form }: { form: EventForm }) {
   const { t } = useTranslation();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [visibleSheet, setVisibleSheet] = useState<'search' | 'map' | null>(
+    null,
+  );
   const { values, errors, changeValues } = form;
   const { pin, placeName } = values;
-  const openSheet = () => setIsSheetVisible(true);
+  const openMap = () => setVisibleSheet('map');
+  const closeSheet = () => setVisibleSheet(null);
 
   return (
     <View style={styles.fields}>
-      <SectionHeader
-        title={t('events.form.where')}
-        action={
-          pin
-            ? { label: t('events.form.movePin'), onPress: openSheet }
-            : undefined
-        }
-      />
-      {pin ? (
-        <>
-          <MiniMap
-            center={pin}
-            zoom={15.5}
-            label={t('common.location.map', { name: placeName })}
-            padding={MAP_PADDING}
-            onPress={openSheet}
-          >
-            <DiscMarker
-              variant="event"
-              id="venue"
-              label={t('events.pin.marker')}
-              {...pin}
-            />
-          </MiniMap>
-          <TextField
-            label={t('events.form.placeName')}
-            value={placeName}
-            onChangeText={text => changeValues({ placeName: text })}
-            maxGraphemes={LIMITS.maxPlaceNameLength}
-            error={errors.placeName}
+      <SectionHeader title={t('events.form.where')} />
+      {pin && (
+        <MiniMap
+          center={pin}
+          zoom={STREET_ZOOM}
+          label={t('common.location.map', { name: placeName })}
+          padding={MAP_PADDING}
+          onPress={openMap}
+        >
+          <DiscMarker
+            variant="event"
+            id="venue"
+            label={t('events.pin.marker')}
+            {...pin}
           />
-        </>
-      ) : (
-        <ListRow
-          icon="location-outline"
-          title={t('events.form.choosePin')}
-          description={t('events.form.choosePinHint')}
-          onPress={openSheet}
+        </MiniMap>
+      )}
+      <View style={styles.buttons}>
+        <Button
+          variant="soft"
+          size="medium"
+          icon={pin ? 'move' : 'locate'}
+          label={t(pin ? 'events.form.movePin' : 'events.form.pinHere')}
+          onPress={openMap}
+          style={styles.button}
+        />
+        <Button
+          variant="soft"
+          size="medium"
+          icon="search"
+          label={t('events.form.searchPlace')}
+          onPress={() => setVisibleSheet('search')}
+          style={styles.button}
+        />
+      </View>
+      {errors.pin !== undefined && <FieldError message={errors.pin} />}
+      {pin && (
+        <TextField
+          label={t('events.form.placeName')}
+          value={placeName}
+          onChangeText={text => changeValues({ placeName: text })}
+          maxGraphemes={LIMITS.maxPlaceNameLength}
+          error={errors.placeName}
         />
       )}
-      {errors.pin !== undefined && <FieldError message={errors.pin} />}
       <PinSheet
-        isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-        initialVenue={pin && { ...pin, name: placeName }}
-        onConfirm={({ name, ...coordinate }) =>
-          changeValues({ pin: coordinate, placeName: name })
+        isVisible={visibleSheet === 'map'}
+        onClose={closeSheet}
+        initialPin={pin}
+        onConfirm={nextPin => changeValues(movePin(values, nextPin))}
+      />
+      <PlacePickerSheet
+        isVisible={visibleSheet === 'search'}
+        onClose={closeSheet}
+        onSelect={({ lat, lng, name }) =>
+          changeValues({ pin: { lat, lng }, placeName: name })
         }
       />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ fields: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  fields: { gap: spacing.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
+});

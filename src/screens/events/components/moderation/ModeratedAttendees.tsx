@@ -7,12 +7,10 @@ import type { EventDetails } from '../../../../api/eventsApi';
 import type { UserSummary } from '../../../../api/types';
 import { Badge } from '../../../../components/common/Badge';
 import { Button } from '../../../../components/common/Button';
+import { DebouncedSearchField } from '../../../../components/common/DebouncedSearchField';
 import { EmptyState } from '../../../../components/common/EmptyState';
 import { PagedList } from '../../../../components/common/PagedList';
-import { SearchField } from '../../../../components/common/SearchField';
 import { UserRow } from '../../../../components/common/UserRow';
-import { LIMITS } from '../../../../config/limits';
-import { useDebouncedValue } from '../../../../hooks/useDebouncedValue';
 import { spacing } from '../../../../styles/tokens';
 import { formatTimeAgo } from '../../../../utils/formatTime';
 import { useModerationActions } from '../../hooks/useModerationActions';
@@ -32,8 +30,7 @@ export function ModeratedAttendees({
 }: ModeratedAttendeesProps) {
   const { t } = useTranslation();
   const buildAction = useModerationActions(event.id);
-  const [searchText, setSearchText] = useState('');
-  const searchQuery = useDebouncedValue(searchText.trim());
+  const [searchQuery, setSearchQuery] = useState('');
   const attendeesQuery = useModeratedAttendees(event.id, state, searchQuery);
 
   function renderControl(user: UserSummary) {
@@ -62,11 +59,9 @@ export function ModeratedAttendees({
 
   return (
     <>
-      <SearchField
+      <DebouncedSearchField
         label={t('events.moderation.search')}
-        value={searchText}
-        onChangeText={setSearchText}
-        maxLength={LIMITS.maxSearchQueryLength}
+        onQueryChange={setSearchQuery}
         style={styles.search}
       />
       <PagedList
