@@ -19,6 +19,8 @@ export function UnderlineTabs<Value extends string>({
   style,
 }: UnderlineTabsProps<Value>) {
   const styles = useStyles();
+  // Tabs share the row equally, and wrap when large text widens them.
+  const minWidth = `${Math.floor(100 / options.length)}%` as const;
   return (
     <View role="tablist" style={[styles.tabs, style]}>
       {options.map(({ value: optionValue, label, badgeCount = 0 }) => {
@@ -29,7 +31,7 @@ export function UnderlineTabs<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(optionValue)}
-            style={[styles.tab, isSelected && styles.selectedTab]}
+            style={[styles.tab, { minWidth }, isSelected && styles.selectedTab]}
           >
             <AppText
               variant="label"
@@ -50,11 +52,14 @@ export function UnderlineTabs<Value extends string>({
 const useStyles = createThemedStyles(({ colors, sizes }) => ({
   tabs: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    maxWidth: '100%',
+    paddingHorizontal: 2,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
