@@ -4,8 +4,13 @@ import type { Visibility } from '../api/types';
 import type { Origin } from '../location/fixRules';
 import type { LocalFile } from '../platform/types/files';
 import { logError } from '../utils/logError';
-import { hasUnsentContent, isFinished } from './draft';
-import type { Draft, DraftMedia } from './draftSchema';
+import {
+  findRefusingDestination,
+  hasUnsentContent,
+  isFinished,
+  type DestinationType,
+} from './draft';
+import type { Destination, Draft, DraftMedia } from './draftSchema';
 import type { DraftStorage } from './DraftStorage';
 
 export interface DraftsState {
@@ -104,7 +109,7 @@ export class DraftStore {
         waveform: capture.waveform ?? null,
         origin: null,
       };
-      void this.replaceMedia(id, { media });
+      void this.replaceMedia(id, { media, suggestedPlaceName: null });
       return media;
     });
   }
@@ -126,6 +131,20 @@ export class DraftStore {
         media: { ...media, origin: { lat, lng, accuracyM } },
       });
     }
+  }
+
+  /** Also lifts a refusal by the Layer or event that it replaces. */
+  setDestination(
+    id: string,
+    type: DestinationType,
+    destination: Destination | null,
+  ): Promise<void> {
+    const isRefusalLifted =
+      findRefusingDestination(this.getDraft(id).refusalCode) === type;
+    return this.updateDraft(id, {
+      [type]: destination,
+      ...(isRefusalLifted && { status: 'editing', refusalCode: null }),
+    });
   }
 
   discardDraft(id: string): Promise<void> {

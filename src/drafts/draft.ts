@@ -5,22 +5,11 @@ import type { Schemas } from '../api/types';
 import { LIMITS } from '../config/limits';
 import { convertToServerFix } from '../location/fixRules';
 import type { DeviceFix } from '../platform/types/location';
+import { countGraphemes } from '../utils/text';
 import type { Draft } from './draftSchema';
 
 /** Recorders stop slightly after their limit, and the server accepts this much more. */
 const DURATION_TOLERANCE_SEC = 3;
-
-const mediaLimits = {
-  photo: { sizeBytes: LIMITS.maxPhotoBytes, durationSec: 0 },
-  voice: {
-    sizeBytes: LIMITS.maxVoiceBytes,
-    durationSec: LIMITS.maxVoiceDurationSec,
-  },
-  video: {
-    sizeBytes: LIMITS.maxVideoBytes,
-    durationSec: LIMITS.maxVideoDurationSec,
-  },
-};
 
 export type DestinationType = 'layer' | 'event';
 
@@ -70,16 +59,40 @@ export function getPlaceName(draft: Draft): string | null {
   return (draft.placeName ?? draft.suggestedPlaceName)?.trim() || null;
 }
 
-/** Finds what the server would refuse, before a slow upload. */
-export function findMediaProblem({ kind, media }: Draft) {
-  if (!media || kind === 'live') {
+function findMediaProblem({ kind, media }: Draft) {
+  if (kind === 'live') {
     return null;
   }
-  const limits = mediaLimits[kind];
-  if ((media.durationSec ?? 0) > limits.durationSec + DURATION_TOLERANCE_SEC) {
-    return 'media_too_long';
+  if (!media) {
+    return 'noMedia';
   }
-  return media.sizeBytes > limits.sizeBytes ? 'media_too_large' : null;
+  if (kind === 'photo' && media.sizeBytes > LIMITS.maxPhotoBytes) {
+    return 'photoTooLarge';
+  }
+  // The recorder bounds a voice note's duration and size. Android only hints a video's.
+  const maxDurationSec = LIMITS.maxVideoDurationSec + DURATION_TOLERANCE_SEC;
+  if (kind === 'video' && (media.durationSec ?? 0) > maxDurationSec) {
+    return 'videoTooLong';
+  }
+  if (kind === 'video' && media.sizeBytes > LIMITS.maxVideoBytes) {
+    return 'videoTooLarge';
+  }
+  return null;
+}
+
+function findTextProblem(draft: Draft) {
+  if (countGraphemes(getPlaceName(draft) ?? '') > LIMITS.maxPlaceNameLength) {
+    return 'placeNameTooLong';
+  }
+  if (countGraphemes(draft.caption) > LIMITS.maxCaptionLength) {
+    return 'captionTooLong';
+  }
+  return null;
+}
+
+/** Finds what the server would refuse, before a slow upload. */
+export function findDraftProblem(draft: Draft) {
+  return findMediaProblem(draft) ?? findTextProblem(draft);
 }
 
 /** Whether `code` is a refusal by the post's Layer or by its event. */

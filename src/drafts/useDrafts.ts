@@ -67,6 +67,11 @@ export function useTransfer(id: string): Transfer | undefined {
   return useStore(useDraftServices().queue.transfers, state => state[id]);
 }
 
+export function useTransferPhase(id: string): Transfer['phase'] | undefined {
+  const { transfers } = useDraftServices().queue;
+  return useStore(transfers, state => state[id]?.phase);
+}
+
 export function useDraftCount(): number {
   return useDraftsState(state => selectDrafts(state).length);
 }

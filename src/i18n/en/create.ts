@@ -6,6 +6,7 @@ const UNCONFIRMED_LOCATION =
 export const create = {
   title: 'New post',
   draftTitle: 'Draft',
+  optional: 'Optional',
   kindLabel: 'Kind of post',
   kind: { photo: 'Photo', voice: 'Voice', video: 'Video', live: 'Live' },
   capture: {
@@ -68,6 +69,13 @@ export const create = {
       'Posts are pinned where they were made. Go back to within {{distance}} of that spot to post this.',
     draftKept: 'Your draft is saved.',
   },
+  problem: {
+    photoTooLarge: 'This photo is over 12 MB. Retake it to post.',
+    videoTooLong: 'This video is over 60 seconds. Record a shorter one.',
+    videoTooLarge: 'This video is over 100 MB. Record a shorter one.',
+    placeNameTooLong:
+      'The place name is over 100 characters. Shorten it to post.',
+  },
   caption: { label: 'Caption', placeholder: 'What’s here?' },
   placeName: {
     label: 'Place name',
@@ -93,10 +101,10 @@ export const create = {
   },
   destination: {
     title: 'Add to a Layer or event',
-    optional: 'Optional',
     layer: 'Layer',
     event: 'Event',
-    layerAndEvent: 'Layer and event',
+    inRange: 'Happening now · {{distance}} away',
+    outOfRange: '{{distance}} away. Get within {{limit}} to post.',
     selectedLayer: 'This Layer',
     selectedEvent: 'This event',
     layers: 'Layers',
@@ -112,7 +120,6 @@ export const create = {
     reverify: 'Confirm location and post',
     live: 'Go live',
     verifying: 'Confirming your location…',
-    starting: 'Starting your stream…',
     liveOffline: 'Going live needs a connection.',
     queuedOffline:
       'Saved. It posts by itself if you’re back online within 5 minutes.',
@@ -124,12 +131,10 @@ export const create = {
     title: 'Keep this draft?',
     keep: 'Save draft',
     keepDescription: 'Find it under Drafts on your profile.',
-    discard: 'Discard',
     discardDescription: 'Delete what you captured and wrote.',
     saved: 'Draft saved',
   },
   status: {
-    editing: 'Not posted yet',
     offline: 'Waiting for a connection',
     uploading: 'Uploading',
     percent: '{{percent}}%',
@@ -138,7 +143,6 @@ export const create = {
     expired: 'Confirm your location again',
     expiredMessage:
       'It couldn’t be sent within 5 minutes. You can post it from within {{distance}} of where you made it.',
-    refused: 'Couldn’t be posted',
   },
   drafts: {
     title: 'Drafts',
@@ -153,6 +157,7 @@ export const create = {
     unreadable_other: '{{count}} drafts can’t be opened',
     unreadableMessage: 'Nothing was deleted. Updating the app may help.',
     noCaption: 'No caption',
+    continue: 'Continue editing',
     retry: 'Retry',
     reverify: 'Confirm location',
     discardTitle: 'Discard this draft?',

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/common/AppText';
+import { Icon } from '../../../components/common/Icon';
+import { ProgressBar } from '../../../components/common/ProgressBar';
+import { useTransfer } from '../../../drafts/useDrafts';
+import { spacing } from '../../../styles/tokens';
+
+const phaseIcons = {
+  offline: 'cloud-offline-outline',
+  uploading: 'cloud-upload-outline',
+  publishing: 'location-outline',
+  retrying: 'refresh',
+} as const;
+
+/** The state and progress of a queued draft. */
+export function TransferStatus({ draftId }: { draftId: string }) {
+  const { t } = useTranslation();
+  const { phase = 'offline', progress = 0 } = useTransfer(draftId) ?? {};
+  const label = t(`create.status.${phase}`);
+
+  return (
+    <View style={styles.status}>
+      <View style={styles.row}>
+        <Icon name={phaseIcons[phase]} size={18} />
+        <AppText aria-live="polite" variant="label" style={styles.label}>
+          {label}
+        </AppText>
+        {phase === 'uploading' && (
+          <AppText variant="metadata">
+            {t('create.status.percent', {
+              percent: Math.round(progress * 100),
+            })}
+          </AppText>
+        )}
+      </View>
+      {(phase === 'uploading' || phase === 'publishing') && (
+        <ProgressBar label={label} progress={progress} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { gap: spacing.sm, paddingVertical: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  label: { flex: 1 },
+});
