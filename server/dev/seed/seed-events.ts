@@ -76,7 +76,7 @@ export async function seedEvents(context: SeedContext): Promise<void> {
     });
     await seedAttendees(context, event, seededEvent);
     await seedEventPosts(context, event, seededEvent);
-if (isCancelled) {
+    if (isCancelled) {
       await events.cancelEvent(event.id, userIds[organizer]);
     }
   }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAttendees, useEvent } from '../../api/eventsApi';
-import { Badge } from '../../components/common/Badge';
 import { EmptyState } from '../../components/common/EmptyState';
 import { IconButton } from '../../components/common/IconButton';
 import { PagedList } from '../../components/common/PagedList';
@@ -11,6 +10,7 @@ import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import type { RootScreenProps } from '../../navigation/routes';
 import { getAttendanceText } from './components/AttendeeSummary';
+import { OrganizerBadge } from './components/OrganizerBadge';
 
 export function EventAttendeesScreen({
   navigation,
@@ -54,11 +54,7 @@ export function EventAttendeesScreen({
         renderItem={({ user }) => (
           <UserRow
             user={user}
-            trailing={
-              user.id === event?.organizer?.id && (
-                <Badge tone="event" label={t('events.organizer')} />
-              )
-            }
+            trailing={user.id === event?.organizer?.id && <OrganizerBadge />}
           />
         )}
         emptyState={

@@ -163,6 +163,20 @@ it('lists replays under Streams', async () => {
   expect(await findButton(/^Replay by/)).toBeOnTheScreen();
 });
 
+it('reports the event from its menu', async () => {
+  const requests = mockApi('post', '/reports');
+  const { user, event } = await renderEvent();
+  await user.press(getButton('More options'));
+  await user.press(await findButton('Report event'));
+  await user.press(await screen.findByRole('radio', { name: /^Spam/ }));
+  await user.press(getButton('Send report'));
+  await screen.findByRole('alert');
+  expect(requests[0]?.body).toMatchObject({
+    targetType: 'event',
+    targetId: event.id,
+  });
+});
+
 it('lets the organizer end an ongoing event', async () => {
   const { user, event } = await renderEvent({
     isOrganizer: true,

@@ -68,4 +68,4 @@ export function EventsScreen() {
   );
 }
 
-const styles = StyleSheet.create({ chips: { marginBottom: spacing.xs } });
+const styles = StyleSheet.create({ chips: { marginBottom: spacing.sm } });

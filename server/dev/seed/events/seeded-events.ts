@@ -47,8 +47,8 @@ export const SEEDED_EVENTS: SeededEvent[] = [
       ['earlybird', 'fallen-leaf', 'Our wind gauge'],
       ['wallflower', 'dogs-at-window', 'Spectators across Fell Street'],
       ['figtree', 'cups', 'Lemonade by the big eucalyptus'],
-      ['tidewalker', 'dandelions', 'The view from the picnic blanket'],
       ['highflyer', 'kite', 'First one up'],
+      ['tidewalker', 'dandelions', 'The view from the picnic blanket'],
     ],
   },
   {

@@ -6,7 +6,7 @@ import type { IconName } from '../../../components/common/Icon';
 import type { Tone } from '../../../styles/tones';
 
 const appearances: Record<EventState, { icon: IconName; tone: Tone }> = {
-  upcoming: { icon: 'calendar', tone: 'action' },
+  upcoming: { icon: 'time', tone: 'warning' },
   ongoing: { icon: 'ellipse', tone: 'event' },
   ended: { icon: 'checkmark-circle', tone: 'neutral' },
   cancelled: { icon: 'close-circle', tone: 'danger' },

@@ -3,7 +3,6 @@ import type { ButtonAction } from '../../../../components/common/Button';
 import { Icon } from '../../../../components/common/Icon';
 import { Touchable } from '../../../../components/common/Touchable';
 import { createThemedStyles } from '../../../../styles/theme';
-import { COMPACT_MAX_FONT_SCALE } from '../../../../styles/tokens';
 
 interface ActionTileProps extends Required<ButtonAction> {
   isDisabled?: boolean;
@@ -24,11 +23,7 @@ export function ActionTile({
       style={[styles.tile, isDisabled && styles.disabled]}
     >
       <Icon name={icon} size={21} />
-      <AppText
-        variant="tag"
-        align="center"
-        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-      >
+      <AppText variant="tag" align="center">
         {label}
       </AppText>
     </Touchable>
@@ -38,14 +33,14 @@ export function ActionTile({
 const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   tile: {
     flexGrow: 1,
-    minWidth: 62,
+    // Four tiles share a row, and wrap when large text widens them.
+    minWidth: '22%',
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
     paddingVertical: 11,
     borderRadius: radius.control,
     backgroundColor: colors.surface,
-    flexBasis: 0,
   },
   disabled: { opacity: 0.45 },
 }));

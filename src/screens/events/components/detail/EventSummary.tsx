@@ -37,6 +37,7 @@ export function EventSummary({
   const nowMs = useNow(CLOCK_INTERVAL_MS);
   const distance = useDistanceText(event);
   const { id: eventId, organizer, visibility } = event;
+  const isCancelled = event.state === 'cancelled';
   const canLeave =
     event.attendanceState === 'joined' &&
     !event.isOrganizer &&
@@ -64,7 +65,8 @@ export function EventSummary({
       <AppText
         role="heading"
         variant="title"
-        style={[styles.title, event.state === 'cancelled' && styles.cancelled]}
+        color={isCancelled ? 'textMuted' : 'text'}
+        style={[styles.title, isCancelled && styles.cancelled]}
       >
         {event.title}
       </AppText>

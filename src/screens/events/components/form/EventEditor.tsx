@@ -69,15 +69,15 @@ export function EventEditor({ header, event }: EventEditorProps) {
           <ScheduleFields form={form} />
         </>
       )}
-      <RulesField
-        value={values.rules}
-        onChange={rules => changeValues({ rules })}
-      />
       <ListRow
         icon={visibilityIcons[values.visibility]}
         title={t(`common.visibility.${values.visibility}`)}
         description={visibilityDescriptions[values.visibility]}
         onPress={() => setIsVisibilitySheetVisible(true)}
+      />
+      <RulesField
+        value={values.rules}
+        onChange={rules => changeValues({ rules })}
       />
       <VisibilitySheet
         isVisible={isVisibilitySheetVisible}

@@ -13,6 +13,7 @@ export function RulesField({ value, onChange }: RulesFieldProps) {
   return (
     <TextField
       multiline
+      numberOfLines={5}
       label={t('events.form.rules')}
       placeholder={t('events.form.rulesPlaceholder')}
       value={value}

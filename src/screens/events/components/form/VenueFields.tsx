@@ -94,7 +94,7 @@ export function VenueFields({ form }: { form: EventForm }) {
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: spacing.sm },
+  fields: { gap: spacing.md },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1 },
 });

@@ -50,7 +50,7 @@ export function EventList({ query, emptyState }: EventListProps) {
       getKey={event => event.id}
       skeleton={<CardsSkeleton coverHeight={EVENT_COVER_HEIGHT} />}
       emptyState={emptyState}
-      gap={spacing.lg}
+      gap={spacing.xl}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
 import { useNearbyEvents } from '../../../../api/eventsApi';
 import { EmptyState } from '../../../../components/common/EmptyState';
@@ -15,20 +16,27 @@ export function NearbyEvents() {
   if (position) {
     return <EventsAround position={position} />;
   }
-  return isDenied ? (
-    <EmptyState
-      icon="location-outline"
-      title={t('events.list.locationTitle')}
-      message={t('events.list.locationMessage')}
-      action={{ label: t('common.location.turnOn'), onPress: enableLocation }}
-    />
-  ) : (
-    <EmptyState
-      icon="locate-outline"
-      tone="neutral"
-      title={t('events.list.locatingTitle')}
-      message={t('events.list.locatingMessage')}
-    />
+  return (
+    <ScrollView>
+      {isDenied ? (
+        <EmptyState
+          icon="location-outline"
+          title={t('events.list.locationTitle')}
+          message={t('events.list.locationMessage')}
+          action={{
+            label: t('common.location.turnOn'),
+            onPress: enableLocation,
+          }}
+        />
+      ) : (
+        <EmptyState
+          icon="locate-outline"
+          tone="neutral"
+          title={t('events.list.locatingTitle')}
+          message={t('events.list.locatingMessage')}
+        />
+      )}
+    </ScrollView>
   );
 }
 

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { useModeratedAttendees } from '../../../../api/eventModerationApi';
 import type { EventDetails } from '../../../../api/eventsApi';
 import type { UserSummary } from '../../../../api/types';
-import { Badge } from '../../../../components/common/Badge';
 import { Button } from '../../../../components/common/Button';
 import { DebouncedSearchField } from '../../../../components/common/DebouncedSearchField';
 import { EmptyState } from '../../../../components/common/EmptyState';
@@ -14,6 +13,7 @@ import { UserRow } from '../../../../components/common/UserRow';
 import { spacing } from '../../../../styles/tokens';
 import { formatTimeAgo } from '../../../../utils/formatTime';
 import { useModerationActions } from '../../hooks/useModerationActions';
+import { OrganizerBadge } from '../OrganizerBadge';
 import { ModerationButton } from './ModerationButton';
 import type { ModerationTarget } from './ModerationMenu';
 
@@ -35,7 +35,7 @@ export function ModeratedAttendees({
 
   function renderControl(user: UserSummary) {
     if (user.id === event.organizer?.id) {
-      return <Badge tone="event" label={t('events.organizer')} />;
+      return <OrganizerBadge />;
     }
     if (state === 'joined') {
       return (
