@@ -19,6 +19,7 @@ const VIEW_GC_TIME_MS = 30_000;
 
 export const mapKeys = {
   all: ['map'] as const,
+  offlineCache: ['map', 'offlineCache'] as const,
   bounds: (filters: MapFilters) => ['map', 'bounds', filters] as const,
   content: (query: MapQuery | null) => ['map', 'content', query] as const,
   list: (

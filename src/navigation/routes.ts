@@ -2,14 +2,14 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { PostKind } from '../api/types';
-import type { Coordinate } from '../utils/geoTypes';
+import type { BoundingBox, Coordinate } from '../utils/geoTypes';
 
 /** What the Map tab should bring into view. A post or event also gets its floating card. */
 export type MapTarget = Coordinate &
   (
     | { type: 'post'; postId: string }
     | { type: 'event'; eventId: string }
-    | { type: 'place'; name: string }
+    | { type: 'place'; name: string; placeId?: string; bounds?: BoundingBox }
   );
 
 export type TabParamList = {

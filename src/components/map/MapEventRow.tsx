@@ -5,17 +5,17 @@ import { useDistanceText } from '../../location/position';
 import { joinMetadata } from '../../utils/text';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
-import { useEventStartText } from './useEventStartText';
+import { useEventScheduleText } from './useEventScheduleText';
 
 export function MapEventRow({ event }: { event: MapEvent }) {
   const navigation = useNavigation();
-  const startText = useEventStartText(event);
+  const scheduleText = useEventScheduleText(event);
   const distanceText = useDistanceText(event);
   return (
     <ListRow
       leading={<IconTile icon="calendar" tone="event" size={52} />}
       title={event.title}
-      description={joinMetadata(startText, distanceText, event.placeName)}
+      description={joinMetadata(scheduleText, distanceText, event.placeName)}
       numberOfLines={2}
       onPress={() => navigation.navigate('Event', { eventId: event.id })}
     />

@@ -29,6 +29,7 @@ export const map = {
     loading: 'Loading pins…',
     retry: 'Couldn’t load pins. Try again',
     offline: 'You’re offline. Showing saved pins.',
+    noFix: 'We haven’t found your location yet. Try moving to open sky.',
     locating: 'Finding your location…',
   },
   denied: {
@@ -37,7 +38,11 @@ export const map = {
     placeMessage: 'Showing {{name}}. Posting needs your location.',
     action: 'Turn on',
   },
-  pin: { post: '{{kind}} pin', event: 'Event pin: {{title}}' },
+  pin: {
+    post: '{{kind}} pin',
+    event: 'Event pin: {{title}}',
+    place: 'Place pin: {{name}}',
+  },
   cluster: {
     post_one: '{{count, number}} post here',
     post_other: '{{count, number}} posts here',
@@ -45,11 +50,6 @@ export const map = {
     live_other: '{{count, number}} live streams here',
     event_one: '{{count, number}} event here',
     event_other: '{{count, number}} events here',
-  },
-  eventState: {
-    ongoing: 'Happening now',
-    ended: 'Ended',
-    cancelled: 'Cancelled',
   },
   sheet: {
     aroundYou: 'Around you',
@@ -76,7 +76,7 @@ export const map = {
     noPosts: 'No posts here right now',
     noEvents: 'No events here right now',
   },
-  card: { close: 'Close card', unavailable: 'This isn’t available any more.' },
+  card: { close: 'Close card' },
   empty: {
     unexplored: {
       title: 'Be the first to drop a pin here.',
@@ -118,6 +118,8 @@ export const map = {
     promptMessage: 'Find a city, a neighbourhood, a park or someone you know.',
     noResultsTitle: 'No results for “{{query}}”',
     noResultsMessage: 'Check the spelling, or try a larger place nearby.',
+    offlineMessage:
+      'Search needs a connection. Your recent searches still work.',
     placesFailed: 'We couldn’t search places.',
     peopleFailed: 'We couldn’t search people.',
   },

@@ -1,3 +1,20 @@
+import { MapScreen } from '../../screens/map/MapScreen';
+import { PlaceScreen } from '../../screens/place/PlaceScreen';
+import { SearchScreen } from '../../screens/search/SearchScreen';
+import { durationsMs } from '../../styles/tokens';
 import type { TabArea } from '../Area';
+import { Stack } from '../Stack';
 
-export const mapArea: TabArea = { TabScreen: () => null };
+export const mapArea: TabArea = {
+  TabScreen: MapScreen,
+  screens: (
+    <>
+      <Stack.Screen
+        name="Search"
+        component={SearchScreen}
+        options={{ animation: 'fade', animationDuration: durationsMs.short }}
+      />
+      <Stack.Screen name="Place" component={PlaceScreen} />
+    </>
+  ),
+};

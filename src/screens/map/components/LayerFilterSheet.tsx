@@ -1,0 +1,134 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { api } from '../../../api/client';
+import { usePagedQuery } from '../../../api/usePagedQuery';
+import { Button } from '../../../components/common/Button';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { OptionRow } from '../../../components/common/OptionRow';
+import { PagedList } from '../../../components/common/PagedList';
+import {
+  Sheet,
+  type SheetControlProps,
+} from '../../../components/common/Sheet';
+import { PostThumbnail } from '../../../components/post/PostThumbnail';
+import { sizes, spacing } from '../../../styles/tokens';
+import { hasLayerFilter, type LayerFilter } from '../chipFilters';
+
+interface LayerFilterSheetProps extends SheetControlProps {
+  value: LayerFilter;
+  /** Called on each choice, so that the map behind the sheet follows. */
+  onChange: (value: LayerFilter) => void;
+}
+
+export function LayerFilterSheet(props: LayerFilterSheetProps) {
+  const { t } = useTranslation();
+  const { isVisible, onClose, value, onChange } = props;
+  return (
+    <Sheet
+      hasList
+      title={t('map.layerFilter.title')}
+      isVisible={isVisible}
+      onClose={onClose}
+      footer={
+        <View style={styles.footer}>
+          {hasLayerFilter(value) && (
+            <Button
+              variant="soft"
+              label={t('common.clear')}
+              onPress={() => onChange([])}
+              style={styles.button}
+            />
+          )}
+          <Button
+            variant={hasLayerFilter(value) ? 'filled' : 'soft'}
+            label={t('common.done')}
+            onPress={onClose}
+            style={styles.button}
+          />
+        </View>
+      }
+    >
+      <LayerOptions {...props} />
+    </Sheet>
+  );
+}
+
+function LayerOptions({ value, onChange, onClose }: LayerFilterSheetProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const layersQuery = usePagedQuery({
+    queryKey: ['layers', 'mapFilter'],
+    fetchPage: ({ cursor, signal }) =>
+      api.get('/layers', { query: { list: 'followed', cursor }, signal }),
+  });
+  const chosenIds = value === 'followed' ? [] : value;
+
+  function toggleLayer(layerId: string) {
+    onChange(
+      chosenIds.includes(layerId)
+        ? chosenIds.filter(id => id !== layerId)
+        : [...chosenIds, layerId],
+    );
+  }
+
+  function browseLayers() {
+    onClose();
+    navigation.navigate('Tabs', { screen: 'Layers' });
+  }
+
+  return (
+    <PagedList
+      query={layersQuery}
+      extraData={value}
+      getKey={layer => layer.id}
+      header={
+        Boolean(layersQuery.data?.length) && (
+          <OptionRow
+            role="checkbox"
+            icon="layers-outline"
+            title={t('map.layerFilter.all')}
+            description={t('map.layerFilter.allDescription')}
+            isSelected={value === 'followed'}
+            onPress={() => onChange(value === 'followed' ? [] : 'followed')}
+          />
+        )
+      }
+      renderItem={({ id, name, postCount, covers: [cover] }) => (
+        <OptionRow
+          role="checkbox"
+          icon="layers-outline"
+          leading={
+            cover && (
+              <PostThumbnail
+                post={{ kind: 'photo', ...cover }}
+                hasMarks={false}
+                style={styles.cover}
+              />
+            )
+          }
+          title={name}
+          description={t('map.layerFilter.postCount', { count: postCount })}
+          numberOfLines={1}
+          isSelected={chosenIds.includes(id)}
+          onPress={() => toggleLayer(id)}
+        />
+      )}
+      emptyState={
+        <EmptyState
+          icon="layers-outline"
+          title={t('map.layerFilter.emptyTitle')}
+          message={t('map.layerFilter.emptyMessage')}
+          action={{ label: t('map.layerFilter.browse'), onPress: browseLayers }}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1 },
+  cover: { width: sizes.iconTile, height: sizes.iconTile },
+});

@@ -1,0 +1,24 @@
+import type { MapScreenState } from '../../hooks/useMapScreen';
+import { CardStrip } from './CardStrip';
+import { DraggableSheet, type SheetLayoutProps } from './DraggableSheet';
+import { SheetHeader } from './SheetHeader';
+import { ViewList } from './ViewList';
+
+interface ViewSheetProps extends SheetLayoutProps {
+  state: MapScreenState;
+}
+
+/** Lists what is in view, which also makes it the map's accessible form. */
+export function ViewSheet({ state, ...layoutProps }: ViewSheetProps) {
+  const { view, detent, setDetent } = state;
+  return (
+    <DraggableSheet
+      {...layoutProps}
+      detent={detent}
+      onDetentChange={setDetent}
+      header={<SheetHeader state={state} />}
+      cards={<CardStrip view={view} onSeeAll={() => setDetent('list')} />}
+      list={<ViewList view={view} />}
+    />
+  );
+}

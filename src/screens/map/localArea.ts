@@ -1,0 +1,34 @@
+import { LIMITS } from '../../config/limits';
+import { getDistanceM } from '../../utils/geo';
+import type { BoundingBox, Coordinate } from '../../utils/geoTypes';
+
+/** At this zoom and further out, a phone shows more than the Local circle. */
+export const REGION_ZOOM = 10;
+
+export function isInLocalArea(
+  coordinate: Coordinate,
+  center: Coordinate,
+): boolean {
+  return getDistanceM(coordinate, center) <= LIMITS.localRadiusM;
+}
+
+/** True for a country or region, most of which would lie outside the Local circle. */
+export function exceedsLocalArea({
+  west,
+  south,
+  east,
+  north,
+}: BoundingBox): boolean {
+  const diagonalM = getDistanceM(
+    { lat: south, lng: west },
+    { lat: north, lng: east },
+  );
+  return diagonalM > 4 * LIMITS.localRadiusM;
+}
+
+/** The `scope`, `lat` and `lng` parameters of the map routes. */
+export function buildScopeQuery(localCenter: Coordinate | null) {
+  return localCenter
+    ? ({ scope: 'local', lat: localCenter.lat, lng: localCenter.lng } as const)
+    : ({ scope: 'global' } as const);
+}

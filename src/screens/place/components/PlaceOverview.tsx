@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Place } from '../../../api/placesApi';
+import { AppText } from '../../../components/common/AppText';
+import { SectionHeader } from '../../../components/common/SectionHeader';
+import { CardsSkeleton } from '../../../components/common/Skeleton';
+import { DiscMarker } from '../../../components/map/DiscMarker';
+import { PostsMap } from '../../../components/map/PostsMap';
+import { UserLocationMarker } from '../../../components/map/UserLocationMarker';
+import { getPlaceDescription } from '../../../components/place/placeText';
+import { PostGridSkeleton } from '../../../components/post/PostGrid';
+import { useDistanceText } from '../../../location/position';
+import { radius, spacing } from '../../../styles/tokens';
+import { joinMetadata } from '../../../utils/text';
+
+const MAP_HEIGHT = 240;
+
+export function PlaceOverview({ place }: { place: Place }) {
+  const { t } = useTranslation();
+  const distance = useDistanceText(place);
+  const { id, name, lat, lng, postCount, isPostCountCapped } = place;
+  const countText = isPostCountCapped
+    ? t('map.place.cappedPostCount', { count: postCount })
+    : t('map.place.postCount', { count: postCount });
+
+  return (
+    <View style={styles.overview}>
+      <AppText role="heading" variant="title">
+        {name}
+      </AppText>
+      <AppText color="textMuted">
+        {joinMetadata(
+          getPlaceDescription(place),
+          distance && t('common.location.away', { distance }),
+        )}
+      </AppText>
+      <PostsMap
+        filters={{ placeId: id }}
+        bounds={place.bounds}
+        style={styles.map}
+      >
+        <UserLocationMarker />
+        {postCount === 0 && (
+          <DiscMarker
+            id={id}
+            variant="place"
+            lat={lat}
+            lng={lng}
+            label={t('map.pin.place', { name })}
+          />
+        )}
+      </PostsMap>
+      {postCount > 0 && (
+        <SectionHeader title={t('map.place.posts')} detail={countText} />
+      )}
+    </View>
+  );
+}
+
+export function PlaceSkeleton() {
+  return (
+    <View style={styles.skeleton}>
+      <CardsSkeleton cardCount={1} coverHeight={MAP_HEIGHT} />
+      <PostGridSkeleton />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { gap: spacing.xs, paddingBottom: spacing.xs },
+  map: {
+    height: MAP_HEIGHT,
+    marginTop: spacing.md,
+    marginBottom: spacing.sm,
+    borderRadius: radius.card,
+  },
+  skeleton: {
+    flex: 1,
+    gap: spacing.lg,
+    overflow: 'hidden',
+    paddingHorizontal: spacing.screen,
+  },
+});
