@@ -9,13 +9,21 @@ import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { Spinner } from './Spinner';
 
-interface QueryStateProps<Data> {
+export interface QueryStateProps<Data> {
   query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'fetchStatus'> & {
     refetch: () => unknown;
   };
   /** Shown during the first load. Defaults to a spinner. */
   skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
+}
+
+/** Cached data outlives a failed refresh, unless the server says that the viewer has lost access. */
+export function getAvailableData<Data>({
+  data,
+  error,
+}: Pick<UseQueryResult<Data>, 'data' | 'error'>): Data | undefined {
+  return isNotFoundError(error) ? undefined : data;
 }
 
 /** Renders a query's data, or its loading, offline or error state. */
@@ -26,9 +34,9 @@ export function QueryState<Data>({
 }: QueryStateProps<Data>) {
   const { t } = useTranslation();
 
-  // Cached data outlives a failed refresh, unless the server says that the viewer has lost access.
-  if (query.data !== undefined && !isNotFoundError(query.error)) {
-    return children(query.data);
+  const data = getAvailableData(query);
+  if (data !== undefined) {
+    return children(data);
   }
   if (query.fetchStatus === 'paused') {
     return (

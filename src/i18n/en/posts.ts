@@ -24,7 +24,6 @@ export const posts = {
     directions: 'Directions',
     place: 'More from {{name}}',
     report: 'Report post',
-    block: 'Block @{{handle}}',
   },
   deletion: {
     title: 'Delete this post?',

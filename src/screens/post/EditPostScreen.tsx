@@ -8,27 +8,25 @@ import type { Post } from '../../api/types';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { ErrorBanner } from '../../components/common/ErrorBanner';
-import { QueryState } from '../../components/common/QueryState';
 import { TextField } from '../../components/common/TextField';
 import { showToast } from '../../components/common/toast';
 import { FormScreen } from '../../components/layout/FormScreen';
 import { Header } from '../../components/layout/Header';
-import { Screen } from '../../components/layout/Screen';
+import { QueryScreen } from '../../components/layout/QueryScreen';
 import { PostThumbnail } from '../../components/post/PostThumbnail';
 import { LIMITS } from '../../config/limits';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { RootScreenProps } from '../../navigation/routes';
 import { spacing } from '../../styles/tokens';
 import { countGraphemes } from '../../utils/text';
+import { VisibilityOptions } from './components/VisibilityOptions';
 
 export function EditPostScreen({ route }: RootScreenProps<'EditPost'>) {
   const query = usePost(route.params.postId);
-  return query.data ? (
-    <EditPostForm post={query.data} />
-  ) : (
-    <Screen header={<EditPostHeader />}>
-      <QueryState query={query}>{() => null}</QueryState>
-    </Screen>
+  return (
+    <QueryScreen query={query} header={<EditPostHeader />}>
+      {post => <EditPostForm post={post} />}
+    </QueryScreen>
   );
 }
 
@@ -88,6 +86,11 @@ function EditPostForm({ post }: { post: Post }) {
         value={caption}
         maxGraphemes={LIMITS.maxCaptionLength}
         onChangeText={text => setChanges({ ...changes, caption: text })}
+      />
+      <VisibilityOptions
+        coordinate={post}
+        value={visibility}
+        onChange={value => setChanges({ ...changes, visibility: value })}
       />
     </FormScreen>
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Post } from '../../../api/types';
 import { UserRow } from '../../../components/common/UserRow';
+import { AuthorFollowButton } from '../../../components/people/AuthorFollowButton';
 import { formatTimeAgo } from '../../../utils/formatTime';
 import { joinMetadata } from '../../../utils/text';
 
@@ -14,6 +15,7 @@ export function PostAuthor({ post }: { post: Post }) {
         formatTimeAgo(post.createdAt),
         post.editedAt && t('posts.edited'),
       )}
+      trailing={<AuthorFollowButton userId={post.author.id} />}
     />
   );
 }

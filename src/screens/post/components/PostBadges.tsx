@@ -10,6 +10,7 @@ import { visibilityIcons } from '../../../components/common/VisibilitySheet';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { spacing } from '../../../styles/tokens';
 import { formatDistance } from '../../../utils/formatDistance';
+import { EventChip } from '../../events/components/EventChip';
 
 export function PostBadges({ post }: { post: Post }) {
   const { t } = useTranslation();
@@ -34,6 +35,7 @@ export function PostBadges({ post }: { post: Post }) {
           label={t(`common.visibility.${post.visibility}`)}
         />
       )}
+      {post.eventId !== null && <EventChip eventId={post.eventId} />}
       <Sheet
         title={t('common.post.verified')}
         isVisible={isExplanationVisible}

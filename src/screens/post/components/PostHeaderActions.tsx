@@ -7,6 +7,9 @@ import { useCurrentUser } from '../../../auth/useCurrentUser';
 import { ActionMenu } from '../../../components/common/ActionMenu';
 import { IconButton } from '../../../components/common/IconButton';
 import { showErrorToast } from '../../../components/common/toast';
+import { ReportSheet } from '../../../components/moderation/ReportSheet';
+import { usePickAction } from '../../../components/moderation/usePickAction';
+import { useBlockActions } from '../../../components/people/useBlockActions';
 import { getPostTitle } from '../../../components/post/postText';
 import { useShareLink } from '../../../navigation/useShareLink';
 import { usePlatform } from '../../../platform/PlatformContext';
@@ -18,7 +21,10 @@ export function PostHeaderActions({ post }: { post: Post }) {
   const { links } = usePlatform();
   const shareLink = useShareLink();
   const confirmDeletion = useConfirmedDeletion(post.id);
+  const pickAction = usePickAction(post);
+  const { buildBlockAction } = useBlockActions();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const [isReporting, setIsReporting] = useState(false);
   const isAuthor = useCurrentUser().id === post.author.id;
   const { id: postId, lat, lng, placeId, placeName } = post;
   const title = getPostTitle(post);
@@ -67,6 +73,13 @@ export function PostHeaderActions({ post }: { post: Post }) {
               label: t('posts.menu.place', { name: placeName }),
               onPress: () => navigation.navigate('Place', { placeId }),
             },
+          pickAction,
+          !isAuthor && {
+            icon: 'flag-outline',
+            label: t('posts.menu.report'),
+            onPress: () => setIsReporting(true),
+          },
+          !isAuthor && buildBlockAction(post.author, navigation.goBack),
           isAuthor && {
             icon: 'trash-outline',
             label: t('posts.menu.delete'),
@@ -74,6 +87,12 @@ export function PostHeaderActions({ post }: { post: Post }) {
             onPress: () => void confirmDeletion(),
           },
         ]}
+      />
+      <ReportSheet
+        targetType="post"
+        targetId={postId}
+        isVisible={isReporting}
+        onClose={() => setIsReporting(false)}
       />
     </>
   );
