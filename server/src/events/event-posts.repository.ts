@@ -35,10 +35,11 @@ export class EventPostsRepository {
   findEligibility({ eventId, userId, coordinate, fixAt }: EventPostAttempt) {
     return this.database.query
       .selectFrom('events')
-      .select(({ selectFrom }) => [
+      .select(builder => [
         selectEventState(fixAt).as('state'),
         selectEventDistanceM(coordinate).as('distanceM'),
-        selectFrom('attendances')
+        builder
+          .selectFrom('attendances')
           .select('state')
           .where('eventId', '=', eventId)
           .where('userId', '=', userId)

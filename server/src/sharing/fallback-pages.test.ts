@@ -98,7 +98,7 @@ describe('the event page', () => {
 
 describe('the Layer page', () => {
   it('shows approved public posts only', async () => {
-    const layer = await createTestLayer(author, { approvalMode: 'manual' });
+    const layer = await createTestLayer(author);
     const submitter = await createTestUser(server);
     const approvedPost = await insertPost(server, author);
     const privatePost = await insertPost(server, author, {
@@ -106,6 +106,9 @@ describe('the Layer page', () => {
     });
     await postSubmission(author, layer, approvedPost);
     await postSubmission(author, layer, privatePost);
+    await author.api
+      .patch(`/layers/${layer.id}`)
+      .send({ approvalMode: 'manual' });
     await postSubmission(submitter, layer, await insertPost(server, submitter));
     const { text } = await fetchPage('l', layer.id);
     expect(text.match(/href="\/p\/[^"]+"/g)).toEqual([

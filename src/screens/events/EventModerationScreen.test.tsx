@@ -58,9 +58,10 @@ it('searches the attendees on the server', async () => {
 
 it('unbans from the Banned tab', async () => {
   mockApi('delete', '/events/{id}/bans/{userId}');
-  const { pressButton } = await renderModeration('Banned');
+  const { user, pressButton } = await renderModeration('Banned');
   await pressButton('Unban @troll');
-  await pressButton('Unban');
+  await screen.findByText('Unban @troll?');
+  await user.press(screen.getByLabelText('Unban'));
   expect(await screen.findByText('@troll can join again')).toBeOnTheScreen();
 });
 
