@@ -112,3 +112,8 @@ body::after {
 .date-time-picker::-webkit-calendar-picker-indicator {
   display: none;
 }
+
+/* A multiline field grows with its text on phones. */
+textarea {
+  field-sizing: content;
+}
