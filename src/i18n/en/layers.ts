@@ -1,6 +1,47 @@
 import type { ErrorMessages } from '../ErrorMessages';
 
-export const layers = {} as const;
+export const layers = {
+  open: 'Open Layer',
+  search: 'Search Layers',
+  postCount_one: '{{value}} post',
+  postCount_other: '{{value}} posts',
+  followerCount_one: '{{value}} follower',
+  followerCount_other: '{{value}} followers',
+  youAreInside: 'You’re here',
+  type: { thematic: 'Thematic', regional: 'Regional' },
+  noResults: {
+    title: 'No Layers found',
+    message: 'Try another name or theme.',
+  },
+  picker: {
+    inside: 'Covers this spot',
+    outside: 'Doesn’t cover this spot',
+    needsApproval: 'Needs approval',
+    pending: 'Waiting for a moderator',
+    added: 'Already in this Layer',
+    empty: {
+      title: 'No Layers around here yet',
+      message: 'Search for one by its name or theme.',
+    },
+  },
+  submission: {
+    title: 'Add to Layer',
+    add: 'Add post',
+    submit: 'Submit for approval',
+    added: 'Added to {{name}}.',
+    submitted: 'Sent to the moderators of {{name}}.',
+    pendingChip: '{{name}} · Pending',
+    restricted: 'A Layer doesn’t change who can see this post.',
+  },
+  withdrawal: {
+    action: 'Withdraw from Layer',
+    title: 'Withdraw from {{name}}?',
+    message:
+      'The post stays on the map, but it can’t be added to this Layer again.',
+    confirm: 'Withdraw',
+    done: 'Withdrawn from {{name}}.',
+  },
+} as const;
 
 export const layersErrors = {
   post_outside_layer: "This post was made outside the Layer's area.",
