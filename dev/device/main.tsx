@@ -7,6 +7,7 @@ import { name as appName } from '../../app.json';
 import { createBrowserDevice } from './createBrowserDevice';
 import { observeDeviceState } from './deviceStore';
 import { fetchPreviewConfig } from './previewClient';
+import { simulateClipping } from './simulateClipping';
 import { simulateNetwork } from './simulateNetwork';
 
 // Phones have their fonts before the first layout, and measurements depend on that.
@@ -14,6 +15,7 @@ const fontLoads = [...document.fonts].map(font => font.load());
 const { apiUrl } = await fetchPreviewConfig();
 await Promise.all(fontLoads);
 
+simulateClipping();
 simulateNetwork();
 observeDeviceState(({ textScale }) => {
   document.documentElement.style.setProperty('--text-scale', String(textScale));

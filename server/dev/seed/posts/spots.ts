@@ -19,6 +19,7 @@ function defineSpot(
 export const SPOTS = {
   alamoSquare: defineSpot('Alamo Square', 37.7764, -122.4346, 80),
   alvordLake: defineSpot('Alvord Lake', 37.769, -122.4543, 25),
+  ashburyHeights: defineSpot('Ashbury Heights', 37.7658, -122.4452, 20),
   buenaVista: defineSpot('Buena Vista Park', 37.7682, -122.4412, 130),
   castro: defineSpot('The Castro', 37.7612, -122.435, 110),
   coleMarket: defineSpot('Cole Valley Market', 37.7655, -122.4499, 0),
@@ -33,11 +34,14 @@ export const SPOTS = {
   lilyPond: defineSpot('Lily Pond', 37.771, -122.4622, 35),
   loneMountain: defineSpot('Lone Mountain', 37.7783, -122.4518, 80),
   lowerHaight: defineSpot('Lower Haight', 37.7717, -122.4334, 80),
+  masonic: defineSpot('Masonic Avenue', 37.7706, -122.4434, 20),
   mountSutro: defineSpot('Mount Sutro', 37.7586, -122.4565, 140),
   northPanhandle: defineSpot('North Panhandle', 37.7755, -122.4447, 120),
+  pageStreet: defineSpot('Page Street', 37.7707, -122.4502, 20),
   panhandle: defineSpot('The Panhandle', 37.7723, -122.446, 35),
   tankHill: defineSpot('Tank Hill', 37.7599, -122.4477, 30),
   twinPeaks: defineSpot('Twin Peaks', 37.7547, -122.4466, 60),
+  wallerStreet: defineSpot('Waller Street', 37.7681, -122.4497, 20),
 
   basel: defineSpot('Messeplatz', 47.5635, 7.6),
   berlin: defineSpot('East Side Gallery', 52.505, 13.4397),
