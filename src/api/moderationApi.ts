@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { api } from './client';
 import { mapKeys } from './mapApi';
@@ -17,6 +17,7 @@ export type Decision = 'dismiss' | 'remove';
 export const moderationKeys = {
   all: ['moderation'] as const,
   queue: ['moderation', 'queue'] as const,
+  queueLength: ['moderation', 'queueLength'] as const,
   actions: ['moderation', 'actions'] as const,
   picks: ['posts', 'list', 'picks'] as const,
 };
@@ -34,6 +35,17 @@ export function useModerationQueue() {
       api.get('/moderation/queue', { query: { cursor }, signal }),
     staleTime: 0,
   });
+}
+
+/** The number of targets with an open report; 0 until it has loaded. */
+export function useModerationQueueLength(): number {
+  const { data } = useQuery({
+    queryKey: moderationKeys.queueLength,
+    queryFn: ({ signal }) =>
+      api.get('/moderation/queue', { query: { limit: 1 }, signal }),
+    staleTime: 0,
+  });
+  return data?.totalCount ?? 0;
 }
 
 export function useDecideReports() {

@@ -5,7 +5,6 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 
-import { showErrorToast } from '../components/common/toast';
 import { api } from './client';
 import { patchCachedEntity, removeCachedEntity } from './entityCache';
 import { mapKeys } from './mapApi';
@@ -138,7 +137,6 @@ export function useAnswerFollowRequest() {
         followsViewer: isAccepted,
       });
     },
-    onError: showErrorToast,
     onSettled: () => {
       void queryClient.invalidateQueries({ queryKey: userKeys.all });
       void queryClient.invalidateQueries({ queryKey: ['notifications'] });

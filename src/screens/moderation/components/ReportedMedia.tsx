@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Post } from '../../../api/types';
+import { Button } from '../../../components/common/Button';
+import { RemoteImage } from '../../../components/common/RemoteImage';
+import { VideoPlayer } from '../../../components/media/VideoPlayer';
+import { VoicePlayer } from '../../../components/media/VoicePlayer';
+import { PostThumbnail } from '../../../components/post/PostThumbnail';
+import { useOpenPost } from '../../../components/post/useOpenPost';
+import { radius } from '../../../styles/tokens';
+
+/** Plays in the card, uncropped, because a hidden post has no Post screen. */
+export function ReportedMedia({ post }: { post: Post }) {
+  const { t } = useTranslation();
+  const openPost = useOpenPost();
+  const { mediaUrl, durationSec, thumbhash, width, height } = post;
+  const frame = [
+    styles.media,
+    { aspectRatio: Math.max(1, width && height ? width / height : 1) },
+  ];
+
+  if (post.isLive) {
+    return (
+      <>
+        <PostThumbnail post={post} style={frame} />
+        <Button
+          variant="soft"
+          size="medium"
+          icon="radio-outline"
+          label={t('moderation.queue.watchLive')}
+          onPress={() => openPost(post)}
+        />
+      </>
+    );
+  }
+  switch (post.kind) {
+    case 'photo':
+      return (
+        <View accessible role="img" aria-label={t('moderation.queue.photo')}>
+          <RemoteImage
+            uri={mediaUrl}
+            thumbhash={thumbhash}
+            resizeMode="contain"
+            style={frame}
+          />
+        </View>
+      );
+    case 'voice':
+      return (
+        <VoicePlayer
+          uri={mediaUrl}
+          durationSec={durationSec}
+          waveform={post.waveform}
+          style={styles.media}
+        />
+      );
+    case 'video':
+    case 'live':
+      return (
+        <VideoPlayer
+          uri={mediaUrl}
+          durationSec={durationSec}
+          posterUrl={post.thumbUrl}
+          thumbhash={thumbhash}
+          style={frame}
+        />
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  media: { overflow: 'hidden', borderRadius: radius.tile },
+});

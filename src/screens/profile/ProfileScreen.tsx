@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useProfile } from '../../api/usersApi';
+import { useCurrentUser } from '../../auth/useCurrentUser';
+import { IconButton } from '../../components/common/IconButton';
+import { OfflineBar } from '../../components/common/OfflineBar';
+import { Screen } from '../../components/layout/Screen';
+import { TabHeader } from '../../components/layout/TabHeader';
+import { useIsScreenActive } from '../../navigation/useIsScreenActive';
+import { spacing } from '../../styles/tokens';
+import { OwnProfileActions } from './components/OwnProfileActions';
+import { ProfilePosts } from './components/ProfilePosts';
+import { ProfileSummary } from './components/ProfileSummary';
+
+export function ProfileScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const currentUser = useCurrentUser();
+  const { data: profile, refetch } = useProfile(currentUser.id);
+  const isActive = useIsScreenActive();
+
+  // The tab stays mounted while other people follow and unfollow.
+  useEffect(() => {
+    if (isActive) {
+      void refetch({ cancelRefetch: false });
+    }
+  }, [isActive, refetch]);
+
+  return (
+    <Screen
+      edges={['top']}
+      header={
+        <TabHeader
+          title={t('profile.title')}
+          trailing={
+            <IconButton
+              icon="settings-outline"
+              label={t('settings.title')}
+              onPress={() => navigation.navigate('Settings')}
+              style={styles.settings}
+            />
+          }
+        />
+      }
+    >
+      <OfflineBar />
+      <ProfilePosts user={currentUser} onRefresh={refetch}>
+        <ProfileSummary user={currentUser} counts={profile} />
+        <OwnProfileActions requestCount={profile?.followRequestCount ?? 0} />
+      </ProfilePosts>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  settings: { marginRight: -spacing.sm },
+});

@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+
+import { isNotFoundError } from '../../api/ApiError';
+import { useProfileByHandle, type Profile } from '../../api/usersApi';
+import { normalizeHandle } from '../../auth/handle';
+import { useCurrentUser } from '../../auth/useCurrentUser';
+import { OfflineBar } from '../../components/common/OfflineBar';
+import { QueryState } from '../../components/common/QueryState';
+import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import type { RootScreenProps } from '../../navigation/routes';
+import { ClosedProfile } from './components/ClosedProfile';
+import { OwnProfileActions } from './components/OwnProfileActions';
+import { ProfileMenu } from './components/ProfileMenu';
+import { ProfilePosts } from './components/ProfilePosts';
+import { ProfileSkeleton } from './components/ProfileSkeleton';
+import { ProfileSummary } from './components/ProfileSummary';
+import { VisitorActions } from './components/VisitorActions';
+
+export function UserProfileScreen({ route }: RootScreenProps<'UserProfile'>) {
+  const currentUser = useCurrentUser();
+  const handle = normalizeHandle(route.params.handle);
+  const query = useProfileByHandle(handle);
+  const profile = isNotFoundError(query.error) ? undefined : query.data;
+  const isOwn = profile?.id === currentUser.id;
+
+  function renderProfile(data: Profile) {
+    if (data.access !== 'open') {
+      return <ClosedProfile user={data} access={data.access} />;
+    }
+    return (
+      <View key={data.id} style={styles.content}>
+        <OfflineBar />
+        <ProfilePosts user={data} onRefresh={query.refetch}>
+          <ProfileSummary user={data} counts={data} />
+          {isOwn ? (
+            <OwnProfileActions requestCount={data.followRequestCount} />
+          ) : (
+            <VisitorActions profile={data} />
+          )}
+        </ProfilePosts>
+      </View>
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={`@${profile?.handle ?? handle}`}
+          trailing={profile && !isOwn && <ProfileMenu profile={profile} />}
+        />
+      }
+    >
+      <QueryState query={query} skeleton={<ProfileSkeleton />}>
+        {renderProfile}
+      </QueryState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

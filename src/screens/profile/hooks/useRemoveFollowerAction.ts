@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import type { UserSummary } from '../../../api/types';
+import { useRemoveFollower } from '../../../api/usersApi';
+import { useCurrentUser } from '../../../auth/useCurrentUser';
+import type { MenuAction } from '../../../components/common/ActionMenu';
+import { confirmAction } from '../../../components/common/confirmAction';
+import { showErrorToast, showToast } from '../../../components/common/toast';
+
+/** Returns a builder of the action that confirms, removes a follower and shows the result. */
+export function useRemoveFollowerAction(): (user: UserSummary) => MenuAction {
+  const { t } = useTranslation();
+  const removal = useRemoveFollower(useCurrentUser().id);
+
+  async function confirmRemoval({ id, handle }: UserSummary) {
+    const isConfirmed = await confirmAction({
+      title: t('profile.removeFollower.title', { handle }),
+      message: t('profile.removeFollower.message'),
+      confirmLabel: t('common.remove'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await removal.mutateAsync(id);
+      showToast(t('profile.removeFollower.done', { handle }));
+    }
+  }
+
+  return user => ({
+    icon: 'person-remove-outline',
+    label: t('profile.removeFollower.action', { handle: user.handle }),
+    onPress: () => void confirmRemoval(user).catch(showErrorToast),
+  });
+}

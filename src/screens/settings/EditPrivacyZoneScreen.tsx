@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { usePrivacyZones } from '../../api/privacyZonesApi';
+import { Button } from '../../components/common/Button';
+import { ErrorBanner } from '../../components/common/ErrorBanner';
+import { FieldError } from '../../components/common/FieldError';
+import { IconButton } from '../../components/common/IconButton';
+import { TextField } from '../../components/common/TextField';
+import { FormScreen } from '../../components/layout/FormScreen';
+import { Header } from '../../components/layout/Header';
+import { LIMITS } from '../../config/limits';
+import type { RootScreenProps } from '../../navigation/routes';
+import { spacing } from '../../styles/tokens';
+import { RadiusSlider } from './components/RadiusSlider';
+import { ZoneEditorMap } from './components/ZoneEditorMap';
+import { useZoneForm } from './hooks/useZoneForm';
+
+export function EditPrivacyZoneScreen({
+  route,
+}: RootScreenProps<'EditPrivacyZone'>) {
+  const { t } = useTranslation();
+  const { data: zones } = usePrivacyZones();
+  // The list that leads here has loaded the zones. The copy outlives the zone's deletion.
+  const [zone] = useState(() =>
+    zones?.find(({ id }) => id === route.params?.zoneId),
+  );
+  const form = useZoneForm(zone);
+  const { name, center, radiusM } = form.values;
+
+  return (
+    <FormScreen
+      header={
+        <Header
+          title={t(`settings.zones.${zone ? 'editTitle' : 'newTitle'}`)}
+          leading="close"
+          trailing={
+            zone && (
+              <IconButton
+                icon="trash-outline"
+                color="dangerText"
+                label={t('settings.zones.delete')}
+                onPress={() => form.deleteZone(zone)}
+              />
+            )
+          }
+        />
+      }
+      footer={
+        <>
+          <ErrorBanner error={form.saveError} />
+          <Button
+            label={t('settings.zones.save')}
+            isLoading={form.isSaving}
+            onPress={form.saveZone}
+          />
+        </>
+      }
+    >
+      <TextField
+        label={t('settings.zones.name')}
+        placeholder={t('settings.zones.namePlaceholder')}
+        maxGraphemes={LIMITS.maxPrivacyZoneNameLength}
+        error={form.nameError}
+        value={name}
+        onChangeText={text => form.setValues({ name: text })}
+      />
+      <View style={styles.map}>
+        <ZoneEditorMap
+          center={center}
+          radiusM={radiusM}
+          onMove={({ lat, lng }) => form.setValues({ center: { lat, lng } })}
+        />
+        {form.centerError && <FieldError message={form.centerError} />}
+      </View>
+      <RadiusSlider
+        radiusM={radiusM}
+        onChange={value => form.setValues({ radiusM: value })}
+      />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flexGrow: 1, minHeight: 240, gap: spacing.sm },
+});
