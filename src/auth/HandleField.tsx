@@ -15,11 +15,14 @@ interface HandleFieldProps extends Omit<
 > {
   /** A handle that is too short counts as an error only once the form has been submitted. */
   isSubmitted: boolean;
+  /** False while the value is the account's own handle. */
+  checksAvailability?: boolean;
 }
 
 /** Validates a handle and checks its availability while the user types. Submit `normalizeHandle(value)`. */
 export function HandleField({
   isSubmitted,
+  checksAvailability = true,
   error,
   ...fieldProps
 }: HandleFieldProps) {
@@ -29,7 +32,7 @@ export function HandleField({
   const isSettled = useDebouncedValue(handle) === handle;
   const { data: isAvailable, isLoading } = useHandleAvailability(
     handle,
-    isSettled && problem === null,
+    checksAvailability && isSettled && problem === null,
   );
   const lengths = {
     minLength: LIMITS.minHandleLength,

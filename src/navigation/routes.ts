@@ -46,7 +46,7 @@ export type RootParamList = {
   // Profile
   UserProfile: { handle: string };
   EditProfile: undefined;
-  Connections: { userId: string; list: 'followers' | 'following' };
+  Connections: { userId: string; list: 'followers' | 'following' | 'places' };
   FollowRequests: undefined;
 
   // Settings

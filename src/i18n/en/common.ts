@@ -77,6 +77,8 @@ export const common = {
     turnOn: 'Turn on location',
     notNow: 'Not now',
     you: 'Your location',
+    use: 'Use my location',
+    unknown: 'We don’t have your location yet. Tap the map instead.',
     away: '{{distance}} away',
     map: 'Map of {{name}}',
   },

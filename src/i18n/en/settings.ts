@@ -77,8 +77,6 @@ export const settings = {
     centerRequired: 'Tap the map to place the zone.',
     mapHint: 'Tap to place the zone',
     search: 'Search for a place',
-    useLocation: 'Centre on my location',
-    noPosition: 'We don’t have your location yet. Tap the map instead.',
     save: 'Save zone',
     saved: 'Zone saved',
     delete: 'Delete zone',

@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { isNotFoundError } from '../../api/ApiError';
 import { useProfileByHandle, type Profile } from '../../api/usersApi';
 import { normalizeHandle } from '../../auth/handle';
 import { useCurrentUser } from '../../auth/useCurrentUser';
 import { OfflineBar } from '../../components/common/OfflineBar';
-import { QueryState } from '../../components/common/QueryState';
+import {
+  getAvailableData,
+  QueryState,
+} from '../../components/common/QueryState';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -21,7 +23,7 @@ export function UserProfileScreen({ route }: RootScreenProps<'UserProfile'>) {
   const currentUser = useCurrentUser();
   const handle = normalizeHandle(route.params.handle);
   const query = useProfileByHandle(handle);
-  const profile = isNotFoundError(query.error) ? undefined : query.data;
+  const profile = getAvailableData(query);
   const isOwn = profile?.id === currentUser.id;
 
   function renderProfile(data: Profile) {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Post } from '../../../api/types';
 import { Button } from '../../../components/common/Button';
@@ -37,14 +37,13 @@ export function ReportedMedia({ post }: { post: Post }) {
   switch (post.kind) {
     case 'photo':
       return (
-        <View accessible role="img" aria-label={t('moderation.queue.photo')}>
-          <RemoteImage
-            uri={mediaUrl}
-            thumbhash={thumbhash}
-            resizeMode="contain"
-            style={frame}
-          />
-        </View>
+        <RemoteImage
+          uri={mediaUrl}
+          thumbhash={thumbhash}
+          label={t('moderation.queue.photo')}
+          resizeMode="contain"
+          style={frame}
+        />
       );
     case 'voice':
       return (
