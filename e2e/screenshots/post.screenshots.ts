@@ -32,7 +32,7 @@ const buildLink = ({ id }: { id: string }) => `hereabouts://p/${id}`;
 test('photo post', async ({ openDevice }) => {
   const account = await signInAsTestLogin('fogline');
   const post = await findSeededPost(account, ({ caption }) =>
-    caption.startsWith('Last light'),
+    caption.startsWith('Boats are in'),
   );
   const { page } = await openDevice({ account, link: buildLink(post) });
   await expect(page.getByText('Verified here')).toBeVisible();
@@ -58,7 +58,7 @@ for (const kind of ['voice', 'video']) {
     await page.getByRole('slider').click();
     await captureScreen(page, `post/${kind}`);
 
-    await device.failRequests('/file');
+    await device.failRequests('/media/');
     await device.launchApp(buildLink(post));
     await expect(page.getByText('We couldn’t play this.')).toBeVisible();
     await captureScreen(page, `post/${kind}-error`);

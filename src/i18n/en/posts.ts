@@ -4,7 +4,6 @@ export const posts = {
   title: 'Post',
   save: 'Save spot',
   saved: 'Saved',
-  addToLayer: 'Add to Layer',
   edited: 'edited',
   viewPhoto: 'View photo full screen',
   showOnMap: 'Show on map',

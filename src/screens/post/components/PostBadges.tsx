@@ -11,6 +11,7 @@ import { usePlatform } from '../../../platform/PlatformContext';
 import { spacing } from '../../../styles/tokens';
 import { formatDistance } from '../../../utils/formatDistance';
 import { EventChip } from '../../events/components/EventChip';
+import { PostLayerChips } from '../../layers/components/picker/PostLayerChips';
 
 export function PostBadges({ post }: { post: Post }) {
   const { t } = useTranslation();
@@ -36,6 +37,7 @@ export function PostBadges({ post }: { post: Post }) {
         />
       )}
       {post.eventId !== null && <EventChip eventId={post.eventId} />}
+      <PostLayerChips postId={post.id} />
       <Sheet
         title={t('common.post.verified')}
         isVisible={isExplanationVisible}

@@ -5,6 +5,7 @@ import { useSaveToggle } from '../../../api/postsApi';
 import type { Post } from '../../../api/types';
 import { Button } from '../../../components/common/Button';
 import { spacing } from '../../../styles/tokens';
+import { AddToLayerButton } from '../../layers/components/picker/AddToLayerButton';
 
 export function PostFooter({ post }: { post: Post }) {
   const { t } = useTranslation();
@@ -18,11 +19,12 @@ export function PostFooter({ post }: { post: Post }) {
         onPress={toggleSaved}
         style={styles.action}
       />
+      <AddToLayerButton post={post} style={styles.action} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, flexBasis: 130 },
 });

@@ -20,7 +20,7 @@ export function getMediaHeight(post: Post, window: ScaledSize): number {
     return VOICE_HEIGHT;
   }
   const aspectRatio = post.width && post.height ? post.width / post.height : 1;
-  const naturalHeight = window.width / aspectRatio + MEDIA_OVERLAP;
+  const naturalHeight = window.width / aspectRatio;
   return Math.min(
     Math.max(naturalHeight, window.height * 0.48),
     window.height * 0.64,

@@ -1,0 +1,63 @@
+import type { Page } from '@playwright/test';
+
+import { createAccount, postPhoto } from './support/api';
+import { expect, test } from './support/fixtures';
+
+const getPin = (page: Page) => page.getByRole('button', { name: 'Photo pin' });
+
+async function chooseMenuAction(page: Page, name: string): Promise<void> {
+  await page.getByRole('button', { name: 'More options' }).click();
+  await page.getByRole('button', { name }).click();
+}
+
+test('acceptance 11: an edited caption updates, and a deleted pin disappears for everyone', async ({
+  account,
+  location,
+  openDevice,
+}) => {
+  await postPhoto(account, location, { caption: 'Frist figs' });
+  const { page } = await openDevice({ account });
+  const viewer = await openDevice({ account: await createAccount() });
+  await expect(getPin(viewer.page)).toBeVisible();
+
+  await getPin(page).click();
+  await chooseMenuAction(page, 'Edit post');
+  await page.getByRole('textbox', { name: 'Caption' }).fill('First figs');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page.getByText('Post updated')).toBeVisible();
+  await getPin(viewer.page).click();
+  for (const phone of [page, viewer.page]) {
+    await expect(
+      phone.getByText('First figs').filter({ visible: true }),
+    ).toBeVisible();
+  }
+
+  await chooseMenuAction(page, 'Delete post');
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(page.getByText('Post deleted')).toBeVisible();
+  await viewer.page.getByRole('button', { name: 'Back' }).click();
+  for (const phone of [page, viewer.page]) {
+    await expect(
+      phone.getByRole('heading', { name: 'Be the first to drop a pin here.' }),
+    ).toBeVisible();
+    await expect(getPin(phone)).toBeHidden();
+  }
+});
+
+test('a photo zooms in on a double tap', async ({
+  account,
+  location,
+  openDevice,
+}) => {
+  const { id } = await postPhoto(account, location);
+  const { page } = await openDevice({ account, link: `hereabouts://p/${id}` });
+  await page.getByRole('button', { name: 'View photo full screen' }).click();
+  const photo = page.getByRole('img', { name: /^Photo by/ });
+  const getWidth = async () => (await photo.boundingBox())?.width ?? 0;
+  await expect(photo).toBeVisible();
+  const initialWidth = await getWidth();
+
+  await photo.dblclick();
+
+  await expect.poll(getWidth).toBeGreaterThan(initialWidth * 2);
+});
