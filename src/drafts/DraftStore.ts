@@ -52,7 +52,7 @@ export class DraftStore {
   loadDrafts(): Promise<void> {
     return this.runExclusively(async () => {
       const stored = await this.storage.readDrafts();
-      // Nothing is captured before the first load, so every unreferenced file is an orphan.
+      // After a failed load, a draft in memory can own a file that no entry names.
       if (this.listDrafts().length === 0) {
         await this.storage.deleteOrphanedFiles(stored).catch(logError);
       }

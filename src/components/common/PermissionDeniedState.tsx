@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { usePlatform } from '../../platform/PlatformContext';
+import { useOpenSettingsAction } from '../../hooks/useOpenSettingsAction';
 import type { PermissionName } from '../../platform/types/permissions';
 import { EmptyState } from './EmptyState';
 import type { IconName } from './Icon';
-import { showErrorToast } from './toast';
 
 const permissionIcons: Record<PermissionName, IconName> = {
   camera: 'camera-outline',
@@ -22,16 +21,13 @@ export function PermissionDeniedState({
   isCompact,
 }: PermissionDeniedStateProps) {
   const { t } = useTranslation();
-  const { permissions } = usePlatform();
+  const settingsAction = useOpenSettingsAction();
   return (
     <EmptyState
       icon={permissionIcons[permission]}
       title={t(`common.permission.${permission}.title`)}
       message={t(`common.permission.${permission}.message`)}
-      action={{
-        label: t('common.openSettings'),
-        onPress: () => void permissions.openSettings().catch(showErrorToast),
-      }}
+      action={settingsAction}
       isCompact={isCompact}
     />
   );

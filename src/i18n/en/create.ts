@@ -85,7 +85,7 @@ export const create = {
   },
   visibility: {
     public: 'Anyone can see this post and its exact spot',
-    followers: 'Your followers can see this post and its exact spot',
+    followers: 'Followers can see this post and its exact spot',
     private: 'Only you can see this post and its spot',
   },
   zone: {
@@ -109,7 +109,6 @@ export const create = {
     selectedEvent: 'This event',
     layers: 'Layers',
     events: 'Events',
-    clear: { layer: 'Remove the Layer', event: 'Remove the event' },
     postWithout: {
       layer: 'Post without the Layer',
       event: 'Post without the event',

@@ -101,6 +101,14 @@ test('a late subscriber receives the latest fix', async () => {
   expect(onFix).toHaveBeenCalledTimes(1);
 });
 
+test('a new subscriber restarts a watch that has gone silent', () => {
+  const { geolocation } = startWatch();
+  emitPosition(position);
+  jest.spyOn(Date, 'now').mockReturnValueOnce(Date.now() + 60_000);
+  startWatch(geolocation);
+  expect(watchPosition).toHaveBeenCalledTimes(2);
+});
+
 test('a new subscriber restarts a failed watch', () => {
   const { geolocation } = startWatch();
   emitError();

@@ -26,6 +26,9 @@ const WATCH_OPTIONS: GeolocationOptions = {
   fastestInterval: 1000,
 };
 
+/** A watch that has been silent for longer is restarted for a new subscriber, which yields a new fix. */
+const MAX_SILENCE_MS = 15_000;
+
 function convertToFix(position: NativePosition): DeviceFix {
   return {
     lat: position.coords.latitude,
@@ -44,11 +47,13 @@ export function createGeolocation(): Geolocation {
   const subscribers = new Set<Subscriber>();
   let watchId: number | null = null;
   let latestFix: DeviceFix | null = null;
+  let latestFixReceivedAtMs = 0;
   let hasFailed = false;
 
   function handlePosition(position: NativePosition) {
     const fix = convertToFix(position);
     latestFix = fix;
+    latestFixReceivedAtMs = Date.now();
     hasFailed = false;
     subscribers.forEach(subscriber => subscriber.onFix(fix));
   }
@@ -80,8 +85,11 @@ export function createGeolocation(): Geolocation {
     watchPosition(onFix, onError) {
       const subscriber = { onFix, onError };
       subscribers.add(subscriber);
+      const isSilent =
+        latestFix !== null &&
+        Date.now() - latestFixReceivedAtMs > MAX_SILENCE_MS;
       // A watch that started with location services off does not recover by itself.
-      if (hasFailed) {
+      if (hasFailed || isSilent) {
         stopWatch();
       }
       watchId ??= NativeGeolocation.watchPosition(

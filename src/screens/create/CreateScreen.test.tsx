@@ -2,8 +2,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakePlatform } from '../../../dev/fakes/createFakePlatform';
 import { DEFAULT_POSITION } from '../../../dev/fakes/FakeGeolocation';
+import { buildPage } from '../../../test/builders';
 import { getPositionNorth, loadStore } from '../../../test/draftBuilders';
 import { buildEvent } from '../../../test/eventBuilders';
+import { buildLayer } from '../../../test/layerBuilders';
 import { mockApi, mockApiError, mockPendingApi } from '../../../test/mockApi';
 import { buildPrivacyZone } from '../../../test/peopleBuilders';
 import { setOnline } from '../../../test/render';
@@ -100,6 +102,32 @@ describe('posting', () => {
     await press('Drop pin here');
     expect(await screen.findByText(/back online/)).toBeOnTheScreen();
     expect(hasGoneBack()).toBe(true);
+  });
+
+  it('submits the post to the chosen Layer', async () => {
+    const layer = buildLayer({ name: 'Golden hour' });
+    mockApi('get', '/layers', buildPage([layer]));
+    mockApi('get', '/events/postable', { items: [] });
+    const { press, takePhoto } = await renderComposer();
+    await takePhoto();
+    await press(/^Add to a Layer or event/);
+    await press(/^Golden hour/, 'radio');
+    await press('Done');
+    await press('Drop pin here');
+    expect(await waitForPostBody()).toMatchObject({ layerId: layer.id });
+  });
+
+  it('does not offer an event that is over 500 m away', async () => {
+    const event = buildEvent({ title: 'Kite day' });
+    mockApi('get', '/layers', buildPage([]));
+    mockApi('get', '/events/postable', {
+      items: [{ event, distanceM: 800, isInRange: false }],
+    });
+    const { press } = await renderComposer();
+    await press(/^Add to a Layer or event/);
+    expect(
+      await screen.findByRole('radio', { name: /^Kite day/ }),
+    ).toBeDisabled();
   });
 
   it('offers to post without an event that refuses the post', async () => {

@@ -5,7 +5,15 @@ import { LIMITS } from '../../../config/limits';
 import { useDraftServices, useDraftValue } from '../../../drafts/useDrafts';
 import type { FieldProps } from './FieldProps';
 
-export function CaptionField({ draftId, isLocked }: FieldProps) {
+interface CaptionFieldProps extends FieldProps {
+  onFocusChange: (isFocused: boolean) => void;
+}
+
+export function CaptionField({
+  draftId,
+  isLocked,
+  onFocusChange,
+}: CaptionFieldProps) {
   const { t } = useTranslation();
   const { store } = useDraftServices();
   const value = useDraftValue(draftId, draft => draft.caption);
@@ -18,6 +26,8 @@ export function CaptionField({ draftId, isLocked }: FieldProps) {
       maxGraphemes={LIMITS.maxCaptionLength}
       readOnly={isLocked}
       value={value}
+      onFocus={() => onFocusChange(true)}
+      onBlur={() => onFocusChange(false)}
       onChangeText={caption => void store.updateDraft(draftId, { caption })}
     />
   );

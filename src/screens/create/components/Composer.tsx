@@ -8,6 +8,7 @@ import { FormScreen } from '../../../components/layout/FormScreen';
 import { postKindIcons } from '../../../components/post/postKindIcons';
 import { useDraftValue } from '../../../drafts/useDrafts';
 import { spacing } from '../../../styles/tokens';
+import { useCaptionScroll } from '../hooks/useCaptionScroll';
 import { useCapture } from '../hooks/useCapture';
 import { useSubmission } from '../hooks/useSubmission';
 import { CaptionField } from './CaptionField';
@@ -32,6 +33,8 @@ export function Composer({ draftId, isNew, header }: ComposerProps) {
   const { t } = useTranslation();
   const capture = useCapture(draftId);
   const submission = useSubmission(draftId, capture.requestPermissions);
+  const { scrollRef, onCaptionLayout, setIsCaptionFocused } =
+    useCaptionScroll();
   const isQueued = useDraftValue(draftId, draft => draft.status === 'queued');
   const isLocked =
     isQueued || submission.isVerifying || submission.isStartingStream;
@@ -52,6 +55,7 @@ export function Composer({ draftId, isNew, header }: ComposerProps) {
   return (
     <FormScreen
       header={header}
+      scrollRef={scrollRef}
       footer={
         <ComposerFooter
           draftId={draftId}
@@ -77,7 +81,9 @@ export function Composer({ draftId, isNew, header }: ComposerProps) {
           onCapture={captureMedia}
         />
         <LocationStatus draftId={draftId} />
-        <CaptionField {...fieldProps} />
+        <View onLayout={onCaptionLayout}>
+          <CaptionField {...fieldProps} onFocusChange={setIsCaptionFocused} />
+        </View>
         <View>
           <PlaceNameRow {...fieldProps} />
           <VisibilityRow {...fieldProps} />

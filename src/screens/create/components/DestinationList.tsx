@@ -13,6 +13,7 @@ import { useDraftValue } from '../../../drafts/useDrafts';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { formatDistance } from '../../../utils/formatDistance';
 import type { Coordinate } from '../../../utils/geoTypes';
+import { LayerPickerList } from '../../layers/components/picker/LayerPickerList';
 import { useDraftPosition } from '../hooks/useDraftPosition';
 
 interface DestinationListProps {
@@ -23,7 +24,15 @@ interface DestinationListProps {
 export function DestinationList(props: DestinationListProps) {
   // Fixed while the sheet is open, so that walking does not reload the lists.
   const [position] = useState(useDraftPosition(props.draftId));
-  return <EventOptions {...props} position={position} />;
+  const layerId = useDraftValue(props.draftId, draft => draft.layer?.id);
+  return (
+    <LayerPickerList
+      coordinate={position}
+      selectedId={layerId}
+      onSelect={({ id, name }) => props.onChoose('layer', { id, name })}
+      header={<EventOptions {...props} position={position} />}
+    />
+  );
 }
 
 /** The ongoing events that the user has joined. It renders nothing when there are none. */

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/common/Button';
 import { ListRow } from '../../../components/common/ListRow';
@@ -7,9 +8,10 @@ import { Sheet } from '../../../components/common/Sheet';
 import type { DestinationType } from '../../../drafts/draft';
 import type { Destination } from '../../../drafts/draftSchema';
 import { useDraftServices, useDraftValue } from '../../../drafts/useDrafts';
+import { spacing } from '../../../styles/tokens';
 import { joinMetadata } from '../../../utils/text';
 import { DestinationList } from './DestinationList';
-import { EventNameLoader } from './destinationNameLoaders';
+import { EventNameLoader, LayerNameLoader } from './destinationNameLoaders';
 import type { FieldProps } from './FieldProps';
 
 /** The Layer and the event that the post goes to. */
@@ -28,19 +30,13 @@ export function DestinationRow({ draftId, isLocked }: FieldProps) {
     layer && t('create.destination.layer'),
   );
 
-  function choose(type: DestinationType, destination: Destination | null) {
+  const closeSheet = () => setIsChoosing(false);
+  const choose = (type: DestinationType, destination: Destination | null) =>
     void store.setDestination(draftId, type, destination);
-    setIsChoosing(false);
-  }
 
-  function renderClearButton(type: DestinationType) {
-    return (
-      <Button
-        variant="soft"
-        label={t(`create.destination.clear.${type}`)}
-        onPress={() => choose(type, null)}
-      />
-    );
+  function clearDestinations() {
+    choose('layer', null);
+    choose('event', null);
   }
 
   return (
@@ -57,14 +53,23 @@ export function DestinationRow({ draftId, isLocked }: FieldProps) {
         hasList
         title={t('create.destination.title')}
         isVisible={isChoosing}
-        onClose={() => setIsChoosing(false)}
+        onClose={closeSheet}
         footer={
-          (event ?? layer) && (
-            <>
-              {event && renderClearButton('event')}
-              {layer && renderClearButton('layer')}
-            </>
-          )
+          <View style={styles.buttons}>
+            {names !== '' && (
+              <Button
+                variant="soft"
+                label={t('common.clear')}
+                onPress={clearDestinations}
+                style={styles.button}
+              />
+            )}
+            <Button
+              label={t('common.done')}
+              onPress={closeSheet}
+              style={styles.button}
+            />
+          </View>
         }
       >
         <DestinationList draftId={draftId} onChoose={choose} />
@@ -72,6 +77,14 @@ export function DestinationRow({ draftId, isLocked }: FieldProps) {
       {event?.name === null && (
         <EventNameLoader draftId={draftId} id={event.id} />
       )}
+      {layer?.name === null && (
+        <LayerNameLoader draftId={draftId} id={layer.id} />
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1 },
+});

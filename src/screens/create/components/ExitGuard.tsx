@@ -10,11 +10,11 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionMenu } from '../../../components/common/ActionMenu';
-import { showToast } from '../../../components/common/toast';
 import { hasUnsentContent } from '../../../drafts/draft';
 import type { Draft } from '../../../drafts/draftSchema';
 import { useDraftServices, useDraftValue } from '../../../drafts/useDrafts';
 import type { CaptureControls } from '../hooks/useCapture';
+import { showSavedToast } from '../showSavedToast';
 
 interface ExitGuardProps {
   draftId: string;
@@ -72,7 +72,7 @@ export function ExitGuard({ draftId, isNew, capture }: ExitGuardProps) {
           label: t('create.leave.keep'),
           description: t('create.leave.keepDescription'),
           onPress: () => {
-            showToast(t('create.leave.saved'));
+            showSavedToast(store, t('create.leave.saved'));
             navigation.dispatch(exitAction.current);
           },
         },

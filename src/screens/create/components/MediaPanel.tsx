@@ -1,17 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Banner } from '../../../components/common/Banner';
 import { PermissionDeniedState } from '../../../components/common/PermissionDeniedState';
-import { showErrorToast } from '../../../components/common/toast';
 import { useDraftValue } from '../../../drafts/useDrafts';
-import { usePlatform } from '../../../platform/PlatformContext';
+import { useOpenSettingsAction } from '../../../hooks/useOpenSettingsAction';
 import { createThemedStyles } from '../../../styles/theme';
 import type { CaptureControls } from '../hooks/useCapture';
 import { CapturePrompt } from './CapturePrompt';
 import type { FieldProps } from './FieldProps';
 import { MediaPreview } from './MediaPreview';
 import { RecordingMeter } from './RecordingMeter';
+
+const MAX_FRAME_HEIGHT = 232;
+/** Keeps the caption in view on a short phone. */
+const FRAME_HEIGHT_RATIO = 0.3;
 
 interface MediaPanelProps extends FieldProps {
   capture: CaptureControls;
@@ -21,24 +24,24 @@ interface MediaPanelProps extends FieldProps {
 export function MediaPanel(props: MediaPanelProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { permissions } = usePlatform();
+  const settingsAction = useOpenSettingsAction();
+  const minHeight = Math.min(
+    MAX_FRAME_HEIGHT,
+    useWindowDimensions().height * FRAME_HEIGHT_RATIO,
+  );
   const hasMedia = useDraftValue(props.draftId, draft => draft.media !== null);
   const { deniedPermission } = props.capture;
 
   return (
     <>
-      <View style={styles.frame}>
+      <View style={[styles.frame, { minHeight }]}>
         <MediaContent {...props} />
       </View>
       {hasMedia && deniedPermission && (
         <Banner
           tone="warning"
           title={t(`common.permission.${deniedPermission}.title`)}
-          action={{
-            label: t('common.openSettings'),
-            onPress: () =>
-              void permissions.openSettings().catch(showErrorToast),
-          }}
+          action={settingsAction}
         />
       )}
     </>
@@ -82,7 +85,6 @@ function MediaContent({
 
 const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   frame: {
-    minHeight: 232,
     overflow: 'hidden',
     borderRadius: radius.card,
     backgroundColor: colors.surface,

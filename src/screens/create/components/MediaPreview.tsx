@@ -40,6 +40,7 @@ export function MediaPreview({
         <VideoPlayer
           uri={playerUri}
           durationSec={media.durationSec}
+          resizeMode="cover"
           style={StyleSheet.absoluteFill}
         />
       )}

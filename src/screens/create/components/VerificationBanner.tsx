@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/common/Banner';
-import { showErrorToast } from '../../../components/common/toast';
+import { useOpenSettingsAction } from '../../../hooks/useOpenSettingsAction';
 import { MAX_ORIGIN_DISTANCE_M } from '../../../location/fixRules';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { formatDistance } from '../../../utils/formatDistance';
@@ -17,15 +17,12 @@ export function VerificationBanner({
   message,
 }: VerificationBannerProps) {
   const { t } = useTranslation();
-  const { deviceInfo, permissions } = usePlatform();
+  const { deviceInfo } = usePlatform();
   const distance = formatDistance(
     MAX_ORIGIN_DISTANCE_M,
     deviceInfo.usesMetricSystem,
   );
-  const settingsAction = {
-    label: t('common.openSettings'),
-    onPress: () => void permissions.openSettings().catch(showErrorToast),
-  };
+  const settingsAction = useOpenSettingsAction();
   const needsSettings = failure === 'denied' || failure === 'approximate';
 
   return (

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { useEvent } from '../../../api/eventsApi';
+import { useLayer } from '../../../api/layersApi';
 import type { DestinationType } from '../../../drafts/draft';
 import { useDraftServices } from '../../../drafts/useDrafts';
 
@@ -25,5 +26,10 @@ function useStoredName(
 
 export function EventNameLoader(props: NameLoaderProps) {
   useStoredName(props, 'event', useEvent(props.id).data?.title);
+  return null;
+}
+
+export function LayerNameLoader(props: NameLoaderProps) {
+  useStoredName(props, 'layer', useLayer(props.id).data?.name);
   return null;
 }

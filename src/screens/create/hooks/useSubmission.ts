@@ -5,10 +5,11 @@ import { Keyboard } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
 import { useStartStream } from '../../../api/liveApi';
-import { showErrorToast, showToast } from '../../../components/common/toast';
+import { showErrorToast } from '../../../components/common/toast';
 import { buildPostFields, type DestinationType } from '../../../drafts/draft';
 import { useDraftServices } from '../../../drafts/useDrafts';
 import { enqueueDraft } from '../../../drafts/verifyDraft';
+import { showSavedToast } from '../showSavedToast';
 import { useDraftVerification } from './useDraftVerification';
 
 export type Submission = ReturnType<typeof useSubmission>;
@@ -31,7 +32,7 @@ export function useSubmission(
     }
     await enqueueDraft(store, draftId, fix);
     if (!onlineManager.isOnline()) {
-      showToast(t('create.submit.queuedOffline'), { tone: 'info' });
+      showSavedToast(store, t('create.submit.queuedOffline'));
       navigation.goBack();
     }
   }
