@@ -31,10 +31,10 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     -- Coordinates hardly compress, and each point test would have to decompress them.
     ALTER TABLE places ALTER shape SET STORAGE EXTERNAL;
-    CREATE INDEX places_search_name ON places (search_name);
-    CREATE INDEX places_position ON places (lat, lng) WHERE kind IN ('city', 'neighbourhood');
-    CREATE INDEX places_prominent_name ON places (search_name) WHERE is_prominent;
-    CREATE INDEX places_name_trigrams ON places USING gin (search_name gin_trgm_ops)
+    CREATE INDEX ON places (search_name);
+    CREATE INDEX ON places (lat, lng) WHERE kind IN ('city', 'neighbourhood');
+    CREATE INDEX ON places (search_name) WHERE is_prominent;
+    CREATE INDEX ON places USING gin (search_name gin_trgm_ops)
       WHERE is_prominent;
     CREATE INDEX ON places (lat, lng) WHERE kind = 'community';
     CREATE INDEX ON places (country_code) WHERE kind IN ('country', 'state');
@@ -46,7 +46,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       search_name text COLLATE "C" NOT NULL,
       place_id uuid NOT NULL
     );
-    CREATE INDEX place_aliases_search_name ON place_aliases (search_name);
+    CREATE INDEX ON place_aliases (search_name);
 
     -- Caches the Layer boundary that is derived from a place's polygon.
     CREATE TABLE place_boundaries (

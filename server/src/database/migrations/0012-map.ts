@@ -75,7 +75,8 @@ const MAP_CELLS = sql`
     east double precision NOT NULL,
     north double precision NOT NULL,
     top_rank bigint NOT NULL,
-    PRIMARY KEY (bit_count, prefix)
+    -- With bit_count first, the planner may scan a whole level of a table that it thinks is small.
+    PRIMARY KEY (prefix, bit_count)
   );
 
   -- Recomputes the 35-bit cells of geohash_keys from posts, then each ancestor from its children.

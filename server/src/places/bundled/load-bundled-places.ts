@@ -1,19 +1,11 @@
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../database/database.js';
+import { runWithoutIndexes } from '../../database/run-without-indexes.js';
 import { toSearchText } from '../search-text.js';
 import type { BundledPlace } from './bundled-place.js';
 import { readCountries, readStates } from './read-regions.js';
 import { readSettlements } from './read-settlements.js';
-
-/** Building these once takes a fraction of the time of updating them row by row. */
-const REBUILT_INDEX_NAMES = [
-  'places_search_name',
-  'places_position',
-  'places_prominent_name',
-  'places_name_trigrams',
-  'place_aliases_search_name',
-];
 
 /**
  * Sends a column as one tab-separated text, which is several times faster than an array parameter.
@@ -75,22 +67,6 @@ async function insertAliases(
   `.execute(database.query);
 }
 
-/** Drops the indexes for the duration of `operation`, and creates them again from their definitions. */
-async function runWithoutIndexes(
-  database: Database,
-  operation: () => Promise<void>,
-): Promise<void> {
-  const { rows: indexes } = await sql<{ definition: string }>`
-    SELECT pg_get_indexdef(unnest(${REBUILT_INDEX_NAMES}::regclass[])) AS definition
-  `.execute(database.query);
-  const indexNames = sql.join(REBUILT_INDEX_NAMES.map(name => sql.id(name)));
-  await sql`DROP INDEX ${indexNames}`.execute(database.query);
-  await operation();
-  for (const { definition } of indexes) {
-    await sql.raw(definition).execute(database.query);
-  }
-}
-
 async function hasBundledPlaces(database: Database): Promise<boolean> {
   const country = await database.query
     .selectFrom('places')
@@ -110,7 +86,7 @@ export async function loadBundledPlaces(database: Database): Promise<void> {
     if (await hasBundledPlaces(database)) {
       return;
     }
-    await runWithoutIndexes(database, async () => {
+    await runWithoutIndexes(database, ['places', 'place_aliases'], async () => {
       const states = await readStates();
       await insertPlaces(database, states);
       const settlements = await readSettlements();
