@@ -69,7 +69,7 @@ function selectEdgeTotals({ area }: MapView): RawBuilder<unknown> {
     SELECT grid_prefix, totals.*
     FROM visited_cells, LATERAL (
       SELECT ${POST_TOTALS} FROM posts
-      WHERE posts.status = 'active' AND posts.is_aggregated
+      WHERE posts.is_aggregated
         AND posts.geohash_key >= prefix << ${shift}
         AND posts.geohash_key < (prefix + 1) << ${shift}
         AND ${isInArea('posts', area)}
@@ -103,7 +103,7 @@ function selectHiddenTotals(view: MapView): RawBuilder<unknown> {
         SELECT blocked_id FROM blocks WHERE blocker_id = ${view.viewerId}
         UNION SELECT blocker_id FROM blocks WHERE blocked_id = ${view.viewerId}
       ))
-      AND posts.status = 'active' AND posts.is_aggregated AND ${isInView('posts', view)}
+      AND posts.is_aggregated AND ${isInView('posts', view)}
     GROUP BY 1
   `;
 }

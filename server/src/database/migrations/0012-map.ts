@@ -40,16 +40,14 @@ const MAP_COLUMNS = sql`
     -- The map reads the indexes below without the table, which needs a current visibility map.
     SET (autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01);
 
+  -- None is partial on status: without statistics, the planner scans such an index in full.
   CREATE INDEX posts_by_geohash ON posts (geohash_key)
-    INCLUDE (rank, id, author_id, lat, lng, visibility, is_under_review, is_live, is_aggregated)
-    WHERE status = 'active';
+    INCLUDE (rank, lat, lng, id, author_id, status, visibility, is_under_review, is_live, is_aggregated);
   CREATE INDEX posts_by_rank ON posts (rank, id)
-    INCLUDE (geohash_key, author_id, lat, lng, visibility, is_under_review, is_live)
-    WHERE status = 'active';
+    INCLUDE (geohash_key, lat, lng, author_id, status, visibility, is_under_review, is_live);
   CREATE INDEX posts_by_author ON posts (author_id, is_aggregated)
-    INCLUDE (geohash_key, rank, id, lat, lng, visibility, is_under_review, is_live)
-    WHERE status = 'active';
-  CREATE INDEX posts_by_creation ON posts (created_at) WHERE status = 'active';
+    INCLUDE (is_under_review, is_live, status, geohash_key, rank, lat, lng, id, visibility);
+  CREATE INDEX posts_by_creation ON posts (created_at);
   CREATE INDEX posts_live ON posts (geohash_key) WHERE is_live;
 
   -- The place that a post names, and every place that encloses it.
@@ -91,7 +89,7 @@ const MAP_CELLS = sql`
     FROM unnest(prefixes) AS cell_prefix, LATERAL (
       SELECT count(*), sum(lat), sum(lng), min(lng), min(lat), max(lng), max(lat), max(rank)
       FROM posts
-      WHERE status = 'active' AND is_aggregated
+      WHERE is_aggregated
         AND geohash_key >= cell_prefix << 15 AND geohash_key < (cell_prefix + 1) << 15
       HAVING count(*) > 0
     ) AS totals;
