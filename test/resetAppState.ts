@@ -1,9 +1,10 @@
 import {
   focusManager,
+  notifyManager,
   onlineManager,
   timeoutManager,
 } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { act, configure } from '@testing-library/react-native';
 import { Animated } from 'react-native';
 
 import { useConfirmationStore } from '../src/components/common/confirmAction';
@@ -14,6 +15,11 @@ import { usePendingLinkStore } from '../src/navigation/pendingLink';
 
 // Generous, so that a busy machine cannot fail a correct test.
 configure({ asyncUtilTimeout: 15_000 });
+
+// A query can settle between two steps of a test. React warns about such an update outside `act`.
+notifyManager.setNotifyFunction(notify => {
+  act(notify);
+});
 
 /** Ends an animation at once, so that no frame of a sheet or dialog renders after its test. */
 const finishAnimation: typeof Animated.timing = (value, { toValue }) => ({
