@@ -153,6 +153,10 @@ test('event loading, error, offline and empty states', async ({
   await expect(page.getByText('This isn’t available')).toBeVisible();
   await captureScreen(page, 'events/detail-unavailable');
   await pressButton(page, 'Back');
+  await device.stallRequests('/events/00000000-0000-4000-8000-000000000001');
+  await device.openLink('hereabouts://e/00000000-0000-4000-8000-000000000001');
+  await captureScreen(page, 'events/detail-loading');
+  await pressButton(page, 'Back');
   await device.setOffline(true);
   await page.getByRole('radio', { name: 'Joined' }).click();
   await captureScreen(page, 'events/list-offline');

@@ -46,10 +46,23 @@ export class FallbackPageInterceptor implements NestInterceptor {
         response.set({
           'Cache-Control': 'no-store',
           'Referrer-Policy': 'no-referrer',
+          'Content-Security-Policy': this.buildSecurityPolicy(),
         });
         return renderPage(content, this.buildLinks(request));
       }),
     );
+  }
+
+  /** Allows no script. Media URLs are absolute, so they may name another origin than the request. */
+  private buildSecurityPolicy(): string {
+    return [
+      "default-src 'none'",
+      "style-src 'unsafe-inline'",
+      "font-src 'self'",
+      `img-src ${this.config.PUBLIC_URL}`,
+      `media-src ${this.config.PUBLIC_URL}`,
+      "frame-ancestors 'none'",
+    ].join('; ');
   }
 
   private buildLinks({ path, query }: Request): PageLinks {

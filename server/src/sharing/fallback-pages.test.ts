@@ -52,6 +52,12 @@ describe('the post page', () => {
     },
   );
 
+  it('names a typeface that the server has', async () => {
+    const { text } = await fetchPage('p', randomUUID());
+    const [fontPath = ''] = /\/fonts\/[\w.-]+/.exec(text) ?? [];
+    expect((await server.anonymous.get(fontPath)).type).toBe('font/woff2');
+  });
+
   it("ignores the author's session", async () => {
     const { id } = await insertPost(server, author, { visibility: 'private' });
     expect((await author.api.get(`/p/${id}`)).status).toBe(404);

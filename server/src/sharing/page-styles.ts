@@ -1,6 +1,12 @@
 import { html } from './html.js';
 
 export const PAGE_STYLES = html`<style>
+  @font-face {
+    font-family: 'Plus Jakarta Sans';
+    font-weight: 200 800;
+    font-display: swap;
+    src: url('/fonts/plus-jakarta-sans.woff2');
+  }
   :root {
     color-scheme: light dark;
     --background: #f7f4ef;

@@ -5,12 +5,17 @@ import { PostsModule } from '../posts/posts.module.js';
 import { UsersModule } from '../users/users.module.js';
 import { AssociationFilesController } from './association-files.controller.js';
 import { FallbackPagesController } from './fallback-pages.controller.js';
+import { FontsController } from './fonts.controller.js';
 import { SharingRepository } from './sharing.repository.js';
 import { SharingService } from './sharing.service.js';
 
 @Module({
   imports: [EventsModule, PostsModule, UsersModule],
-  controllers: [AssociationFilesController, FallbackPagesController],
+  controllers: [
+    AssociationFilesController,
+    FallbackPagesController,
+    FontsController,
+  ],
   providers: [SharingRepository, SharingService],
 })
 export class SharingModule {}

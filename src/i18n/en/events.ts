@@ -141,8 +141,6 @@ export const events = {
     title: 'Place the pin',
     marker: 'Event pin',
     hint: 'Tap the map or drag the pin',
-    useLocation: 'Use my location',
-    noPosition: 'We don’t have your location yet. Tap the map instead.',
     confirm: 'Use this spot',
   },
   moderation: {

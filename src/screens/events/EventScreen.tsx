@@ -1,33 +1,37 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { eventKeys } from '../../api/eventsApi';
+import { eventKeys, useEvent } from '../../api/eventsApi';
 import { CardsSkeleton, RowsSkeleton } from '../../components/common/Skeleton';
 import { Header } from '../../components/layout/Header';
+import { QueryScreen } from '../../components/layout/QueryScreen';
 import type { RootScreenProps } from '../../navigation/routes';
+import { spacing } from '../../styles/tokens';
 import { EventView } from './components/detail/EventView';
-import { EventLoader } from './components/EventLoader';
 import { useActiveRefresh } from './hooks/useActiveRefresh';
 
 export function EventScreen({ route }: RootScreenProps<'Event'>) {
   const { t } = useTranslation();
   const { eventId, invite } = route.params;
+  const eventQuery = useEvent(eventId, invite);
   useActiveRefresh(eventKeys.detail(eventId));
 
   return (
-    <EventLoader
-      eventId={eventId}
-      invite={invite}
+    <QueryScreen
+      query={eventQuery}
       header={<Header title={t('events.event')} />}
       skeleton={
-        <>
+        <View style={styles.skeleton}>
           <CardsSkeleton cardCount={1} />
           <RowsSkeleton rowCount={3} />
-        </>
+        </View>
       }
     >
-      {(event, refetchEvent) => (
-        <EventView event={event} onRefresh={refetchEvent} />
-      )}
-    </EventLoader>
+      {event => <EventView event={event} onRefresh={eventQuery.refetch} />}
+    </QueryScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { paddingHorizontal: spacing.screen },
+});

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { isNotFoundError } from '../../../api/ApiError';
 import { useEvent } from '../../../api/eventsApi';
 import { Badge } from '../../../components/common/Badge';
+import { getAvailableData } from '../../../components/common/QueryState';
 
 /** Links a post to its event. It renders nothing until the event has loaded. */
 export function EventChip({ eventId }: { eventId: string }) {
   const navigation = useNavigation();
-  const { data: event, error } = useEvent(eventId);
-  if (!event || isNotFoundError(error)) {
+  const event = getAvailableData(useEvent(eventId));
+  if (!event) {
     return null;
   }
   return (

@@ -23,7 +23,7 @@ export function ActionTile({
       style={[styles.tile, isDisabled && styles.disabled]}
     >
       <Icon name={icon} size={21} />
-      <AppText variant="tag" align="center">
+      <AppText variant="tag" align="center" style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -33,14 +33,15 @@ export function ActionTile({
 const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   tile: {
     flexGrow: 1,
-    // Four tiles share a row, and wrap when large text widens them.
-    minWidth: '22%',
+
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
+
     paddingVertical: 11,
     borderRadius: radius.control,
     backgroundColor: colors.surface,
   },
+  // Makes the tiles equal, four to the narrowest row, until large text widens and wraps them.
+  label: { minWidth: 65 },
   disabled: { opacity: 0.45 },
 }));

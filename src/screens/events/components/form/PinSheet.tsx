@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,10 +7,13 @@ import {
   Sheet,
   type SheetControlProps,
 } from '../../../../components/common/Sheet';
+import { DiscMarker } from '../../../../components/map/DiscMarker';
+import { STREET_ZOOM } from '../../../../components/map/mapGeometry';
+import { PointPickerMap } from '../../../../components/map/PointPickerMap';
 import { getCurrentPosition } from '../../../../location/position';
+import type { MapViewHandle } from '../../../../platform/types/map';
 import { spacing } from '../../../../styles/tokens';
 import type { Coordinate } from '../../../../utils/geoTypes';
-import { PinMap } from './PinMap';
 
 interface PinPickerProps {
   initialPin: Coordinate | null;
@@ -40,9 +43,36 @@ export function PinSheet({
 function PinPicker({ initialPin, onConfirm }: PinPickerProps) {
   const { t } = useTranslation();
   const [pin, setPin] = useState(() => initialPin ?? getCurrentPosition());
+  const mapRef = useRef<MapViewHandle>(null);
+
+  function movePinToUser(position: Coordinate) {
+    setPin(position);
+    mapRef.current?.moveCamera(
+      { center: position, zoom: STREET_ZOOM },
+      { animated: true },
+    );
+  }
+
   return (
     <View style={styles.picker}>
-      <PinMap pin={pin} onChange={setPin} />
+      <PointPickerMap
+        ref={mapRef}
+        initialCamera={pin && { center: pin, zoom: STREET_ZOOM }}
+        hint={t('events.pin.hint')}
+        onPress={setPin}
+        onLocate={movePinToUser}
+      >
+        {pin && (
+          <DiscMarker
+            variant="event"
+            id="venue"
+            label={t('events.pin.marker')}
+            lat={pin.lat}
+            lng={pin.lng}
+            onDragEnd={setPin}
+          />
+        )}
+      </PointPickerMap>
       <Button
         label={t('events.pin.confirm')}
         isDisabled={pin === null}

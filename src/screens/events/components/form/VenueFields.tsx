@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../../components/common/Button';
+import { ButtonPair } from '../../../../components/common/ButtonPair';
 import { FieldError } from '../../../../components/common/FieldError';
 import { SectionHeader } from '../../../../components/common/SectionHeader';
 import { TextField } from '../../../../components/common/TextField';
@@ -48,14 +49,13 @@ export function VenueFields({ form }: { form: EventForm }) {
           />
         </MiniMap>
       )}
-      <View style={styles.buttons}>
+      <ButtonPair>
         <Button
           variant="soft"
           size="medium"
           icon={pin ? 'move' : 'locate'}
           label={t(pin ? 'events.form.movePin' : 'events.form.pinHere')}
           onPress={openMap}
-          style={styles.button}
         />
         <Button
           variant="soft"
@@ -63,9 +63,8 @@ export function VenueFields({ form }: { form: EventForm }) {
           icon="search"
           label={t('events.form.searchPlace')}
           onPress={() => setVisibleSheet('search')}
-          style={styles.button}
         />
-      </View>
+      </ButtonPair>
       {errors.pin !== undefined && <FieldError message={errors.pin} />}
       {pin && (
         <TextField
@@ -95,6 +94,4 @@ export function VenueFields({ form }: { form: EventForm }) {
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.md },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
 });
