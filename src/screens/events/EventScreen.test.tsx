@@ -1,4 +1,4 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPage, buildPost } from '../../../test/builders';
 import { buildEvent } from '../../../test/eventBuilders';

@@ -72,9 +72,7 @@ export function useEventForm(event: EventDetails | undefined) {
   };
 
   const saving = useEventMutation(async (pin: Coordinate) => {
-    const timeZone = await queryClient.fetchQuery(
-      createTimeZoneQueryOptions(pin),
-    );
+    const timeZone = await queryClient.query(createTimeZoneQueryOptions(pin));
     const fields = toRequestFields(moveToTimeZone(values, timeZone), pin);
     return event
       ? updateEvent(event.id, fields)
