@@ -114,7 +114,11 @@ export function useLayerFollowToggle(layer: LayerSummary): () => void {
   });
 }
 
-/** The Layers that hold the post, and those where the viewer's submission of it is pending. */
+export function isSubmissionOpen({ state }: LayerSubmission): boolean {
+  return state === 'pending' || state === 'approved';
+}
+
+/** The post's approved submissions, and all others of which the viewer is the submitter or author. */
 export function usePostSubmissions(postId: string) {
   return useQuery({
     queryKey: [...layerKeys.memberships, postId],

@@ -31,6 +31,7 @@ export const LIMITS = {
   maxPrivacyZoneRadiusM: 5000,
 
   maxLayerNameLength: 60,
+  maxLayerThemeLength: 30,
   maxRulesLength: 2000,
   maxBoundaryVertexCount: 10_000,
   maxBulkDecisionCount: 200,

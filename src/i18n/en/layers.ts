@@ -17,8 +17,12 @@ export const layers = {
     inside: 'Covers this spot',
     outside: 'Doesn’t cover this spot',
     needsApproval: 'Needs approval',
-    pending: 'Waiting for a moderator',
-    added: 'Already in this Layer',
+    state: {
+      pending: 'Waiting for a moderator',
+      approved: 'Already in this Layer',
+      rejected: 'Not accepted by the moderators',
+      removed: 'Taken out of this Layer',
+    },
     empty: {
       title: 'No Layers around here yet',
       message: 'Search for one by its name or theme.',

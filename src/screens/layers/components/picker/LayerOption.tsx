@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { LayerSubmission, LayerSummary } from '../../../../api/layersApi';
+import {
+  isSubmissionOpen,
+  type LayerSubmission,
+  type LayerSummary,
+} from '../../../../api/layersApi';
 import { AppText } from '../../../../components/common/AppText';
 import { OptionRow } from '../../../../components/common/OptionRow';
 import { createThemedStyles } from '../../../../styles/theme';
@@ -12,7 +16,7 @@ const COLLAPSED_RULE_LINE_COUNT = 2;
 
 interface LayerOptionProps {
   layer: LayerSummary;
-  /** The post's open submission to this Layer, which rules out another. */
+  /** The post's earlier submission to this Layer, which rules out another. */
   submission: LayerSubmission | undefined;
   isSelected: boolean;
   onSelect: (layer: LayerSummary) => void;
@@ -29,11 +33,7 @@ export function LayerOption({
 
   function getDescription(): string {
     if (submission) {
-      return t(
-        submission.state === 'pending'
-          ? 'layers.picker.pending'
-          : 'layers.picker.added',
-      );
+      return t(`layers.picker.state.${submission.state}`);
     }
     const eligibility = layer.distanceM === 0 ? 'inside' : 'outside';
     return joinMetadata(
@@ -51,7 +51,7 @@ export function LayerOption({
         title={layer.name}
         description={getDescription()}
         numberOfLines={2}
-        isSelected={isSelected || submission !== undefined}
+        isSelected={submission ? isSubmissionOpen(submission) : isSelected}
         isDisabled={submission !== undefined}
         onPress={() => onSelect(layer)}
       />

@@ -19,7 +19,7 @@ interface LayerPickerListProps {
   coordinate: Coordinate | null;
   selectedId: string | null | undefined;
   onSelect: (layer: LayerSummary) => void;
-  /** The post's open submissions, whose Layers cannot be chosen again. */
+  /** The post's earlier submissions, whose Layers cannot be chosen again. */
   submissions?: LayerSubmission[];
   /** Scrolls with the list, above its search field. */
   header?: ReactNode;

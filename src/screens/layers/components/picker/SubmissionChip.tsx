@@ -61,7 +61,9 @@ export function SubmissionChip({
           {
             icon: 'remove-circle-outline',
             label: t('layers.withdrawal.action'),
-            description: isPending ? t('layers.picker.pending') : undefined,
+            description: isPending
+              ? t('layers.picker.state.pending')
+              : undefined,
             isDestructive: true,
             onPress: () => void confirmWithdrawal(),
           },
