@@ -31,6 +31,11 @@ const finishAnimation: typeof Animated.timing = (value, { toValue }) => ({
   reset: () => {},
 });
 
+// FlashList sets state in an animation frame, which may fall between two awaits of a test.
+const requestFrame = globalThis.requestAnimationFrame;
+globalThis.requestAnimationFrame = callback =>
+  requestFrame(time => act(() => callback(time)));
+
 // A query's garbage-collection timer outlives its test, and would keep Jest from exiting.
 const queryTimers = new Set<ReturnType<typeof setTimeout>>();
 timeoutManager.setTimeoutProvider<ReturnType<typeof setTimeout>>({
