@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -24,6 +24,8 @@ interface VideoPlayerProps extends PlaybackOptions {
   controlsInset?: number;
   /** Must give the player its size. */
   style?: StyleProp<ViewStyle>;
+  /** Drawn over the picture, under the controls. */
+  children?: ReactNode;
 }
 
 /** Give it a `key` that changes with the video. */
@@ -33,6 +35,7 @@ export function VideoPlayer({
   resizeMode = 'contain',
   controlsInset = spacing.md,
   style,
+  children,
   ...options
 }: VideoPlayerProps) {
   const styles = useStyles();
@@ -60,6 +63,7 @@ export function VideoPlayer({
           style={StyleSheet.absoluteFill}
         />
       )}
+      {children}
       {playback.hasFailed ? (
         <PlaybackError onRetry={playback.retry} />
       ) : (
