@@ -28,7 +28,7 @@ export class ChatSubscription {
     }
     this.appliedCheckNumber = checkNumber;
     if (access) {
-      this.setMembership(getCutoffRoom(this.room), access.cutoffAt !== null);
+      this.setCutoff(access.cutoffAt !== null);
       this.setMembership(getSubscriberRoom(this.room), true);
     } else {
       this.close();
@@ -45,6 +45,15 @@ export class ChatSubscription {
     this.isClosed = true;
     this.setMembership(getSubscriberRoom(this.room), false);
     this.setMembership(getCutoffRoom(this.room), false);
+  }
+
+  private setCutoff(hasCutoff: boolean): void {
+    const cutoffRoom = getCutoffRoom(this.room);
+    // The client has counted past the messages that the cutoff hid.
+    if (!hasCutoff && this.socket.rooms.has(cutoffRoom)) {
+      this.socket.emit('chat:reload', this.room);
+    }
+    this.setMembership(cutoffRoom, hasCutoff);
   }
 
   private setStatus(status: ChatStatus): void {

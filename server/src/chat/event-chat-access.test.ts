@@ -142,6 +142,16 @@ describe("a private event's chat", () => {
     expect(await isMessageDelivered(room, sender, socket)).toBe(false);
   });
 
+  it("tells a banned attendee's screen to reload when the event becomes public", async () => {
+    const { event, room, organizer } = await createPrivateChat();
+    const bannedUser = await createTestAttendee(server, event, 'banned');
+    const socket = await joinChat(server, room, bannedUser);
+    await organizer.api
+      .patch(`/events/${event.id}`)
+      .send({ visibility: 'public' });
+    expect(await socket.waitForEvents('chat:reload')).toEqual([room]);
+  });
+
   it('lists nothing newer than the ban', async () => {
     const { event, room, organizer, sender, reader } =
       await createPrivateChat();

@@ -1,0 +1,35 @@
+import { buildNotification } from '../../test/chatBuilders';
+import { buildAppLink, parseLink } from '../navigation/deepLinks';
+import { describeNotification } from './describeNotification';
+
+const layer = { id: 'layer-id', name: 'Street art' };
+const event = { id: 'event-id', title: 'Kites' };
+const post = { id: 'post-id', caption: '', thumbUrl: null, thumbhash: null };
+
+it.each([
+  ['UserProfile', { type: 'follow' }],
+  ['FollowRequests', { type: 'follow_request' }],
+  ['Layer', { type: 'layer_invitation', layer }],
+  ['LayerModeration', { type: 'layer_submission', layer }],
+  ['Event', { type: 'event_changed', event }],
+  ['LiveViewer', { type: 'live_started', post: { ...post, isLive: true } }],
+  ['Post', { type: 'live_started', post: { ...post, isLive: false } }],
+])('links to the %s screen', (screenName, overrides) => {
+  const { path } = describeNotification(buildNotification(overrides));
+  expect(parseLink(buildAppLink(path), 'https://api')?.name).toBe(screenName);
+});
+
+it('neither names nor links an event that the user may no longer see', () => {
+  expect(
+    describeNotification(buildNotification({ type: 'attendee_removed' })),
+  ).toMatchObject({
+    body: 'The organizer removed you from an event.',
+    path: null,
+  });
+});
+
+it('describes a type from a newer server', () => {
+  expect(
+    describeNotification(buildNotification({ type: 'future_type' })).body,
+  ).toBe('Update the app to read this notification.');
+});
