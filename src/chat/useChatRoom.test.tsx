@@ -68,7 +68,6 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  screen.unmount();
   connection.disconnect();
   await server.stop();
 });

@@ -1,7 +1,7 @@
 import { type RawBuilder, sql } from 'kysely';
 
 import type { NotificationType } from '../database/tables.generated.js';
-import { isEventVisible } from '../visibility/event-visibility.js';
+import { isCurrentEventVisible } from '../visibility/event-visibility.js';
 import { isPostVisible } from '../visibility/post-visibility.js';
 import { isNotBlocked } from '../visibility/relations.js';
 
@@ -21,7 +21,7 @@ export const visiblePostSource = sql`
   FROM posts WHERE posts.id = notifications.post_id AND ${isPostVisible(recipient)}`;
 
 export const visibleEventSource = sql`
-  FROM events WHERE events.id = notifications.event_id AND ${isEventVisible(recipient)}`;
+  FROM events WHERE events.id = notifications.event_id AND ${isCurrentEventVisible(recipient)}`;
 
 export const visibleLayerSource = sql`
   FROM layers WHERE layers.id = notifications.layer_id AND ${isNotBlocked(recipient, 'layers.ownerId')}`;

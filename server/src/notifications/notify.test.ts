@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 
-import { insertEvent } from '../../test/factories/events.js';
+import { insertAttendance, insertEvent } from '../../test/factories/events.js';
 import { fetchNotifications } from '../../test/factories/notifications.js';
 import { insertPost } from '../../test/factories/posts.js';
 import { connectSocket } from '../../test/factories/sockets.js';
@@ -137,6 +137,16 @@ describe('a stored notification', () => {
     const [notification] = await fetchNotifications(recipient);
     expect(notification?.actor?.handle).toBe(actor.handle);
     expect(notification?.post?.thumbUrl).toContain(`${post.mediaId}/thumbnail`);
+  });
+
+  it('does not name a private event from which the recipient is banned', async () => {
+    const { actor, recipient, notify } = await createPair();
+    const event = await insertEvent(server, actor, { visibility: 'private' });
+    await insertAttendance(server, event, recipient, 'banned');
+    await notify({ type: 'attendee_banned', eventId: event.id });
+    expect(await fetchNotifications(recipient)).toMatchObject([
+      { event: null },
+    ]);
   });
 
   it('disappears when its actor blocks the recipient', async () => {

@@ -1,19 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ChatMessage, ChatRoom } from '../../api/chatApi';
-import { useCurrentUser } from '../../auth/useCurrentUser';
 import {
   ActionMenu,
   type MenuAction,
 } from '../../components/common/ActionMenu';
 import type { SheetControlProps } from '../../components/common/Sheet';
+import { ReportSheet } from '../../components/moderation/ReportSheet';
 import { usePlatform } from '../../platform/PlatformContext';
 import { formatClockTime } from '../../utils/formatTime';
 import { joinMetadata } from '../../utils/text';
 import type { UnsentMessage } from '../chatDraftStore';
-import { useChatModeration } from '../useChatModeration';
 import { isUnsent, type Chat, type ChatItem } from '../useChatRoom';
+import { useMessageActions } from '../useMessageActions';
 
 interface MessageMenuProps extends SheetControlProps {
   /** A `Chat`. A replay, where nothing is sent, passes only `room` and `isModerator`. */
@@ -26,6 +25,7 @@ export function MessageMenu({ chat, item, ...sheetProps }: MessageMenuProps) {
   const { t } = useTranslation();
   const { uses24HourClock } = usePlatform().deviceInfo;
   const listMessageActions = useMessageActions(chat.room, chat.isModerator);
+  const [isReporting, setIsReporting] = useState(false);
 
   function listUnsentActions(message: UnsentMessage): MenuAction[] {
     return [
@@ -46,65 +46,31 @@ export function MessageMenu({ chat, item, ...sheetProps }: MessageMenuProps) {
   if (!item) {
     return null;
   }
-  return isUnsent(item) ? (
-    <ActionMenu
-      {...sheetProps}
-      title={t('chat.menu.unsentTitle')}
-      actions={listUnsentActions(item)}
-    />
-  ) : (
-    <ActionMenu
-      {...sheetProps}
-      title={joinMetadata(
-        `@${item.sender.handle}`,
-        formatClockTime(item.sentAt, uses24HourClock),
-      )}
-      actions={listMessageActions(item)}
-    />
+  if (isUnsent(item)) {
+    return (
+      <ActionMenu
+        {...sheetProps}
+        title={t('chat.menu.unsentTitle')}
+        actions={listUnsentActions(item)}
+      />
+    );
+  }
+  return (
+    <>
+      <ActionMenu
+        {...sheetProps}
+        title={joinMetadata(
+          `@${item.sender.handle}`,
+          formatClockTime(item.sentAt, uses24HourClock),
+        )}
+        actions={listMessageActions(item, () => setIsReporting(true))}
+      />
+      <ReportSheet
+        targetType="message"
+        targetId={item.id}
+        isVisible={isReporting}
+        onClose={() => setIsReporting(false)}
+      />
+    </>
   );
-}
-
-function useMessageActions(room: ChatRoom, isModerator: boolean) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const moderation = useChatModeration(room);
-  const currentUser = useCurrentUser();
-
-  return ({ id, sender }: ChatMessage): (MenuAction | false)[] => {
-    const isOwn = sender.id === currentUser.id;
-    const canModerateSender = isModerator && !isOwn;
-    const canBan = canModerateSender && room.roomType === 'event';
-    return [
-      !isOwn && {
-        label: t('chat.menu.viewProfile'),
-        icon: 'person-outline',
-        onPress: () =>
-          navigation.navigate('UserProfile', { handle: sender.handle }),
-      },
-      (isOwn || isModerator) && {
-        label: t('chat.menu.delete'),
-        icon: 'trash-outline',
-        isDestructive: true,
-        onPress: () => void moderation.deleteMessage(id, sender),
-      },
-      canModerateSender && {
-        label: t('chat.menu.deleteAll'),
-        icon: 'trash-bin-outline',
-        isDestructive: true,
-        onPress: () => void moderation.deleteAllMessages(sender),
-      },
-      canBan && {
-        label: t('chat.menu.ban'),
-        icon: 'ban-outline',
-        isDestructive: true,
-        onPress: () => void moderation.banSender(sender),
-      },
-      canBan && {
-        label: t('chat.menu.banAndDelete'),
-        icon: 'shield-outline',
-        isDestructive: true,
-        onPress: () => void moderation.banSenderAndDeleteMessages(sender),
-      },
-    ];
-  };
 }

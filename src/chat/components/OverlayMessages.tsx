@@ -8,8 +8,9 @@ import {
 
 import { AppText } from '../../components/common/AppText';
 import { Avatar } from '../../components/common/Avatar';
-import { sizes, spacing } from '../../styles/tokens';
+import { spacing } from '../../styles/tokens';
 import { isUnsent, type ChatItem } from '../useChatRoom';
+import { useFollowEnd } from '../useFollowEnd';
 import { MessageTouchable } from './MessageTouchable';
 import { UnsentState } from './UnsentState';
 
@@ -26,14 +27,10 @@ interface OverlayMessagesProps {
 /** The latest messages, as light text on a video. It follows new ones unless the user scrolls up. */
 export function OverlayMessages({ items, onSelect }: OverlayMessagesProps) {
   const scrollRef = useRef<ScrollView>(null);
-  const isAtEnd = useRef(true);
+  const { scrollProps } = useFollowEnd(() =>
+    scrollRef.current?.scrollToEnd({ animated: false }),
+  );
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
-
-  function followNewest() {
-    if (isAtEnd.current) {
-      scrollRef.current?.scrollToEnd({ animated: false });
-    }
-  }
 
   return (
     <ScrollView
@@ -41,14 +38,7 @@ export function OverlayMessages({ items, onSelect }: OverlayMessagesProps) {
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       scrollEventThrottle={100}
-      onScroll={({
-        nativeEvent: { contentOffset, contentSize, layoutMeasurement },
-      }) => {
-        const distanceToEnd =
-          contentSize.height - contentOffset.y - layoutMeasurement.height;
-        isAtEnd.current = distanceToEnd < 2 * sizes.touchTarget;
-      }}
-      onContentSizeChange={followNewest}
+      {...scrollProps}
       style={[styles.list, { maxHeight }]}
     >
       {items.slice(-MAX_ITEM_COUNT).map(item => (

@@ -47,10 +47,8 @@ export const chat = {
     report: 'Report message',
     delete: 'Delete message',
     deleteAll: 'Delete all their messages',
-    ban: 'Ban from event',
-    banAndDelete: 'Ban and delete their messages',
   },
-  moderation: {
+  deletion: {
     delete: {
       title: 'Delete this message?',
       message: 'It will disappear for everyone in the chat.',
@@ -63,20 +61,6 @@ export const chat = {
         'Everything they wrote in this chat will disappear for everyone.',
       confirm: 'Delete all',
       done: 'Messages from @{{handle}} deleted',
-    },
-    ban: {
-      title: 'Ban @{{handle}}?',
-      message:
-        'They won’t be able to send messages, post or join again until you unban them.',
-      confirm: 'Ban',
-      done: '@{{handle}} is banned',
-    },
-    banAndDelete: {
-      title: 'Ban @{{handle}} and delete their messages?',
-      message:
-        'They won’t be able to join again, and everything they wrote in this chat will disappear.',
-      confirm: 'Ban and delete',
-      done: '@{{handle}} is banned and their messages are deleted',
     },
   },
 } as const;

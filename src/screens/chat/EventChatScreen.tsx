@@ -1,8 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { isNotFoundError } from '../../api/ApiError';
-import { api } from '../../api/client';
+import { useEvent } from '../../api/eventsApi';
 import { ChatComposer } from '../../chat/components/ChatComposer';
 import { useChatRoom } from '../../chat/useChatRoom';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -22,10 +21,7 @@ export function EventChatScreen({
 }: RootScreenProps<'EventChat'>) {
   const { t } = useTranslation();
   const chat = useChatRoom('event', eventId);
-  const { data: event } = useQuery({
-    queryKey: ['events', 'chat', eventId],
-    queryFn: () => api.get('/events/{id}', { path: { id: eventId } }),
-  });
+  const { data: event } = useEvent(eventId);
 
   if (
     chat.status?.access === 'unavailable' ||

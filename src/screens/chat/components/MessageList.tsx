@@ -1,11 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useCurrentUser } from '../../../auth/useCurrentUser';
 import { MessageMenu } from '../../../chat/components/MessageMenu';
 import { isUnsent, type Chat, type ChatItem } from '../../../chat/useChatRoom';
+import { useFollowEnd } from '../../../chat/useFollowEnd';
 import { useMessageSelection } from '../../../chat/useMessageSelection';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { StatusPill } from '../../../components/common/StatusPill';
@@ -13,22 +14,7 @@ import { spacing } from '../../../styles/tokens';
 import { isSameGroup, needsSeparator } from '../messageGroups';
 import { MessageRow } from './MessageRow';
 
-/** Within this fraction of the list's height from the end, the list follows new messages. */
-const FOLLOW_THRESHOLD = 0.3;
-
-const SCROLL_ANCHORING = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: FOLLOW_THRESHOLD,
-  // In a busy chat an animation falls behind, and the list then stops following.
-  animateAutoScrollToBottom: false,
-};
-
-function isFarFromEnd(event: NativeScrollEvent): boolean {
-  const { contentOffset, contentSize, layoutMeasurement } = event;
-  const distance =
-    contentSize.height - contentOffset.y - layoutMeasurement.height;
-  return distance > FOLLOW_THRESHOLD * layoutMeasurement.height;
-}
+const SCROLL_ANCHORING = { startRenderingFromBottom: true };
 
 interface MessageListProps {
   chat: Chat;
@@ -39,15 +25,18 @@ export function MessageList({ chat, organizerId }: MessageListProps) {
   const { t } = useTranslation();
   const currentUser = useCurrentUser();
   const listRef = useRef<FlashListRef<ChatItem>>(null);
-  const [isScrolledUp, setIsScrolledUp] = useState(false);
+  const { isFollowing, resumeFollowing, scrollProps } = useFollowEnd(() =>
+    listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }),
+  );
   const { selectItem, menuProps } = useMessageSelection();
   const { items } = chat;
   const lastItem = items.at(-1);
   const lastUnsentId = lastItem && isUnsent(lastItem) ? lastItem.id : null;
 
+  const onSend = useEffectEvent(resumeFollowing);
   useEffect(() => {
     if (lastUnsentId !== null) {
-      listRef.current?.scrollToEnd({ animated: false });
+      onSend();
     }
   }, [lastUnsentId]);
 
@@ -77,20 +66,18 @@ export function MessageList({ chat, organizerId }: MessageListProps) {
           maintainVisibleContentPosition={SCROLL_ANCHORING}
           onStartReached={chat.loadOlderMessages}
           onStartReachedThreshold={0.5}
-          onScroll={({ nativeEvent }) =>
-            setIsScrolledUp(isFarFromEnd(nativeEvent))
-          }
+          {...scrollProps}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         />
       )}
       <OlderPageStatus chat={chat} />
-      {isScrolledUp && (
+      {!isFollowing && (
         <StatusPill
           icon="arrow-down"
           label={t('chat.jumpToLatest')}
-          onPress={() => listRef.current?.scrollToEnd({ animated: false })}
+          onPress={resumeFollowing}
           style={styles.bottomPill}
         />
       )}
