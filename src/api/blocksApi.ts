@@ -7,6 +7,7 @@ import {
 
 import { api } from './client';
 import { matchEntityQueries, removeCachedEntity } from './entityCache';
+import { meKeys } from './meApi';
 import { usePagedQuery } from './usePagedQuery';
 
 export const blockKeys = {
@@ -22,11 +23,16 @@ const AGGREGATED_RESOURCES: readonly unknown[] = [
   'notifications',
 ];
 
+/** A block can change any response but the account itself. */
+const AFFECTED_QUERIES = {
+  predicate: (query: Query) => query.queryKey[0] !== meKeys.user[0],
+};
+
 /**
  * Erases the cached data that may show the user, then reloads whatever is on screen.
  * Invalidation alone would keep that data, also in storage, until a reload succeeds.
  */
-export async function eraseCachedUser(
+async function eraseCachedUser(
   queryClient: QueryClient,
   userId: string,
 ): Promise<void> {
@@ -35,12 +41,14 @@ export async function eraseCachedUser(
     AGGREGATED_RESOURCES.includes(query.queryKey[0]) || holdsUser(query);
 
   // A response in flight may predate the block.
-  await queryClient.cancelQueries();
+  await queryClient.cancelQueries(AFFECTED_QUERIES);
+  // A list of people, such as the recent searches, loses only that row.
+  removeCachedEntity(queryClient, userId);
   for (const query of queryClient.getQueryCache().findAll({ predicate })) {
     // `resetQueries` would bring back a query's `initialData`.
     query.setState({ data: undefined, error: null, status: 'pending' });
   }
-  void queryClient.invalidateQueries();
+  void queryClient.invalidateQueries(AFFECTED_QUERIES);
 }
 
 export function useBlockedUsers() {
@@ -67,7 +75,7 @@ export function useUnblockUser() {
       api.delete('/users/{id}/block', { path: { id: userId } }),
     onSuccess: (_, userId) => {
       removeCachedEntity(queryClient, userId, blockKeys.list);
-      void queryClient.invalidateQueries();
+      void queryClient.invalidateQueries(AFFECTED_QUERIES);
     },
   });
 }

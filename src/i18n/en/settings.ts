@@ -15,7 +15,7 @@ export const settings = {
   },
   approval: {
     title: 'Approve new followers',
-    description: 'People ask before they can follow you',
+    description: 'People have to ask first',
     disableTitle: 'Stop approving followers?',
     disableMessage:
       'Anyone will be able to follow you and see your followers-only posts. Requests that are waiting will be accepted.',
@@ -87,7 +87,7 @@ export const settings = {
   },
   deletion: {
     title: 'Delete account',
-    description: 'Erase your profile and everything you’ve posted',
+    description: 'Erase your profile and all your posts',
     heading: 'This can’t be undone',
     intro: 'Here’s what goes with @{{handle}}. Other people’s posts stay.',
     profile: 'Your profile and settings',
@@ -132,21 +132,21 @@ export const settings = {
     intro: 'Hereabouts is built on the work of these projects.',
     geoNames: {
       title: 'GeoNames',
-      description: 'Place names, adapted for search. CC BY 4.0.',
+      description: 'Place names, adapted for search\nCC BY 4.0',
     },
     naturalEarth: {
       title: 'Natural Earth',
-      description: 'Country and state boundaries. Public domain.',
+      description: 'Country and state boundaries\nPublic domain',
     },
     timeZones: {
       title: 'Timezone Boundary Builder',
-      description: 'Time zones, from data © OpenStreetMap contributors. ODbL.',
+      description: 'Time zones\n© OpenStreetMap contributors, ODbL',
     },
     typeface: {
       title: 'Plus Jakarta Sans',
-      description: 'Typeface by Tokotype. SIL Open Font License 1.1.',
+      description: 'Typeface by Tokotype\nSIL Open Font License 1.1',
     },
-    icons: { title: 'Ionicons', description: 'Icons by Ionic. MIT License.' },
+    icons: { title: 'Ionicons', description: 'Icons by Ionic\nMIT License' },
   },
 } as const;
 

@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import { useProfile } from '../../api/usersApi';
 import { useCurrentUser } from '../../auth/useCurrentUser';
 import { IconButton } from '../../components/common/IconButton';
-import { OfflineBar } from '../../components/common/OfflineBar';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { useIsScreenActive } from '../../navigation/useIsScreenActive';
@@ -46,7 +45,6 @@ export function ProfileScreen() {
         />
       }
     >
-      <OfflineBar />
       <ProfilePosts user={currentUser} onRefresh={refetch}>
         <ProfileSummary user={currentUser} counts={profile} />
         <OwnProfileActions requestCount={profile?.followRequestCount ?? 0} />

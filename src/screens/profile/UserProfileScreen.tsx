@@ -1,9 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-
 import { useProfileByHandle, type Profile } from '../../api/usersApi';
 import { normalizeHandle } from '../../auth/handle';
 import { useCurrentUser } from '../../auth/useCurrentUser';
-import { OfflineBar } from '../../components/common/OfflineBar';
 import {
   getAvailableData,
   QueryState,
@@ -31,17 +28,14 @@ export function UserProfileScreen({ route }: RootScreenProps<'UserProfile'>) {
       return <ClosedProfile user={data} access={data.access} />;
     }
     return (
-      <View key={data.id} style={styles.content}>
-        <OfflineBar />
-        <ProfilePosts user={data} onRefresh={query.refetch}>
-          <ProfileSummary user={data} counts={data} />
-          {isOwn ? (
-            <OwnProfileActions requestCount={data.followRequestCount} />
-          ) : (
-            <VisitorActions profile={data} />
-          )}
-        </ProfilePosts>
-      </View>
+      <ProfilePosts key={data.id} user={data} onRefresh={query.refetch}>
+        <ProfileSummary user={data} counts={data} />
+        {isOwn ? (
+          <OwnProfileActions requestCount={data.followRequestCount} />
+        ) : (
+          <VisitorActions profile={data} />
+        )}
+      </ProfilePosts>
     );
   }
 
@@ -60,7 +54,3 @@ export function UserProfileScreen({ route }: RootScreenProps<'UserProfile'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flex: 1 },
-});

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { usePrivacyZones } from '../../api/privacyZonesApi';
+import { usePrivacyZones, type PrivacyZone } from '../../api/privacyZonesApi';
 import { Button } from '../../components/common/Button';
 import { ErrorBanner } from '../../components/common/ErrorBanner';
 import { FieldError } from '../../components/common/FieldError';
@@ -10,6 +10,7 @@ import { IconButton } from '../../components/common/IconButton';
 import { TextField } from '../../components/common/TextField';
 import { FormScreen } from '../../components/layout/FormScreen';
 import { Header } from '../../components/layout/Header';
+import { QueryScreen } from '../../components/layout/QueryScreen';
 import { LIMITS } from '../../config/limits';
 import type { RootScreenProps } from '../../navigation/routes';
 import { spacing } from '../../styles/tokens';
@@ -20,12 +21,22 @@ import { useZoneForm } from './hooks/useZoneForm';
 export function EditPrivacyZoneScreen({
   route,
 }: RootScreenProps<'EditPrivacyZone'>) {
-  const { t } = useTranslation();
-  const { data: zones } = usePrivacyZones();
-  // The list that leads here has loaded the zones. The copy outlives the zone's deletion.
-  const [zone] = useState(() =>
-    zones?.find(({ id }) => id === route.params?.zoneId),
+  const query = usePrivacyZones();
+  return (
+    <QueryScreen query={query} header={<Header leading="close" />}>
+      {zones => (
+        <ZoneForm
+          initialZone={zones.find(({ id }) => id === route.params?.zoneId)}
+        />
+      )}
+    </QueryScreen>
   );
+}
+
+function ZoneForm({ initialZone }: { initialZone: PrivacyZone | undefined }) {
+  const { t } = useTranslation();
+  // Keeps the title and buttons unchanged while the screen leaves after a deletion.
+  const [zone] = useState(initialZone);
   const form = useZoneForm(zone);
   const { name, center, radiusM } = form.values;
 

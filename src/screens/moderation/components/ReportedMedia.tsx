@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Post } from '../../../api/types';
 import { Button } from '../../../components/common/Button';
@@ -8,11 +7,12 @@ import { VideoPlayer } from '../../../components/media/VideoPlayer';
 import { VoicePlayer } from '../../../components/media/VoicePlayer';
 import { PostThumbnail } from '../../../components/post/PostThumbnail';
 import { useOpenPost } from '../../../components/post/useOpenPost';
-import { radius } from '../../../styles/tokens';
+import { createThemedStyles } from '../../../styles/theme';
 
 /** Plays in the card, uncropped, because a hidden post has no Post screen. */
 export function ReportedMedia({ post }: { post: Post }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const openPost = useOpenPost();
   const { mediaUrl, durationSec, thumbhash, width, height } = post;
   const frame = [
@@ -42,7 +42,7 @@ export function ReportedMedia({ post }: { post: Post }) {
           thumbhash={thumbhash}
           label={t('moderation.queue.photo')}
           resizeMode="contain"
-          style={frame}
+          style={[frame, styles.photo]}
         />
       );
     case 'voice':
@@ -68,6 +68,7 @@ export function ReportedMedia({ post }: { post: Post }) {
   }
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, radius }) => ({
   media: { overflow: 'hidden', borderRadius: radius.tile },
-});
+  photo: { backgroundColor: colors.surface },
+}));

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSavedPosts, useUserPosts } from '../../../api/postsApi';
 import type { Post, UserSummary } from '../../../api/types';
 import { useCurrentUser } from '../../../auth/useCurrentUser';
+import { OfflineBar } from '../../../components/common/OfflineBar';
 import { UnderlineTabs } from '../../../components/common/UnderlineTabs';
 import { PostGrid } from '../../../components/post/PostGrid';
 import { spacing } from '../../../styles/tokens';
@@ -32,6 +33,7 @@ export function ProfilePosts({ user, onRefresh, children }: ProfilePostsProps) {
   const [headerHeight, setHeaderHeight] = useState(0);
   const postsQuery = useUserPosts(user.id);
   const savedQuery = useSavedPosts(tab === 'saved');
+  const query = tab === 'saved' ? savedQuery : postsQuery;
   const listRef = useRef<FlashListRef<Post>>(null);
   useScrollToTop(listRef);
   const freeHeight = listHeight - headerHeight - spacing.xl;
@@ -43,7 +45,7 @@ export function ProfilePosts({ user, onRefresh, children }: ProfilePostsProps) {
     >
       <PostGrid
         ref={listRef}
-        query={tab === 'saved' ? savedQuery : postsQuery}
+        query={query}
         onRefresh={onRefresh}
         header={
           <View
@@ -52,6 +54,7 @@ export function ProfilePosts({ user, onRefresh, children }: ProfilePostsProps) {
               setHeaderHeight(nativeEvent.layout.height)
             }
           >
+            {query.data && <OfflineBar />}
             {children}
             <UnderlineTabs
               options={(isOwn ? OWN_TABS : VISITOR_TABS).map(value => ({

@@ -1,0 +1,195 @@
+import { screen } from '@testing-library/react-native';
+
+import { answerDialog } from '../../../test/answerDialog';
+import {
+  buildCurrentUser,
+  buildPage,
+  buildPost,
+  buildUserSummary,
+} from '../../../test/builders';
+import { mockApi, mockApiError } from '../../../test/mockApi';
+import { renderScreen } from '../../../test/render';
+import type { QueueItem } from '../../api/moderationApi';
+import { ModerationQueueScreen } from './ModerationQueueScreen';
+
+type Content = QueueItem['content'];
+
+const TARGET_ID = 'target-1';
+const owner = buildUserSummary({ handle: 'ana' });
+const postContent: Content = { type: 'post', post: buildPost() };
+
+function mockQueue(...contents: Content[]) {
+  const items = contents.map((content): QueueItem => ({
+    targetType: content.type,
+    targetId: TARGET_ID,
+    owner,
+    content,
+    firstReportedAt: new Date().toISOString(),
+    reportCount: 2,
+    reasons: [{ reason: 'unsafe', reportCount: 2 }],
+    notes: [
+      {
+        id: 'note-1',
+        reporterHandle: 'sam',
+        reason: 'unsafe',
+        note: 'No fence',
+      },
+    ],
+  }));
+  mockApi('get', '/moderation/queue', {
+    ...buildPage(items),
+    totalCount: items.length,
+  });
+}
+
+/** Shows `content` once; later loads find the queue empty. */
+async function renderQueue(content = postContent) {
+  mockQueue(content);
+  const { user } = await renderScreen(ModerationQueueScreen, {
+    name: 'ModerationQueue',
+    currentUser: buildCurrentUser({ isEditor: true }),
+  });
+  await screen.findByRole('heading', { name: /2 reports/ });
+  mockQueue();
+  return user;
+}
+
+const findButton = (name: string | RegExp) =>
+  screen.findByRole('button', { name });
+
+test('a card groups the reasons and notes of its reports', async () => {
+  await renderQueue();
+
+  expect(screen.getByText('Unsafe · 2')).toBeOnTheScreen();
+  expect(screen.getByText('No fence')).toBeOnTheScreen();
+});
+
+test.each<[string, Content]>([
+  ['Last light', postContent],
+  ['Buy figs', { type: 'user', bio: 'Buy figs' }],
+  ['Go away', { type: 'message', text: 'Go away', eventTitle: null }],
+  [
+    'Rules: None',
+    { type: 'layer', name: 'Roofs', theme: 'Views', rules: 'None' },
+  ],
+  [
+    'Bring ropes',
+    {
+      type: 'event',
+      title: 'Climb',
+      description: 'Bring ropes',
+      placeName: 'The mast',
+      rules: '',
+      visibility: 'private',
+    },
+  ],
+])('the reported text "%s" is in view', async (text, content) => {
+  await renderQueue(content);
+  expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+test.each(['voice', 'video'] as const)(
+  'a hidden %s plays in its card',
+  async kind => {
+    const post = buildPost({ kind, durationSec: 8, isUnderReview: true });
+    await renderQueue({ type: 'post', post });
+
+    expect(await findButton(/^Play/)).toBeOnTheScreen();
+  },
+);
+
+test('Dismiss clears the target from the queue', async () => {
+  const requests = mockApi('post', '/moderation/dismissals');
+  const user = await renderQueue();
+
+  await user.press(await findButton('Dismiss'));
+
+  await screen.findByText('All clear');
+  expect(requests[0]?.body).toEqual({
+    targetType: 'post',
+    targetId: TARGET_ID,
+  });
+});
+
+test('Remove on an account says that it suspends', async () => {
+  const requests = mockApi('post', '/moderation/removals');
+  const user = await renderQueue({ type: 'user', bio: '' });
+
+  await user.press(await findButton('Remove'));
+  await answerDialog('Suspend this account?', 'Suspend');
+
+  await screen.findByText('Account suspended');
+  expect(requests[0]?.body).toEqual({
+    targetType: 'user',
+    targetId: TARGET_ID,
+  });
+});
+
+test('a target that another editor decided leaves the queue', async () => {
+  mockApiError(
+    'post',
+    '/moderation/dismissals',
+    'reports_already_resolved',
+    409,
+  );
+  const user = await renderQueue();
+
+  await user.press(await findButton('Dismiss'));
+
+  await screen.findByText(/Another editor/);
+  expect(await screen.findByText('All clear')).toBeOnTheScreen();
+});
+
+test('a public post can be picked from its card', async () => {
+  mockApi('put', '/posts/{id}/pick');
+  const user = await renderQueue();
+
+  await user.press(await findButton('Make an editor’s pick'));
+
+  await screen.findByText('Added to editor’s picks');
+  expect(await findButton('Remove from editor’s picks')).toBeOnTheScreen();
+});
+
+test('a followers post has no pick toggle', async () => {
+  const post = buildPost({ visibility: 'followers' });
+  await renderQueue({ type: 'post', post });
+
+  expect(screen.queryByRole('button', { name: /pick/ })).toBeNull();
+});
+
+test('a removed pick stays in the list, so that it can be undone', async () => {
+  mockApi('get', '/picks', buildPage([buildPost({ editorPick: true })]));
+  mockApi('delete', '/posts/{id}/pick');
+  const user = await renderQueue();
+  await user.press(screen.getByRole('tab', { name: 'Picks' }));
+
+  await user.press(await findButton('Remove from editor’s picks'));
+
+  await screen.findByText('Removed from editor’s picks');
+  expect(await findButton('Make an editor’s pick')).toBeOnTheScreen();
+});
+
+test('the log says who did what', async () => {
+  mockApi(
+    'get',
+    '/moderation/actions',
+    buildPage([
+      {
+        id: 'action-1',
+        type: 'remove',
+        targetType: 'user',
+        targetId: owner.id,
+        targetOwner: owner,
+        editor: null,
+        reportCount: 1,
+        createdAt: new Date().toISOString(),
+      },
+    ]),
+  );
+  const user = await renderQueue();
+
+  await user.press(screen.getByRole('tab', { name: 'Log' }));
+
+  expect(await screen.findByText('Suspended · @ana')).toBeOnTheScreen();
+  expect(screen.getByText(/^A former editor · 1 report/)).toBeOnTheScreen();
+});

@@ -1,0 +1,111 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createFakePlatform } from '../../../dev/fakes/createFakePlatform';
+import { DEFAULT_POSITION } from '../../../dev/fakes/FakeGeolocation';
+import { answerDialog } from '../../../test/answerDialog';
+import { mockApi, mockApiError, mockPendingApi } from '../../../test/mockApi';
+import { buildPrivacyZone } from '../../../test/peopleBuilders';
+import { renderScreen } from '../../../test/render';
+import { privacyZoneKeys } from '../../api/privacyZonesApi';
+import { EditPrivacyZoneScreen } from './EditPrivacyZoneScreen';
+
+const home = buildPrivacyZone({ lat: 10, lng: 20, radiusM: 300 });
+
+async function renderEditor(zoneId?: string, platform = createFakePlatform()) {
+  mockApi('get', '/me/privacy-zones', { items: [home] });
+  const rendered = await renderScreen(EditPrivacyZoneScreen, {
+    name: 'EditPrivacyZone',
+    params: { zoneId },
+    platform,
+  });
+  const nameField = await screen.findByLabelText('Name');
+  const pressButton = (name: string) =>
+    rendered.user.press(screen.getByRole('button', { name }));
+  return { ...rendered, nameField, pressButton };
+}
+
+test('a new zone starts around the user', async () => {
+  const requests = mockApi('post', '/me/privacy-zones', home);
+  const { nameField, pressButton } = await renderEditor();
+  fireEvent.changeText(nameField, ' School ');
+
+  await pressButton('Save zone');
+
+  await screen.findByText('Zone saved');
+  expect(requests[0]?.body).toEqual({
+    name: 'School',
+    ...DEFAULT_POSITION,
+    radiusM: 200,
+  });
+});
+
+test('the map moves a zone and the slider widens it', async () => {
+  const requests = mockApi('put', '/me/privacy-zones/{id}', home);
+  const { pressButton } = await renderEditor(home.id);
+
+  fireEvent.press(screen.getByTestId('map'), { lat: 11, lng: 21 });
+  fireEvent(
+    screen.getByRole('slider', { name: 'Radius' }),
+    'accessibilityAction',
+    {
+      nativeEvent: { actionName: 'increment' },
+    },
+  );
+  await pressButton('Save zone');
+
+  await screen.findByText('Zone saved');
+  expect(requests[0]?.body).toEqual({
+    name: 'Home',
+    lat: 11,
+    lng: 21,
+    radiusM: 400,
+  });
+});
+
+test('a saved zone applies even if the list cannot reload', async () => {
+  const school = buildPrivacyZone({ id: 'zone-school', name: 'School' });
+  mockApi('post', '/me/privacy-zones', school);
+  const { nameField, pressButton, queryClient } = await renderEditor();
+  mockPendingApi('get', '/me/privacy-zones');
+  fireEvent.changeText(nameField, 'School');
+
+  await pressButton('Save zone');
+
+  await screen.findByText('Zone saved');
+  expect(queryClient.getQueryData(privacyZoneKeys.list)).toEqual([
+    home,
+    school,
+  ]);
+});
+
+test('a zone needs a name and a centre', async () => {
+  const platform = createFakePlatform();
+  platform.permissions.setStatus('location', 'blocked');
+  const { pressButton } = await renderEditor(undefined, platform);
+
+  await pressButton('Save zone');
+
+  expect(screen.getByText('Give this zone a name.')).toBeOnTheScreen();
+  expect(screen.getByText('Tap the map to place the zone.')).toBeOnTheScreen();
+});
+
+test('a failed save stays on the form', async () => {
+  mockApiError('put', '/me/privacy-zones/{id}', 'network');
+  const { pressButton, hasGoneBack } = await renderEditor(home.id);
+
+  await pressButton('Save zone');
+
+  await screen.findByRole('alert');
+  expect(hasGoneBack()).toBe(false);
+});
+
+test('a zone is deleted once confirmed', async () => {
+  const requests = mockApi('delete', '/me/privacy-zones/{id}');
+  const { pressButton } = await renderEditor(home.id);
+
+  await pressButton('Delete zone');
+  await answerDialog('Delete “Home”?', 'Delete');
+
+  await screen.findByText('Zone deleted');
+  expect(requests[0]?.path).toEqual({ id: home.id });
+});
