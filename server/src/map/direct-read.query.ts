@@ -11,6 +11,8 @@ import {
 } from './map-filters.query.js';
 import type { MapView, PostCell } from './map-view.js';
 
+/** From this cell size, about 600 m, an area may hold fewer posts than a filter matches. */
+const MIN_NARROW_BIT_COUNT = 31;
 /** Few enough for the planner to weigh quickly against a filter's index. */
 const MAX_COARSE_CELL_COUNT = 8;
 
@@ -35,14 +37,15 @@ export function selectViewPosts(
   `;
 }
 
+/** OFFSET 0 makes each range an index scan: as a plain join, the planner reads all posts. */
 function joinKeyRanges(grid: Grid): RawBuilder<unknown> {
   const ranges = getKeyRanges(grid);
   return sql`
     unnest(
       ${ranges.map(range => range.firstKey)}::bigint[],
       ${ranges.map(range => range.lastKey)}::bigint[]
-    ) AS key_ranges (first_key, last_key)
-    JOIN posts ON posts.geohash_key BETWEEN key_ranges.first_key AND key_ranges.last_key
+    ) AS key_ranges (first_key, last_key),
+    LATERAL (SELECT * FROM posts WHERE geohash_key BETWEEN first_key AND last_key OFFSET 0) AS posts
   `;
 }
 
@@ -67,10 +70,10 @@ export function selectMatchingPosts(view: MapView): RawBuilder<unknown> {
       view.isLive ? sql`posts` : joinKeyRanges(grid),
     );
   }
-  const conditions = [
-    isNearGrid(grid),
-    ...listFilterConditions(filters, viewerId),
-  ];
+  const conditions = listFilterConditions(filters, viewerId);
+  if (grid.bitCount >= MIN_NARROW_BIT_COUNT) {
+    conditions.push(isNearGrid(grid));
+  }
   const branches = filters.following
     ? listFollowingBranches(viewerId).map(branch => [branch, ...conditions])
     : [conditions];

@@ -37,11 +37,14 @@ export interface PlaceSearch {
 type Matches = RawBuilder<unknown>;
 
 function matchPlaces(score: number, condition: RawBuilder<unknown>): Matches {
-  return sql`SELECT id, ${sql.lit(score)} AS score FROM places WHERE ${condition}`;
+  return sql`SELECT id, ${sql.lit(score)} + importance AS score, lat, lng FROM places WHERE ${condition}`;
 }
 
 function matchAliases(score: number, condition: RawBuilder<unknown>): Matches {
-  return sql`SELECT place_id, ${sql.lit(score)} FROM place_aliases WHERE ${condition}`;
+  return matchPlaces(
+    score,
+    sql`id = ANY(ARRAY(SELECT place_id FROM place_aliases WHERE ${condition}))`,
+  );
 }
 
 function listNameMatches(text: string): Matches[] {
@@ -88,7 +91,7 @@ function selectProximityScore(origin?: Coordinate): RawBuilder<unknown> {
   if (!origin) {
     return sql`0`;
   }
-  const distanceM = selectDistanceM(origin, sql`places.lat`, sql`places.lng`);
+  const distanceM = selectDistanceM(origin, sql`lat`, sql`lng`);
   return sql`${SCORES.proximity} / (1 + ${distanceM} / ${PROXIMITY_HALF_DISTANCE_M})`;
 }
 
@@ -107,7 +110,7 @@ export class PlaceSearchRepository {
   listSimilarPlaces(search: PlaceSearch): Promise<PlaceRow[]> {
     return this.listBestMatches(search, [
       sql`
-        SELECT id, ${SCORES.fullSimilarity} * similarity(search_name, ${search.text}) AS score
+        SELECT id, ${SCORES.fullSimilarity} * similarity(search_name, ${search.text}) + importance AS score, lat, lng
         FROM places WHERE is_prominent AND search_name % ${search.text}
       `,
     ]);
@@ -118,8 +121,8 @@ export class PlaceSearchRepository {
     matches: Matches[],
   ): Promise<PlaceRow[]> {
     const candidates = sql<{ id: string; score: number }>`(
-      SELECT id, max(score + importance + ${selectProximityScore(origin)}) AS score
-      FROM (${sql.join(matches, sql` UNION ALL `)}) AS matches JOIN places USING (id)
+      SELECT id, max(score + ${selectProximityScore(origin)}) AS score
+      FROM (${sql.join(matches, sql` UNION ALL `)}) AS matches
       GROUP BY id ORDER BY 2 DESC, id LIMIT ${MAX_CANDIDATE_COUNT}
     )`;
     return selectVisiblePlaces(this.database.query, viewerId)
