@@ -128,6 +128,13 @@ describe('a community place', () => {
     expect(await findStoredPlace(post.placeId)).toBeUndefined();
   });
 
+  it('is erased with the account of its only author', async () => {
+    const leavingAuthor = await createTestUser(server);
+    const post = await insertLinkedPost(server, leavingAuthor, createSpot());
+    await leavingAuthor.api.delete('/me').expect(204);
+    await expect.poll(() => findStoredPlace(post.placeId)).toBeUndefined();
+  });
+
   it('keeps neither the spelling nor the position of a deleted post', async () => {
     const { first, second } = await insertPostPair();
     await author.api.delete(`/posts/${first.id}`).expect(204);
