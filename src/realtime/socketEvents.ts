@@ -6,6 +6,8 @@ export interface ServerEvents {
   'chat:delete': Schemas['ChatDeletion'];
   'chat:status': Schemas['ChatStatus'];
   'chat:reload': Schemas['ChatRoom'];
+  'live:state': Schemas['StreamStatus'];
+  'live:viewers': Schemas['StreamViewers'];
   'notifications:changed': Record<string, never>;
 }
 

@@ -65,8 +65,8 @@ export class StreamsRepository {
     viewerId: string,
   ): Promise<StreamRow | undefined> {
     return this.selectStream(id)
-      .where(({ eb, or }) =>
-        or([eb('hostId', '=', viewerId), isStreamVisible(viewerId)]),
+      .where(eb =>
+        eb.or([eb('hostId', '=', viewerId), isStreamVisible(viewerId)]),
       )
       .executeTakeFirst();
   }

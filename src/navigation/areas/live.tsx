@@ -1,3 +1,21 @@
+import { LiveBroadcastScreen } from '../../screens/live/LiveBroadcastScreen';
+import { LiveViewerScreen } from '../../screens/live/LiveViewerScreen';
 import type { Area } from '../Area';
+import { slideUpOptions, Stack } from '../Stack';
 
-export const liveArea: Area = {};
+export const liveArea: Area = {
+  screens: (
+    <>
+      <Stack.Screen
+        name="LiveBroadcast"
+        component={LiveBroadcastScreen}
+        options={slideUpOptions}
+      />
+      <Stack.Screen
+        name="LiveViewer"
+        component={LiveViewerScreen}
+        options={slideUpOptions}
+      />
+    </>
+  ),
+};

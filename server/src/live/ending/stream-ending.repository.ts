@@ -63,7 +63,7 @@ export class StreamEndingRepository {
     const rows = await this.database.query
       .updateTable('liveStreams')
       .set({ state: FINAL_STATE, endReason, endedAt, viewerCount: 0 })
-      .where(({ and }) => and(buildConditions(filter)))
+      .where(eb => eb.and(buildConditions(filter)))
       .returning('id')
       .execute();
     return rows.map(row => row.id);

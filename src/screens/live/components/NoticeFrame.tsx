@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { CloseButton } from './CloseButton';
+import { StreamFrame } from './StreamFrame';
+
+interface NoticeFrameProps {
+  background?: ReactNode;
+  children: ReactNode;
+}
+
+/** A screen that holds only a notice and a close button. */
+export function NoticeFrame({ background, children }: NoticeFrameProps) {
+  return (
+    <StreamFrame
+      background={background}
+      header={
+        <View style={styles.header}>
+          <CloseButton />
+        </View>
+      }
+    >
+      <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+    </StreamFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'flex-end' },
+  content: { flexGrow: 1 },
+});

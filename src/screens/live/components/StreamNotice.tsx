@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/common/AppText';
+import { Button, type ButtonAction } from '../../../components/common/Button';
+import { Spinner } from '../../../components/common/Spinner';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { createThemedStyles } from '../../../styles/theme';
+
+interface StreamNoticeProps {
+  title: string;
+  message?: string;
+  action?: ButtonAction;
+}
+
+/** A wait that the user cannot shorten, or can only give up, centred over the video. */
+export function StreamNotice({ title, message, action }: StreamNoticeProps) {
+  const styles = useStyles();
+  useAnnouncement(title);
+  return (
+    <View
+      pointerEvents="box-none"
+      style={[StyleSheet.absoluteFill, styles.area]}
+    >
+      <View role="status" style={styles.card}>
+        <Spinner color="onFill" />
+        <AppText variant="heading" color="onFill" align="center">
+          {title}
+        </AppText>
+        {Boolean(message) && (
+          <AppText variant="metadata" color="onFillMuted" align="center">
+            {message}
+          </AppText>
+        )}
+        {action && <Button {...action} variant="soft" size="medium" />}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
+  area: { alignItems: 'center', justifyContent: 'center' },
+  card: {
+    gap: spacing.sm,
+    maxWidth: 280,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.scrim,
+  },
+}));
