@@ -30,7 +30,7 @@ export function HostHeader({ post, badges }: HostHeaderProps) {
       <Touchable
         aria-label={name}
         onPress={() =>
-          navigation.navigate('UserProfile', { userId: author.id })
+          navigation.navigate('UserProfile', { handle: author.handle })
         }
         style={styles.host}
       >

@@ -11,13 +11,15 @@ export const STALL_NOTICE_DELAY_MS = 1000;
 export type LivePlaybackStatus =
   'starting' | 'loading' | 'playing' | 'reconnecting' | 'ended';
 
+type PlayerState = 'loading' | 'playing' | 'failed' | 'ended';
+
 /** The state of the HLS player. A player that is mounted again starts at the live edge. */
 export function useLivePlayback({ state, isPlayable }: Stream) {
-  const [player, setPlayer] = useState<'loading' | 'playing' | 'stopped'>(
+  const [player, setPlayer] = useState<PlayerState>(
     'loading',
   );
   const [isBuffering, setIsBuffering] = useState(false);
-  const [hasStopped, setHasStopped] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
   const isStalled =
     useDebouncedValue(isBuffering, STALL_NOTICE_DELAY_MS) && isBuffering;
 
@@ -28,7 +30,7 @@ export function useLivePlayback({ state, isPlayable }: Stream) {
 
   // ExoPlayer fails when the playlist stops growing, as it does while the host is offline.
   useEffect(() => {
-    if (player !== 'stopped') {
+    if (player !== 'failed') {
       return undefined;
     }
     const timer = setTimeout(() => setPlayer('loading'), RELOAD_DELAY_MS);
@@ -40,24 +42,24 @@ export function useLivePlayback({ state, isPlayable }: Stream) {
     if (player === 'playing') {
       return isStalled && state === 'live' ? 'reconnecting' : 'playing';
     }
-    if (state === 'ended') {
+    if (state === 'ended' || player === 'ended') {
       return 'ended';
     }
     if (!isPlayable) {
       return 'starting';
     }
-    return hasStopped ? 'reconnecting' : 'loading';
+    return hasFailed ? 'reconnecting' : 'loading';
   }
 
   function handleFirstFrame() {
     setPlayer('playing');
     setIsBuffering(false);
-    setHasStopped(false);
+    setHasFailed(false);
   }
 
-  function handleStop() {
-    setPlayer('stopped');
-    setHasStopped(true);
+  function handleError() {
+    setPlayer('failed');
+    setHasFailed(true);
   }
 
   const status = getStatus();
@@ -67,13 +69,13 @@ export function useLivePlayback({ state, isPlayable }: Stream) {
     isPlayerMounted:
       isPlayable &&
       isScreenActive &&
-      player !== 'stopped' &&
+      player !== 'failed' &&
       status !== 'ended',
     playerCallbacks: {
       onFirstFrame: handleFirstFrame,
       onBufferingChange: setIsBuffering,
-      onEnd: handleStop,
-      onError: handleStop,
+      onEnd: () => setPlayer('ended'),
+      onError: handleError,
     },
   };
 }
