@@ -26,7 +26,7 @@ const SOUNDS = {
 };
 export type SoundName = keyof typeof SOUNDS;
 
-function getPhotoPath(photoName: string): string {
+export function getPhotoPath(photoName: string): string {
   return fileURLToPath(
     new URL(`../../photos/${photoName}.jpg`, import.meta.url),
   );

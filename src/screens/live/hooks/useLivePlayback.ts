@@ -15,9 +15,7 @@ type PlayerState = 'loading' | 'playing' | 'failed' | 'ended';
 
 /** The state of the HLS player. A player that is mounted again starts at the live edge. */
 export function useLivePlayback({ state, isPlayable }: Stream) {
-  const [player, setPlayer] = useState<PlayerState>(
-    'loading',
-  );
+  const [player, setPlayer] = useState<PlayerState>('loading');
   const [isBuffering, setIsBuffering] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
   const isStalled =
@@ -67,10 +65,7 @@ export function useLivePlayback({ state, isPlayable }: Stream) {
     status,
     hasPicture: player === 'playing',
     isPlayerMounted:
-      isPlayable &&
-      isScreenActive &&
-      player !== 'failed' &&
-      status !== 'ended',
+      isPlayable && isScreenActive && player !== 'failed' && status !== 'ended',
     playerCallbacks: {
       onFirstFrame: handleFirstFrame,
       onBufferingChange: setIsBuffering,
