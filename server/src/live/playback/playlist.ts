@@ -1,6 +1,9 @@
 import { SECOND_MS } from '../../common/clock.js';
 import { SEGMENT_DURATION_MS } from '../stream-timing.js';
 
+/** The default of three target durations leaves a viewer who joins just before a segment 9 s behind. */
+const START_OFFSET_SEC = -5;
+
 interface PlaylistSegment {
   uri: string;
   durationMs: number;
@@ -22,6 +25,9 @@ export function buildPlaylist(
     '#EXT-X-INDEPENDENT-SEGMENTS',
     `#EXT-X-TARGETDURATION:${Math.round(maxDurationMs / SECOND_MS)}`,
     '#EXT-X-MEDIA-SEQUENCE:0',
+    ...(isComplete
+      ? []
+      : [`#EXT-X-START:TIME-OFFSET=${START_OFFSET_SEC},PRECISE=YES`]),
     ...segments.flatMap(({ uri, durationMs }) => [
       `#EXTINF:${(durationMs / SECOND_MS).toFixed(3)},`,
       uri,
