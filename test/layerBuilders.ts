@@ -1,5 +1,6 @@
+import type { QueueItem } from '../src/api/layerQueueApi';
 import type { Layer, LayerSubmission } from '../src/api/layersApi';
-import { buildUserSummary } from './builders';
+import { buildPost, buildUserSummary } from './builders';
 
 export function buildLayer(overrides: Partial<Layer> = {}): Layer {
   return {
@@ -35,5 +36,30 @@ export function buildSubmission(
     state: 'approved',
     canWithdraw: false,
     ...overrides,
+  };
+}
+
+export function buildRegionalLayer(overrides: Partial<Layer> = {}): Layer {
+  const ring = [
+    [10, 10],
+    [11, 10],
+    [11, 11],
+    [10, 10],
+  ];
+  return buildLayer({
+    type: 'regional',
+    boundary: { type: 'MultiPolygon', coordinates: [[ring]] },
+    bbox: [10, 10, 11, 11],
+    ...overrides,
+  });
+}
+
+export function buildQueueItem(caption: string): QueueItem {
+  const post = buildPost({ caption });
+  return {
+    postId: post.id,
+    post,
+    submitter: post.author,
+    submittedAt: post.createdAt,
   };
 }

@@ -17,7 +17,6 @@ import { usePagedQuery } from './usePagedQuery';
 export type Layer = Schemas['Layer'];
 export type LayerSummary = Schemas['LayerSummary'];
 export type LayerSubmission = Schemas['LayerSubmission'];
-export type LayerUpdate = RequestBody<'patch', '/layers/{id}'>;
 export type LayerFilters = Omit<
   NonNullable<RequestQuery<'get', '/layers'>>,
   'cursor' | 'limit'

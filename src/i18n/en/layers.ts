@@ -1,7 +1,10 @@
 import type { ErrorMessages } from '../ErrorMessages';
 
 export const layers = {
+  title: 'Layers',
   open: 'Open Layer',
+  follow: 'Follow',
+  following: 'Following',
   search: 'Search Layers',
   postCount_one: '{{value}} post',
   postCount_other: '{{value}} posts',
@@ -37,13 +40,273 @@ export const layers = {
     pendingChip: '{{name}} · Pending',
     restricted: 'A Layer doesn’t change who can see this post.',
   },
-  withdrawal: {
-    action: 'Withdraw from Layer',
-    title: 'Withdraw from {{name}}?',
-    message:
-      'The post stays on the map, but it can’t be added to this Layer again.',
-    confirm: 'Withdraw',
-    done: 'Withdrawn from {{name}}.',
+  theme: {
+    label: 'Theme',
+    filterTitle: 'Filter by theme',
+    all: 'All themes',
+    showAll: 'Show all themes',
+    suggestions: [
+      'Food',
+      'Street art',
+      'Hikes',
+      'History',
+      'Nightlife',
+      'Nature',
+      'Sunsets',
+      'Music',
+      'Architecture',
+    ],
+  },
+  rules: {
+    title: 'Rules',
+    none: 'No special rules. Keep to the theme.',
+    expand: 'Read all',
+    collapse: 'Show less',
+  },
+  list: {
+    nearby: 'Nearby',
+    followed: 'Followed',
+    mine: 'Mine',
+    new: 'New',
+    create: 'Start a Layer',
+    explore: 'Explore Layers',
+    searchField: 'Search by name or theme',
+    closeSearch: 'Close search',
+    mostFollowed: 'Most followed',
+    review: 'Review {{value}}',
+    reviewLabel: 'Review {{count}} waiting in {{name}}',
+    locating: 'Finding your location',
+    showingEverywhere: 'Showing popular Layers from everywhere.',
+    turnOnLocation: 'Turn on',
+    empty: {
+      nearby: {
+        title: 'No Layers around here yet',
+        message:
+          'Start the first one for your neighbourhood, or for a thing you love.',
+      },
+      followed: {
+        title: 'You don’t follow any Layers',
+        message: 'Follow one to see its posts here and on your map.',
+      },
+      mine: {
+        title: 'Curate your own Layer',
+        message: 'Gather posts around a theme or an area, and set the rules.',
+      },
+      theme: {
+        title: 'Nothing under {{theme}}',
+        message: 'No Layer in this list has that theme.',
+      },
+    },
+  },
+  invitation: {
+    title: 'Help moderate {{name}}',
+    from: 'Invitation from @{{handle}}',
+    accept: {
+      action: 'Accept',
+      label: 'Accept the invitation to {{name}}',
+      done: 'You now co-moderate {{name}}.',
+    },
+    decline: {
+      action: 'Decline',
+      label: 'Decline the invitation to {{name}}',
+      done: 'You declined to moderate {{name}}.',
+    },
+  },
+  detail: {
+    posts: 'Posts',
+    post: 'Post here',
+    showMap: 'Map view',
+    showList: 'List view',
+    curatedBy: 'Curated by @{{handle}}',
+    moderatorCount_one: '{{count}} moderator',
+    moderatorCount_other: '{{count}} moderators',
+    moderate: 'Moderate',
+    nothingWaiting: 'Nothing is waiting',
+    approval: { auto: 'Open to all', manual: 'Reviewed' },
+    empty: {
+      title: 'No posts yet',
+      thematic: 'Be the first to add one that fits the theme.',
+      regional: 'Be the first to post from inside its area.',
+    },
+  },
+  form: {
+    newTitle: 'New Layer',
+    editTitle: 'Edit Layer',
+    name: 'Name',
+    namePlaceholder: 'Best benches in town',
+    nameMissing: 'Give your Layer a name.',
+    type: 'Type',
+    typeHint: {
+      thematic: 'Gathers posts on one theme, from anywhere.',
+      regional: 'Takes only posts that were made inside its boundary.',
+    },
+    themePlaceholder: 'Pick one or write your own',
+    themeMissing: 'Pick a theme, or write your own.',
+    rulesPlaceholder:
+      'What belongs here, and what doesn’t? People read this before they submit.',
+    approval: 'New posts',
+    manual: {
+      title: 'Review first',
+      description: 'A moderator approves each post',
+    },
+    auto: {
+      title: 'Add automatically',
+      description: 'Posts appear at once, and can be removed',
+    },
+    invalid: 'Check the fields marked in red.',
+    create: 'Create Layer',
+    save: 'Save changes',
+    created: 'Your Layer is ready.',
+    saved: 'Changes saved.',
+  },
+  boundary: {
+    title: 'Boundary',
+    search: 'Find a place',
+    draw: 'Draw on map',
+    edit: 'Edit the boundary',
+    confirm: 'Use this boundary',
+    undo: 'Undo',
+    removeVertex: 'Remove point',
+    vertex: 'Point {{number}}',
+    selectedVertex: 'Point {{number}}, selected',
+    crossingMarker: 'Edges cross here',
+    tooManyVertices: 'A drawn boundary can have up to {{count}} points.',
+    hint: {
+      add_one: 'Tap the map to add one more point',
+      add_other: 'Tap the map to add {{count}} points or more',
+      edit: 'Tap to add a point. Hold one to move it.',
+      loading: 'Getting the outline',
+      region: 'Too detailed to edit. Clear it to draw.',
+    },
+    problem: {
+      tooFewVertices: 'Find a place, or draw at least three points.',
+      crossing: 'Two edges cross. Move a point, or undo.',
+    },
+  },
+  moderation: {
+    pending: 'Pending',
+    approved: 'Approved',
+    team: 'Team',
+    forbidden: {
+      title: 'For moderators only',
+      message: 'You don’t moderate this Layer.',
+    },
+  },
+  queue: {
+    status: '{{count}} waiting, oldest first',
+    waitingCount_one: '{{count}} post waiting',
+    waitingCount_other: '{{count}} posts waiting',
+    submitted: 'Submitted: {{submission}}',
+    select: 'Select',
+    selectAll: 'Select all',
+    selectOldest: 'Oldest {{count}}',
+    selectedCount: '{{count}} selected',
+    selectionLimit: 'You can decide on {{count}} posts at a time.',
+    approved: {
+      action: 'Approve',
+      label: 'Approve: {{title}}',
+      bulk: 'Approve {{count}}',
+    },
+    rejected: {
+      action: 'Reject',
+      label: 'Reject: {{title}}',
+      bulk: 'Reject {{count}}',
+    },
+    rejection: {
+      title_one: 'Reject {{count}} post?',
+      title_other: 'Reject {{count}} posts?',
+      message: 'A rejected post can’t be submitted to this Layer again.',
+    },
+    redacted: {
+      title: 'Not shared with you',
+      message:
+        'You can still decide. If you approve it, only people who can already see it will find it here.',
+    },
+    empty: {
+      title: 'All caught up',
+      manual: 'New submissions will wait here for your decision.',
+      auto: 'This Layer adds posts automatically, so none wait for you.',
+    },
+  },
+  approved: {
+    remove: 'Remove: {{title}}',
+    empty: 'Approved posts are listed here, newest first.',
+    removal: {
+      title: 'Remove this post from {{name}}?',
+      message:
+        'It stays on the map, but can’t be added to this Layer again. Its submitter is told.',
+    },
+  },
+  decision: {
+    approved_one: 'Post approved.',
+    approved_other: '{{count}} posts approved.',
+    rejected_one: 'Post rejected.',
+    rejected_other: '{{count}} posts rejected.',
+    removed_one: 'Post removed from the Layer.',
+    removed_other: '{{count}} posts removed from the Layer.',
+    skipped_one:
+      'One post was already decided by another moderator, or withdrawn.',
+    skipped_other:
+      '{{count}} posts were already decided by another moderator, or withdrawn.',
+  },
+  team: {
+    title: 'Moderators',
+    layerSection: 'This Layer',
+    role: { owner: 'Owner', co: 'Co-moderator', invited: 'Invited' },
+    menu: 'Actions for {{name}}',
+    invite: 'Invite',
+    inviteField: 'Invite a co-moderator',
+    invitePlaceholder: 'Their handle',
+    inviteHint: 'Co-moderators approve, reject and remove posts.',
+    invalidHandle: 'A handle has 3 to 20 letters, digits or underscores.',
+    invited: 'Invitation sent to @{{handle}}.',
+  },
+  actions: {
+    withdraw: {
+      label: 'Withdraw from Layer',
+      title: 'Withdraw from {{name}}?',
+      message:
+        'The post stays on the map, but it can’t be added to this Layer again.',
+      confirm: 'Withdraw',
+      done: 'Withdrawn from {{name}}.',
+    },
+    delete: {
+      label: 'Delete Layer',
+      title: 'Delete {{name}}?',
+      message:
+        'Its posts stay on the map. Its rules, followers and queue are gone for good.',
+      confirm: 'Delete',
+      done: '{{name}} was deleted.',
+    },
+    leave: {
+      label: 'Stop moderating',
+      title: 'Stop moderating {{name}}?',
+      message: 'You’ll need a new invitation to come back.',
+      confirm: 'Leave',
+      done: 'You no longer moderate {{name}}.',
+    },
+    transfer: {
+      label: 'Make owner',
+      title: 'Make {{name}} the owner?',
+      message:
+        'You’ll stay on as a co-moderator. Only they will be able to edit or delete the Layer.',
+      confirm: 'Transfer',
+      done: '{{name}} now owns this Layer.',
+    },
+    removeModerator: {
+      label: 'Remove co-moderator',
+      title: 'Remove {{name}}?',
+      message: 'Their earlier decisions stay as they are.',
+      confirm: 'Remove',
+      done: '{{name}} is no longer a moderator.',
+    },
+    cancelInvitation: {
+      label: 'Withdraw invitation',
+      title: 'Withdraw the invitation to {{name}}?',
+      message: 'You can invite them again later.',
+      confirm: 'Withdraw',
+      done: 'The invitation to {{name}} was withdrawn.',
+    },
   },
 } as const;
 

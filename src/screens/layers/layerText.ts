@@ -10,6 +10,11 @@ export const layerTypeIcons = {
   regional: 'map-outline',
 } as const satisfies Record<LayerSummary['type'], IconName>;
 
+export const approvalModeIcons = {
+  auto: 'flash-outline',
+  manual: 'checkmark-done-outline',
+} as const satisfies Record<LayerSummary['approvalMode'], IconName>;
+
 export function formatPostCount(count: number): string {
   return i18n.t('layers.postCount', { count, value: formatCount(count) });
 }

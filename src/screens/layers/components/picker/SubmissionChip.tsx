@@ -8,8 +8,7 @@ import {
 } from '../../../../api/layersApi';
 import { ActionMenu } from '../../../../components/common/ActionMenu';
 import { Badge } from '../../../../components/common/Badge';
-import { confirmAction } from '../../../../components/common/confirmAction';
-import { showErrorToast, showToast } from '../../../../components/common/toast';
+import { runConfirmedAction } from '../../runConfirmedAction';
 
 /** Opens the Layer. For someone who may withdraw the post, it opens a menu with both. */
 export function SubmissionChip({
@@ -24,21 +23,6 @@ export function SubmissionChip({
   const { layerId, layerName: name, canWithdraw } = submission;
   const isPending = submission.state === 'pending';
   const openLayer = () => navigation.navigate('Layer', { layerId });
-
-  async function confirmWithdrawal() {
-    const isConfirmed = await confirmAction({
-      title: t('layers.withdrawal.title', { name }),
-      message: t('layers.withdrawal.message'),
-      confirmLabel: t('layers.withdrawal.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      withdrawal.mutate(layerId, {
-        onSuccess: () => showToast(t('layers.withdrawal.done', { name })),
-        onError: showErrorToast,
-      });
-    }
-  }
 
   return (
     <>
@@ -60,12 +44,15 @@ export function SubmissionChip({
           },
           {
             icon: 'remove-circle-outline',
-            label: t('layers.withdrawal.action'),
+            label: t('layers.actions.withdraw.label'),
             description: isPending
               ? t('layers.picker.state.pending')
               : undefined,
             isDestructive: true,
-            onPress: () => void confirmWithdrawal(),
+            onPress: () =>
+              void runConfirmedAction('withdraw', name, () =>
+                withdrawal.mutateAsync(layerId),
+              ),
           },
         ]}
       />

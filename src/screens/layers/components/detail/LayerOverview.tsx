@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Layer } from '../../../../api/layersApi';
+import { AppText } from '../../../../components/common/AppText';
+import { Badge } from '../../../../components/common/Badge';
+import { IconTile } from '../../../../components/common/IconTile';
+import { ListRow } from '../../../../components/common/ListRow';
+import { SectionHeader } from '../../../../components/common/SectionHeader';
+import { spacing } from '../../../../styles/tokens';
+import { joinMetadata } from '../../../../utils/text';
+import { createBoundaryDraft } from '../../boundary';
+import {
+  approvalModeIcons,
+  formatFollowerCount,
+  formatPostCount,
+} from '../../layerText';
+import { BoundaryPreview } from '../boundary/BoundaryPreview';
+import { CoverMosaic } from '../CoverMosaic';
+import { InvitationCard } from '../InvitationCard';
+import { LayerFollowButton } from '../LayerFollowButton';
+import { LayerRules } from './LayerRules';
+import { ModeratorsRow } from './ModeratorsRow';
+
+interface LayerOverviewProps {
+  layer: Layer;
+  onShowMap: () => void;
+}
+
+/** Everything above the Layer's posts. */
+export function LayerOverview({ layer, onShowMap }: LayerOverviewProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { boundary, pendingCount } = layer;
+  const boundaryDraft = useMemo(
+    () => boundary && createBoundaryDraft(boundary),
+    [boundary],
+  );
+
+  return (
+    <View style={styles.overview}>
+      {boundaryDraft ? (
+        <BoundaryPreview
+          draft={boundaryDraft}
+          label={t('common.location.map', { name: layer.name })}
+          onPress={onShowMap}
+        />
+      ) : (
+        <CoverMosaic layer={layer} />
+      )}
+      <View>
+        <AppText role="heading" variant="title">
+          {layer.name}
+        </AppText>
+        <View style={styles.row}>
+          <AppText variant="metadata" style={styles.counts}>
+            {joinMetadata(
+              formatPostCount(layer.postCount),
+              formatFollowerCount(layer.followerCount),
+            )}
+          </AppText>
+          <LayerFollowButton layer={layer} />
+        </View>
+      </View>
+      <View style={styles.row}>
+        <Badge tone="action" icon="pricetag-outline" label={layer.theme} />
+        {boundary && (
+          <Badge icon="map-outline" label={t('layers.type.regional')} />
+        )}
+        <Badge
+          icon={approvalModeIcons[layer.approvalMode]}
+          label={t(`layers.detail.approval.${layer.approvalMode}`)}
+        />
+      </View>
+      {layer.isViewerInvited && <InvitationCard layer={layer} />}
+      <LayerRules rules={layer.rules} />
+      <View>
+        <ModeratorsRow layer={layer} />
+        {layer.viewerRole && (
+          <ListRow
+            leading={
+              <IconTile
+                icon="shield-checkmark-outline"
+                tone={pendingCount > 0 ? 'action' : 'neutral'}
+              />
+            }
+            title={t('layers.detail.moderate')}
+            description={
+              pendingCount > 0
+                ? t('layers.queue.waitingCount', { count: pendingCount })
+                : t('layers.detail.nothingWaiting')
+            }
+            onPress={() =>
+              navigation.navigate('LayerModeration', { layerId: layer.id })
+            }
+          />
+        )}
+        <SectionHeader title={t('layers.detail.posts')} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { gap: spacing.md, paddingBottom: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  counts: { flexGrow: 1 },
+});

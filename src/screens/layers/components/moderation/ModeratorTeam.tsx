@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useLayerModerators } from '../../../../api/layerModeratorsApi';
+import type { Layer } from '../../../../api/layersApi';
+import { ListRow } from '../../../../components/common/ListRow';
+import { QueryState } from '../../../../components/common/QueryState';
+import { SectionHeader } from '../../../../components/common/SectionHeader';
+import { RowsSkeleton } from '../../../../components/common/Skeleton';
+import { spacing } from '../../../../styles/tokens';
+import { useLayerActions } from '../../hooks/useLayerActions';
+import { InviteField } from './InviteField';
+import { ModeratorRow } from './ModeratorRow';
+
+export function ModeratorTeam({ layer }: { layer: Layer }) {
+  const { t } = useTranslation();
+  const moderatorsQuery = useLayerModerators(layer.id);
+  const actions = useLayerActions(layer);
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      {layer.viewerRole === 'owner' && <InviteField layerId={layer.id} />}
+      <View>
+        <SectionHeader title={t('layers.team.title')} />
+        <QueryState
+          query={moderatorsQuery}
+          skeleton={<RowsSkeleton rowCount={2} />}
+        >
+          {moderators =>
+            moderators.map(moderator => (
+              <ModeratorRow
+                key={moderator.user.id}
+                layer={layer}
+                moderator={moderator}
+              />
+            ))
+          }
+        </QueryState>
+      </View>
+      <View>
+        <SectionHeader title={t('layers.team.layerSection')} />
+        {actions.map(({ label, ...action }) => (
+          <ListRow
+            key={label}
+            {...action}
+            title={label}
+            hasChevron={!action.isDestructive}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, padding: spacing.screen, paddingTop: spacing.sm },
+});
