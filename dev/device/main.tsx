@@ -9,6 +9,7 @@ import { observeDeviceState } from './deviceStore';
 import { fetchPreviewConfig } from './previewClient';
 import { simulateClipping } from './simulateClipping';
 import { simulateNetwork } from './simulateNetwork';
+import { simulateTouchSlop } from './simulateTouchSlop';
 
 // Phones have their fonts before the first layout, and measurements depend on that.
 const fontLoads = [...document.fonts].map(font => font.load());
@@ -17,6 +18,7 @@ await Promise.all(fontLoads);
 
 simulateClipping();
 simulateNetwork();
+simulateTouchSlop();
 observeDeviceState(({ textScale }) => {
   document.documentElement.style.setProperty('--text-scale', String(textScale));
 });

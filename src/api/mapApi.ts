@@ -29,25 +29,24 @@ export const mapKeys = {
   ) => ['map', resource, query, clusterKey] as const,
 };
 
-/** A view refreshes as soon as it is enabled again, and periodically while it stays so. */
-function buildViewOptions(enabled: boolean) {
+/** A view refreshes as soon as it is enabled again, and periodically while it `isPolling`. */
+function buildViewOptions(enabled: boolean, isPolling: boolean) {
   return {
     enabled,
     staleTime: 0,
     gcTime: VIEW_GC_TIME_MS,
-    refetchInterval: MAP_REFRESH_INTERVAL_MS,
+    refetchInterval: isPolling ? MAP_REFRESH_INTERVAL_MS : undefined,
   };
 }
 
 /** A new `query` aborts the request of the previous one, whose pins stay until the response. */
 export function useMapContent(query: MapQuery | null, enabled: boolean) {
   return useQuery({
-    ...buildViewOptions(enabled),
+    ...buildViewOptions(enabled && query !== null, true),
     queryKey: mapKeys.content(query),
     queryFn: query
       ? ({ signal }) => api.get('/map', { query, signal })
       : skipToken,
-    enabled: enabled && query !== null,
     placeholderData: keepPreviousData,
   });
 }
@@ -56,15 +55,17 @@ interface MapListOptions {
   enabled: boolean;
   /** Lists one pin instead of the whole view. */
   clusterKey?: string;
+  /** Leave it off while the user scrolls the list, whose rows would move. */
+  isPolling?: boolean;
 }
 
 function buildListOptions(
   resource: 'posts' | 'events',
   query: MapQuery | null,
-  { enabled, clusterKey }: MapListOptions,
+  { enabled, clusterKey, isPolling = false }: MapListOptions,
 ) {
   return {
-    ...buildViewOptions(enabled && query !== null),
+    ...buildViewOptions(enabled && query !== null, isPolling),
     queryKey: mapKeys.list(resource, query, clusterKey),
     keepsPreviousItems: clusterKey === undefined,
   };

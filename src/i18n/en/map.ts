@@ -19,8 +19,6 @@ export const map = {
     title: 'Show Layers',
     all: 'All Layers I follow',
     allDescription: 'Includes the ones you follow later',
-    postCount_one: '{{count, number}} post',
-    postCount_other: '{{count, number}} posts',
     emptyTitle: 'You don’t follow any Layers yet',
     emptyMessage: 'Follow a Layer to see only its posts on the map.',
     browse: 'Browse Layers',
@@ -100,8 +98,9 @@ export const map = {
       action: 'Clear filters',
     },
     beyondLocal: {
-      title: 'You’ve left your local area',
-      message: 'Explore here to move it, or see pins from everywhere.',
+      title: 'This is outside your local area',
+      message:
+        'Tap Explore here to look around this spot, or see pins from everywhere.',
       action: 'Switch to Global',
     },
   },
@@ -148,7 +147,7 @@ export const map = {
     cappedPostCount: '{{count, number}}+ posts',
     emptyTitle: 'No posts here yet',
     emptyMessage:
-      'Follow this place, and its first posts will appear on your map under Following.',
+      'Photos, voice notes and videos made here will appear on this page.',
   },
 } as const;
 

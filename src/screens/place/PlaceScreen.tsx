@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { isNotFoundError } from '../../api/ApiError';
 import { usePlace, usePlacePosts } from '../../api/placesApi';
 import { EmptyState } from '../../components/common/EmptyState';
 import { IconButton } from '../../components/common/IconButton';
-import { QueryState } from '../../components/common/QueryState';
+import {
+  getAvailableData,
+  QueryState,
+} from '../../components/common/QueryState';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { buildPlaceTarget } from '../../components/place/placeTarget';
@@ -21,7 +23,7 @@ export function PlaceScreen({ route }: RootScreenProps<'Place'>) {
   const showOnMap = useShowOnMap();
   const placeQuery = usePlace(route.params.placeId);
   const postsQuery = usePlacePosts(route.params.placeId);
-  const place = isNotFoundError(placeQuery.error) ? undefined : placeQuery.data;
+  const place = getAvailableData(placeQuery);
 
   return (
     <Screen

@@ -29,14 +29,18 @@ export function EmptyViewState({ emptyView, state }: EmptyViewStateProps) {
   function runAction() {
     switch (emptyView.reason) {
       case 'unexplored':
-        return openCreate();
+        openCreate();
+        break;
       case 'quiet':
-        return state.camera.showBounds(emptyView.nearbyBounds);
+        state.camera.showBounds(emptyView.nearbyBounds);
+        break;
       case 'filtered':
       case 'filteredOffline':
-        return state.setFilters(NO_FILTERS);
+        state.setFilters(NO_FILTERS);
+        break;
       case 'beyondLocal':
-        return state.navigation.changeScope('global');
+        state.navigation.changeScope('global');
+        break;
     }
   }
 

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { api } from '../../../api/client';
-import { usePagedQuery } from '../../../api/usePagedQuery';
+import { useLayers } from '../../../api/layersApi';
 import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { OptionRow } from '../../../components/common/OptionRow';
@@ -12,8 +11,9 @@ import {
   Sheet,
   type SheetControlProps,
 } from '../../../components/common/Sheet';
-import { PostThumbnail } from '../../../components/post/PostThumbnail';
-import { sizes, spacing } from '../../../styles/tokens';
+import { spacing } from '../../../styles/tokens';
+import { formatCount } from '../../../utils/formatCount';
+import { LayerThumbnail } from '../../layers/components/LayerThumbnail';
 import { hasLayerFilter, type LayerFilter } from '../chipFilters';
 
 interface LayerFilterSheetProps extends SheetControlProps {
@@ -58,11 +58,7 @@ export function LayerFilterSheet(props: LayerFilterSheetProps) {
 function LayerOptions({ value, onChange, onClose }: LayerFilterSheetProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const layersQuery = usePagedQuery({
-    queryKey: ['layers', 'mapFilter'],
-    fetchPage: ({ cursor, signal }) =>
-      api.get('/layers', { query: { list: 'followed', cursor }, signal }),
-  });
+  const layersQuery = useLayers({ list: 'followed' });
   const chosenIds = value === 'followed' ? [] : value;
 
   function toggleLayer(layerId: string) {
@@ -95,24 +91,18 @@ function LayerOptions({ value, onChange, onClose }: LayerFilterSheetProps) {
           />
         )
       }
-      renderItem={({ id, name, postCount, covers: [cover] }) => (
+      renderItem={layer => (
         <OptionRow
           role="checkbox"
-          icon="layers-outline"
-          leading={
-            cover && (
-              <PostThumbnail
-                post={{ kind: 'photo', ...cover }}
-                hasMarks={false}
-                style={styles.cover}
-              />
-            )
-          }
-          title={name}
-          description={t('map.layerFilter.postCount', { count: postCount })}
+          leading={<LayerThumbnail layer={layer} />}
+          title={layer.name}
+          description={t('layers.postCount', {
+            count: layer.postCount,
+            value: formatCount(layer.postCount),
+          })}
           numberOfLines={1}
-          isSelected={chosenIds.includes(id)}
-          onPress={() => toggleLayer(id)}
+          isSelected={chosenIds.includes(layer.id)}
+          onPress={() => toggleLayer(layer.id)}
         />
       )}
       emptyState={
@@ -130,5 +120,4 @@ function LayerOptions({ value, onChange, onClose }: LayerFilterSheetProps) {
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', gap: spacing.sm },
   button: { flex: 1 },
-  cover: { width: sizes.iconTile, height: sizes.iconTile },
 });

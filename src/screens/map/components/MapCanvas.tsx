@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { isNotFoundError } from '../../../api/ApiError';
 import type { MapPin } from '../../../api/mapApi';
 import { usePost } from '../../../api/postsApi';
+import { getAvailableData } from '../../../components/common/QueryState';
 import { DiscMarker } from '../../../components/map/DiscMarker';
 import { removeOverlappingPins } from '../../../components/map/mapGeometry';
 import { getCoverId, MapPins } from '../../../components/map/MapPins';
@@ -100,8 +100,8 @@ function PlaceMarker({ place, pins, zoom }: PlaceMarkerProps) {
 function SelectedPostMarker({ postId }: { postId: string }) {
   const { t } = useTranslation();
   const openPost = useOpenPost();
-  const { data: post, error } = usePost(postId);
-  if (!post || isNotFoundError(error)) {
+  const post = getAvailableData(usePost(postId));
+  if (!post) {
     return null;
   }
   return (

@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { isNotFoundError } from '../../../api/ApiError';
 import { useEvent, type EventDetails } from '../../../api/eventsApi';
 import { usePost, useSaveToggle } from '../../../api/postsApi';
 import type { Post } from '../../../api/types';
 import { AppText } from '../../../components/common/AppText';
 import { Badge } from '../../../components/common/Badge';
 import { IconButton } from '../../../components/common/IconButton';
+import { getAvailableData } from '../../../components/common/QueryState';
 import { Spinner } from '../../../components/common/Spinner';
 import { Touchable } from '../../../components/common/Touchable';
 import { PostMetadata } from '../../../components/post/PostMetadata';
@@ -58,20 +58,14 @@ export function SelectionCard({ selection, onClose }: SelectionCardProps) {
 
 function SelectedPost({ postId }: { postId: string }) {
   const query = usePost(postId);
-  return query.data && !isNotFoundError(query.error) ? (
-    <PostCard post={query.data} />
-  ) : (
-    <CardStatus query={query} />
-  );
+  const post = getAvailableData(query);
+  return post ? <PostCard post={post} /> : <CardStatus query={query} />;
 }
 
 function SelectedEvent({ eventId }: { eventId: string }) {
   const query = useEvent(eventId);
-  return query.data && !isNotFoundError(query.error) ? (
-    <EventCard event={query.data} />
-  ) : (
-    <CardStatus query={query} />
-  );
+  const event = getAvailableData(query);
+  return event ? <EventCard event={event} /> : <CardStatus query={query} />;
 }
 
 function CardStatus({ query }: { query: UseQueryResult }) {

@@ -35,12 +35,13 @@ export function useMapScreen() {
 
   const { viewport } = camera;
   const isFiltered = hasFilters(filters);
+  const isListOpen = detent === 'list';
   const query = viewport && {
     ...buildViewportQuery(viewport),
     ...buildScopeQuery(area.localCenter),
     ...buildMapFilters(filters, getServerTimeMs()),
   };
-  const view = useViewContent(viewport, query, isFiltered);
+  const view = useViewContent(viewport, query, { isFiltered, isListOpen });
   const emptyView = useEmptyView({
     view,
     center: area.localCenter ?? viewport?.center,
@@ -68,10 +69,7 @@ export function useMapScreen() {
     }
   }
 
-  useBackAction(
-    selection !== null || (detent === 'list' && !emptyView),
-    showCards,
-  );
+  useBackAction(selection !== null || (isListOpen && !emptyView), showCards);
   useMapTarget(viewport !== null, target => {
     showCards();
     pinPress.closeCluster();

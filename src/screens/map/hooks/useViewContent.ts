@@ -36,15 +36,19 @@ function getDisplayedData<Data>(query: ViewQuery<Data>) {
 export function useViewContent(
   viewport: MapViewport | null,
   query: MapQuery | null,
-  isFiltered: boolean,
+  { isFiltered, isListOpen }: { isFiltered: boolean; isListOpen: boolean },
 ) {
   const isActive = useIsScreenActive();
   const [cache, updateCache] = useMapCache();
   const contentQuery = useMapContent(query, isActive);
   const content = getDisplayedData(contentQuery);
   const hasEvents = content !== undefined && content.eventCount > 0;
-  const postsQuery = useMapPosts(query, { enabled: isActive });
-  const eventsQuery = useMapEvents(query, { enabled: isActive && hasEvents });
+  const isPolling = !isListOpen;
+  const postsQuery = useMapPosts(query, { enabled: isActive, isPolling });
+  const eventsQuery = useMapEvents(query, {
+    enabled: isActive && hasEvents,
+    isPolling,
+  });
 
   const pins = getCurrentData(contentQuery)?.pins;
   const posts = getCurrentData(postsQuery);

@@ -83,8 +83,10 @@ export function DraggableSheet({
     <Animated.View style={[styles.sheet, sheetStyle]}>
       <Animated.View
         aria-hidden={isListOpen}
-        pointerEvents={isListOpen ? 'none' : 'box-none'}
-        style={fadeOutStyle}
+        style={[
+          isListOpen ? styles.hiddenAccessory : styles.accessory,
+          fadeOutStyle,
+        ]}
       >
         {accessory}
       </Animated.View>
@@ -121,6 +123,8 @@ const useStyles = createThemedStyles(({ colors, radius, shadow }) => ({
     bottom: 0,
     pointerEvents: 'box-none',
   },
+  accessory: { pointerEvents: 'box-none' },
+  hiddenAccessory: { pointerEvents: 'none' },
   panel: {
     ...shadow,
     borderTopLeftRadius: radius.sheet,

@@ -5,21 +5,18 @@ export type StripItem = Post | MapEvent;
 
 export const MAX_STRIP_ITEM_COUNT = 10;
 
-/** Keeps a city full of events from pushing every photo out of sight. */
-const MAX_LEADING_EVENT_COUNT = 1;
+const LEADING_POST_COUNT = 2;
 
-/** What is happening now comes first: live streams, an ongoing event, posts, then the other events. */
+/** Posts keep their rank, live streams first. One ongoing event joins them near the start, and other events follow. */
 export function orderStripItems(
   posts: Post[],
   events: MapEvent[],
 ): StripItem[] {
-  const leadingEvents = events
-    .filter(event => event.state === 'ongoing')
-    .slice(0, MAX_LEADING_EVENT_COUNT);
+  const ongoingEvent = events.find(event => event.state === 'ongoing');
   return [
-    ...posts.filter(post => post.isLive),
-    ...leadingEvents,
-    ...posts.filter(post => !post.isLive),
-    ...events.filter(event => !leadingEvents.includes(event)),
+    ...posts.slice(0, LEADING_POST_COUNT),
+    ...(ongoingEvent ? [ongoingEvent] : []),
+    ...posts.slice(LEADING_POST_COUNT),
+    ...events.filter(event => event !== ongoingEvent),
   ];
 }
