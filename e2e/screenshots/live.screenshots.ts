@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createAccount, signInAsTestLogin } from '../support/api';
+import { openCreate } from '../support/create';
 import {
   countPlayedFrames,
   endStream,
@@ -66,8 +67,7 @@ test('broadcaster', async ({ openDevice }) => {
   const account = await createAccount();
   const device = await openDevice({ account, photoName: 'kite.jpg' });
   const { page } = device;
-  await page.getByRole('button', { name: 'Create' }).click();
-  await page.getByRole('tab', { name: 'Live' }).click();
+  await openCreate(page, 'Live');
   await goLive(page, 'The big one is finally up');
   await sendChatMessage(page, 'Ninety metres of line and climbing');
   await captureScreen(page, 'live/broadcaster');

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { renderVideo } from '../../dev/preview-server/fakeCaptures.mjs';
 import type { Coordinate } from '../../src/utils/geoTypes';
 import type { Account } from './api';
+import { enterCaption } from './create';
 
 const SEGMENT_DURATION_SEC = 2;
 
@@ -14,6 +14,13 @@ export interface TestStream {
   link: string;
   /** Uploads the next segments, without waiting for real time. */
   uploadSegments: (count: number) => Promise<void>;
+}
+
+/** Takes a recording from the preview's fake camera. */
+async function fetchSegment(sequenceNumber: number): Promise<Blob> {
+  const range = `startSec=${sequenceNumber * SEGMENT_DURATION_SEC}&durationSec=${SEGMENT_DURATION_SEC}`;
+  const path = `/preview/videos/paint-brushes.jpg?${range}`;
+  return (await fetch(new URL(path, process.env.E2E_PREVIEW_URL))).blob();
 }
 
 /** Starts a public stream at `location`. Other `fields` go into the body of `POST /live`. */
@@ -33,15 +40,11 @@ export async function startStream(
 
   async function uploadSegments(count: number): Promise<void> {
     for (let index = 0; index < count; index++) {
-      const file = await renderVideo({
-        photoName: 'paint-brushes.jpg',
-        startSec: sequenceNumber * SEGMENT_DURATION_SEC,
-        durationSec: SEGMENT_DURATION_SEC,
-      });
+      const file = await fetchSegment(sequenceNumber);
       const form = new FormData();
       form.append('sequenceNumber', String(sequenceNumber++));
       form.append('segmentIntervalMs', String(SEGMENT_DURATION_SEC * 1000));
-      form.append('file', new Blob([new Uint8Array(file)]), 'segment.mp4');
+      form.append('file', file, 'segment.mp4');
       await host.api.post(`/live/${id}/segments`, form);
     }
   }
@@ -66,7 +69,7 @@ export async function sendChatMessage(page: Page, text: string): Promise<void> {
 
 /** Goes live from the Create screen's Live tab, and waits for the first segment. */
 export async function goLive(page: Page, caption: string): Promise<void> {
-  await page.getByRole('textbox', { name: /Caption/ }).fill(caption);
+  await enterCaption(page, caption);
   await page.getByRole('button', { name: 'Go live' }).click();
   await page.getByRole('img', { name: /\d viewer/ }).waitFor();
 }
