@@ -1,13 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { createAccount, postPhoto } from './support/api';
+import { dropPin, getButton } from './support/create';
 import type { Device } from './support/Device';
 import { createEvent, joinEvent } from './support/events';
 import { expect, test } from './support/fixtures';
 import { offsetLocation } from './support/testLocations';
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 async function confirmDialog(page: Page, name: string) {
   await page
@@ -88,7 +86,7 @@ test('a private event opens only through its current invite link', async ({
   await expect(getButton(guest.page, '2 going')).toBeVisible();
 });
 
-test('an organizer creates an event, and a neighbour finds and joins it', async ({
+test('an organizer creates an event, and a neighbour joins it and posts there', async ({
   account,
   location,
   openDevice,
@@ -115,7 +113,14 @@ test('an organizer creates an event, and a neighbour finds and joins it', async 
   await expect(getButton(neighbour.page, 'Go live')).toBeDisabled();
 
   await neighbour.updateState({ position: location });
-  await expect(getButton(neighbour.page, 'Go live')).toBeEnabled();
+  await getButton(neighbour.page, 'Post to this event').click();
+  await getButton(neighbour.page, 'Take a photo').click();
+  await expect(getButton(neighbour.page, 'Retake')).toBeEnabled();
+  await dropPin(neighbour.page);
+  await expect(getButton(neighbour.page, 'Sketch club')).toBeVisible();
+  await getButton(neighbour.page, 'Back').click();
+  await expect(getButton(neighbour.page, 'Directions')).toBeVisible();
+  await expect(getButton(neighbour.page, /^Photo by/)).toBeVisible();
 });
 
 test('a July event in Berlin, created in Los Angeles, starts at 20:00 CEST', async ({
