@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { PHONE_SIZES } from '../../dev/device/phoneSizes';
 import { createAccount, postPhoto } from '../support/api';
 import {
   answerDialog,
@@ -33,6 +34,11 @@ test('own profile', async ({ account, openDevice }) => {
     page.getByRole('button', { name: / pin| here/ }).first(),
   ).toBeVisible();
   await captureScreen(page, 'profile/map');
+  await page.setViewportSize(PHONE_SIZES.small);
+  await selectTab(page, 'Posts');
+  await selectTab(page, 'Map');
+  await expect(page.getByTestId('map').last()).toBeInViewport({ ratio: 0.9 });
+  await page.setViewportSize(PHONE_SIZES.standard);
 
   await page.getByRole('button', { name: /^Followers/ }).click();
   await expect(

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
-import { mockApi, mockApiError } from '../../../test/mockApi';
+import { mockApi, mockApiError, mockPendingApi } from '../../../test/mockApi';
 import { renderComponent } from '../../../test/render';
 import { ReportSheet } from './ReportSheet';
 
@@ -62,4 +62,15 @@ test('a failed report keeps its note', async () => {
 
   await screen.findByRole('alert');
   expect(getNoteField()).toHaveDisplayValue('Keeps naming my street');
+});
+
+test('the sheet stays open until the server has answered', async () => {
+  mockPendingApi('post', '/reports');
+  const user = await fillReport('');
+  await user.press(getSendButton());
+  await screen.findByRole('button', { name: 'Send report', busy: true });
+
+  await user.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(getSendButton()).toBeOnTheScreen();
 });

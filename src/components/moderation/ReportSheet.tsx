@@ -42,6 +42,13 @@ function ReportForm({ targetType, targetId, ...sheetProps }: ReportSheetProps) {
     }
   }
 
+  /** Stays open during the request, so that a failure cannot go unseen. */
+  function closeSheet() {
+    if (!report.isPending) {
+      sheetProps.onClose();
+    }
+  }
+
   function finishReport() {
     if (report.isSuccess) {
       showToast(t('moderation.report.sent'));
@@ -55,6 +62,7 @@ function ReportForm({ targetType, targetId, ...sheetProps }: ReportSheetProps) {
     <Sheet
       {...sheetProps}
       title={t(`moderation.report.title.${targetType}`)}
+      onClose={closeSheet}
       onHidden={finishReport}
       footer={
         <>

@@ -23,7 +23,7 @@ export const moderation = {
     },
     unsafe: {
       title: 'Unsafe',
-      description: 'Puts someone or their home at risk',
+      description: 'Puts a person or a home at risk',
     },
     other: { title: 'Other', description: 'Something else that’s not right' },
   },

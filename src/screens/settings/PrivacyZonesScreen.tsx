@@ -44,7 +44,6 @@ export function PrivacyZonesScreen({
     return (
       <>
         <ZonesMap zones={zones} />
-        <AppText color="textMuted">{t('settings.zones.intro')}</AppText>
         <View>
           {zones.map(({ id, name, radiusM }) => (
             <ListRow
@@ -60,6 +59,7 @@ export function PrivacyZonesScreen({
             />
           ))}
         </View>
+        <AppText color="textMuted">{t('settings.zones.intro')}</AppText>
       </>
     );
   }

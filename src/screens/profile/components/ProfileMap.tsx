@@ -20,16 +20,17 @@ const CONTROL_PADDING = {
 interface ProfileMapProps {
   user: UserSummary;
   height: number;
+  onLayout: () => void;
 }
 
-export function ProfileMap({ user, height }: ProfileMapProps) {
+export function ProfileMap({ user, height, onLayout }: ProfileMapProps) {
   const { t } = useTranslation();
   const isOwn = useCurrentUser().id === user.id;
   const [source, setSource] = useState<(typeof SOURCES)[number]>('posts');
   const isSavedList = source === 'saved';
 
   return (
-    <View>
+    <View onLayout={onLayout}>
       <PostsMap
         key={source}
         filters={isSavedList ? { saved: true } : { authorId: user.id }}

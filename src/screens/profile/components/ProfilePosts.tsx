@@ -37,6 +37,15 @@ export function ProfilePosts({ user, onRefresh, children }: ProfilePostsProps) {
   const listRef = useRef<FlashListRef<Post>>(null);
   useScrollToTop(listRef);
   const freeHeight = listHeight - headerHeight - spacing.xl;
+  const mapHeight = Math.max(MIN_MAP_HEIGHT, freeHeight);
+
+  /** On a small phone the map starts below the fold, and dragging it pans instead of scrolling. */
+  function revealMap() {
+    listRef.current?.scrollToOffset({
+      offset: mapHeight - freeHeight,
+      animated: true,
+    });
+  }
 
   return (
     <View
@@ -70,10 +79,7 @@ export function ProfilePosts({ user, onRefresh, children }: ProfilePostsProps) {
         emptyState={<NoPosts user={user} isSavedList={tab === 'saved'} />}
         replacement={
           tab === 'map' ? (
-            <ProfileMap
-              user={user}
-              height={Math.max(MIN_MAP_HEIGHT, freeHeight)}
-            />
+            <ProfileMap user={user} height={mapHeight} onLayout={revealMap} />
           ) : undefined
         }
       />

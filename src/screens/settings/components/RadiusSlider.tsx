@@ -29,7 +29,10 @@ export function RadiusSlider({ radiusM, onChange }: RadiusSliderProps) {
   const radiusText = formatDistance(radiusM, usesMetricSystem);
 
   function selectStep(stepIndex: number) {
-    onChange(RADIUS_STEPS_M[Math.round(stepIndex)] ?? radiusM);
+    const stepM = RADIUS_STEPS_M[Math.round(stepIndex)];
+    if (stepM !== undefined && stepM !== radiusM) {
+      onChange(stepM);
+    }
   }
 
   return (
