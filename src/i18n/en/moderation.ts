@@ -48,7 +48,6 @@ export const moderation = {
     reportCount_one: '{{count}} report',
     reportCount_other: '{{count}} reports',
     hidden: 'Hidden until reviewed',
-    photo: 'Reported photo',
     watchLive: 'Watch live',
     bio: 'Bio',
     noBio: 'No bio',

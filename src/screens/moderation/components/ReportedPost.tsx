@@ -4,17 +4,34 @@ import { StyleSheet, View } from 'react-native';
 import type { Post } from '../../../api/types';
 import { AppText } from '../../../components/common/AppText';
 import { Badge } from '../../../components/common/Badge';
+import { Button } from '../../../components/common/Button';
 import { visibilityIcons } from '../../../components/common/VisibilitySheet';
+import { ReviewMedia } from '../../../components/post/ReviewMedia';
+import { useOpenPost } from '../../../components/post/useOpenPost';
 import { spacing } from '../../../styles/tokens';
 import { PickButton } from './PickButton';
-import { ReportedMedia } from './ReportedMedia';
 
+/** The media plays in the card, because a hidden post has no Post screen. */
 export function ReportedPost({ post }: { post: Post }) {
   const { t } = useTranslation();
-  const { caption, placeName, visibility } = post;
+  const openPost = useOpenPost();
+  const { caption, placeName, visibility, width, height } = post;
+  const aspectRatio = width && height ? Math.max(1, width / height) : 1;
   return (
     <View style={styles.post}>
-      <ReportedMedia post={post} />
+      <ReviewMedia
+        post={post}
+        style={post.kind !== 'voice' && { aspectRatio }}
+      />
+      {post.isLive && (
+        <Button
+          variant="soft"
+          size="medium"
+          icon="radio-outline"
+          label={t('moderation.queue.watchLive')}
+          onPress={() => openPost(post)}
+        />
+      )}
       {caption !== '' && <AppText>{caption}</AppText>}
       <View style={styles.details}>
         <View style={styles.badges}>
