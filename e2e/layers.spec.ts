@@ -89,7 +89,7 @@ test('acceptance 5: a submission to a manual Layer is pending for the co-moderat
   await chooseLayer(submitter.page, layer.name);
   await getButton(submitter.page, 'Submit for approval').click();
   await expect(
-    getButton(submitter.page, `${layer.name} · Pending`),
+    getButton(submitter.page, `Pending · ${layer.name}`),
   ).toBeVisible();
 
   const { page } = await openDevice({ account: coModerator });

@@ -82,8 +82,8 @@ test('Layer details and picker', async ({ openDevice }) => {
   await pressButton(page, 'Close');
   await pressButton(page, /Worth every step/);
   await pressButton(page, 'Add to Layer');
-  await pressRadio(page, 'Buena Vista Park');
   await captureScreen(page, 'layers/picker');
+  await pressRadio(page, 'Buena Vista Park');
   await pressButton(page, 'Add post');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'layers/picker-outside');
@@ -100,6 +100,7 @@ test('Layer form and boundary editor', async ({ account, openDevice }) => {
   await page.getByRole('textbox', { name: 'Name' }).fill('Upper Haight');
   await pressRadio(page, 'History');
   await pressButton(page, 'Draw on map');
+  await expect(page.getByRole('alert')).toBeHidden({ timeout: 10_000 });
   await captureScreen(page, 'layers/boundary-empty');
   await tapMap(page, [-100, -80], [90, -110], [110, 70], [-70, 110], [0, -150]);
   await captureScreen(page, 'layers/boundary-crossing');
@@ -164,8 +165,9 @@ test('new Layer with long text', async ({ openDevice }) => {
   await expect(page.getByRole('button', { name: 'Select' })).toBeVisible();
   await captureScreen(page, 'layers/queue-large-text');
   await device.launchApp(`hereabouts://p/${post.id}`);
-  await expect(page.getByRole('button', { name: /Pending$/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Pending/ })).toBeVisible();
   await captureScreen(page, 'layers/post-pending-large-text');
+  await device.updateState({ textScale: 1 });
   await account.api.delete(`/layers/${layer.id}`);
   await device.launchApp(layer.link);
   await waitForHeading(page, 'This isn’t available');

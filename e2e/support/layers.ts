@@ -45,7 +45,7 @@ export async function tapMap(
 ): Promise<void> {
   const map = page.getByTestId('map').filter({ visible: true });
   const vertices = page.getByRole('button', { name: /^Point \d/ });
-  await map.and(page.locator('[aria-busy="false"]')).waitFor();
+  await map.locator('.map-container:not([aria-busy="true"])').waitFor();
   const { width = 0, height = 0 } = (await map.boundingBox()) ?? {};
   for (const [x, y] of offsets) {
     const vertexCount = await vertices.count();

@@ -37,7 +37,7 @@ export const layers = {
     submit: 'Submit for approval',
     added: 'Added to {{name}}.',
     submitted: 'Sent to the moderators of {{name}}.',
-    pendingChip: '{{name}} · Pending',
+    pendingChip: 'Pending · {{name}}',
     restricted: 'A Layer doesn’t change who can see this post.',
   },
   theme: {
@@ -99,8 +99,7 @@ export const layers = {
     },
   },
   invitation: {
-    title: 'Help moderate {{name}}',
-    from: 'Invitation from @{{handle}}',
+    from: '@{{handle}} invited you to co-moderate',
     accept: {
       action: 'Accept',
       label: 'Accept the invitation to {{name}}',
@@ -196,7 +195,8 @@ export const layers = {
     status: '{{count}} waiting, oldest first',
     waitingCount_one: '{{count}} post waiting',
     waitingCount_other: '{{count}} posts waiting',
-    submitted: 'Submitted: {{submission}}',
+    submitted: 'Submitted by {{submission}}',
+    unknownSubmitter: 'Someone',
     select: 'Select',
     selectAll: 'Select all',
     selectOldest: 'Oldest {{count}}',

@@ -85,12 +85,35 @@ it('makes one small ring editable, without its closing vertex', () => {
   ).toEqual(buildOutline([0, 0], [0, 1], [1, 1]));
 });
 
+it('finds no crossing at a repeated position', () => {
+  const ring = [
+    [0, 0],
+    [1, 0],
+    [1, 0],
+    [1, 1],
+    [0, 1],
+    [0, 0],
+  ];
+  const draft = createBoundaryDraft({
+    type: 'MultiPolygon',
+    coordinates: [[ring]],
+  });
+  expect(findBoundaryProblem(draft)).toBeNull();
+});
+
 it.each([
   ['several parts', [[triangleRing], [triangleRing]]],
   ['a hole', [[triangleRing, triangleRing]]],
   [
     'too many vertices',
-    [[Array.from({ length: MAX_EDITABLE_VERTEX_COUNT + 2 }, () => [0, 0])]],
+    [
+      [
+        Array.from({ length: MAX_EDITABLE_VERTEX_COUNT + 2 }, (_, index) => [
+          index,
+          0,
+        ]),
+      ],
+    ],
   ],
 ])('keeps a boundary with %s read-only', (_, coordinates) => {
   expect(createBoundaryDraft({ type: 'MultiPolygon', coordinates }).type).toBe(

@@ -44,7 +44,11 @@ export function convertBboxToBounds(bbox: number[] | null): BoundingBox | null {
 
 export function createBoundaryDraft(boundary: Boundary): BoundaryDraft {
   const [ring = [], ...otherRings] = boundary.coordinates.flat();
-  const vertices = ring.slice(0, -1).map(convertToCoordinate);
+  // A repeated position would count as a crossing.
+  const vertices = ring
+    .slice(0, -1)
+    .filter((position, index) => String(position) !== String(ring[index + 1]))
+    .map(convertToCoordinate);
   return otherRings.length === 0 && vertices.length <= MAX_EDITABLE_VERTEX_COUNT
     ? { type: 'outline', vertices, selectedIndex: vertices.length - 1 }
     : { type: 'region', boundary };

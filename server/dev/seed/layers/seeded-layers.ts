@@ -56,11 +56,15 @@ export const SEEDED_LAYERS: SeededLayer[] = [
       'farafield',
       'newsdesk',
     ],
-    approvedPosts: listPostsByPhoto(
-      'summit-sunset',
-      'lake-at-dusk',
-      'rowing-boats',
-    ),
+    approvedPosts: [
+      'Worth every step',
+      'Five minutes before sunrise',
+      'Boats are in for the night',
+      'The quiet alternative',
+      'Dusk has lasted',
+      'Last boat back',
+      'Everyone in the city climbs',
+    ].map(getPostByCaption),
   },
   {
     owner: 'earlybird',

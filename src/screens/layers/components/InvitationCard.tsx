@@ -46,7 +46,7 @@ export function InvitationCard({ layer, onPress, style }: InvitationCardProps) {
     <Card variant="outline" style={[styles.card, style]}>
       <ListRow
         leading={<LayerThumbnail layer={layer} />}
-        title={t('layers.invitation.title', { name })}
+        title={name}
         description={t('layers.invitation.from', {
           handle: layer.owner.handle,
         })}

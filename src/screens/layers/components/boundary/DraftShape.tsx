@@ -1,6 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
-import { DotMarker } from '../../../../components/map/DotMarker';
 import { usePlatform } from '../../../../platform/PlatformContext';
 import { useTheme } from '../../../../styles/theme';
 import {
@@ -8,11 +5,11 @@ import {
   MIN_VERTEX_COUNT,
   type BoundaryDraft,
 } from '../../boundary';
+import { CrossingMarker } from './CrossingMarker';
 import { BOUNDARY_STROKE_WIDTH, RegionShape } from './RegionShape';
 
 /** Draws a draft in any state: a line until it encloses an area, and in red with its crossings marked. */
 export function DraftShape({ draft }: { draft: BoundaryDraft }) {
-  const { t } = useTranslation();
   const { MapPolygon, MapPolyline } = usePlatform();
   const { colors } = useTheme();
   if (draft.type === 'region') {
@@ -38,12 +35,7 @@ export function DraftShape({ draft }: { draft: BoundaryDraft }) {
         fillColor={colors.boundaryArea}
       />
       {crossings.map((crossing, index) => (
-        <DotMarker
-          key={index}
-          {...crossing}
-          color="danger"
-          label={t('layers.boundary.crossingMarker')}
-        />
+        <CrossingMarker key={index} coordinate={crossing} />
       ))}
     </>
   );

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,8 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import type { Layer } from '../../../../api/layersApi';
 import { AppText } from '../../../../components/common/AppText';
 import { Badge } from '../../../../components/common/Badge';
-import { IconTile } from '../../../../components/common/IconTile';
-import { ListRow } from '../../../../components/common/ListRow';
 import { SectionHeader } from '../../../../components/common/SectionHeader';
 import { spacing } from '../../../../styles/tokens';
 import { joinMetadata } from '../../../../utils/text';
@@ -22,6 +19,7 @@ import { CoverMosaic } from '../CoverMosaic';
 import { InvitationCard } from '../InvitationCard';
 import { LayerFollowButton } from '../LayerFollowButton';
 import { LayerRules } from './LayerRules';
+import { ModerationRow } from './ModerationRow';
 import { ModeratorsRow } from './ModeratorsRow';
 
 interface LayerOverviewProps {
@@ -32,8 +30,7 @@ interface LayerOverviewProps {
 /** Everything above the Layer's posts. */
 export function LayerOverview({ layer, onShowMap }: LayerOverviewProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { boundary, pendingCount } = layer;
+  const { boundary } = layer;
   const boundaryDraft = useMemo(
     () => boundary && createBoundaryDraft(boundary),
     [boundary],
@@ -48,9 +45,9 @@ export function LayerOverview({ layer, onShowMap }: LayerOverviewProps) {
           onPress={onShowMap}
         />
       ) : (
-        <CoverMosaic layer={layer} />
+        layer.covers.length > 0 && <CoverMosaic layer={layer} />
       )}
-      <View>
+      <View style={styles.heading}>
         <AppText role="heading" variant="title">
           {layer.name}
         </AppText>
@@ -75,28 +72,10 @@ export function LayerOverview({ layer, onShowMap }: LayerOverviewProps) {
         />
       </View>
       {layer.isViewerInvited && <InvitationCard layer={layer} />}
+      {layer.viewerRole && <ModerationRow layer={layer} />}
       <LayerRules rules={layer.rules} />
       <View>
         <ModeratorsRow layer={layer} />
-        {layer.viewerRole && (
-          <ListRow
-            leading={
-              <IconTile
-                icon="shield-checkmark-outline"
-                tone={pendingCount > 0 ? 'action' : 'neutral'}
-              />
-            }
-            title={t('layers.detail.moderate')}
-            description={
-              pendingCount > 0
-                ? t('layers.queue.waitingCount', { count: pendingCount })
-                : t('layers.detail.nothingWaiting')
-            }
-            onPress={() =>
-              navigation.navigate('LayerModeration', { layerId: layer.id })
-            }
-          />
-        )}
         <SectionHeader title={t('layers.detail.posts')} />
       </View>
     </View>
@@ -111,5 +90,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
+  heading: { gap: spacing.xs },
   counts: { flexGrow: 1 },
 });

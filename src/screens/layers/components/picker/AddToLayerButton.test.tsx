@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildPage, buildPost } from '../../../../../test/builders';
 import {
@@ -42,6 +42,7 @@ it('says that a submission went to the moderators', async () => {
   expect(
     await screen.findByText('Sent to the moderators of Golden hour.'),
   ).toBeOnTheScreen();
+  await waitFor(() => expect(option).not.toBeOnTheScreen());
 });
 
 it('shows the refusal of a post outside the area', async () => {

@@ -35,7 +35,7 @@ it('withdraws a pending submission', async () => {
   const { pressButton } = await renderChips(
     buildSubmission({ state: 'pending', canWithdraw: true }),
   );
-  await pressButton('Golden hour · Pending');
+  await pressButton('Pending · Golden hour');
   await pressButton(/^Withdraw from Layer/);
   await pressButton('Withdraw');
   await screen.findByText('Withdrawn from Golden hour.');
