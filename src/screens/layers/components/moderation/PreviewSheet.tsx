@@ -8,9 +8,9 @@ import {
   Sheet,
   type SheetControlProps,
 } from '../../../../components/common/Sheet';
+import { ReviewMedia } from '../../../../components/post/ReviewMedia';
 import { spacing } from '../../../../styles/tokens';
 import { joinMetadata } from '../../../../utils/text';
-import { PreviewMedia } from './PreviewMedia';
 import { formatSubmission } from './queueText';
 import { VerdictButtons, type Verdict } from './VerdictButtons';
 
@@ -52,7 +52,7 @@ function PreviewContent({ item }: { item: QueueItem }) {
     >
       {post ? (
         <>
-          <PreviewMedia post={post} />
+          <ReviewMedia post={post} style={styles.media} />
           {post.caption !== '' && (
             <AppText variant="bodyLarge">{post.caption}</AppText>
           )}
@@ -76,5 +76,6 @@ function PreviewContent({ item }: { item: QueueItem }) {
 }
 
 const styles = StyleSheet.create({
+  media: { flexGrow: 1, minHeight: 220, marginBottom: spacing.sm },
   content: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.screen },
 });
