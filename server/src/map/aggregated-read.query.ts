@@ -79,16 +79,27 @@ function selectEdgeTotals({ area }: MapView): RawBuilder<unknown> {
   `;
 }
 
-/** The posts that `map_cells` leaves out, but this viewer may see. */
+/**
+ * The posts that `map_cells` leaves out, but this viewer may see. The inner OFFSET 0 keeps it to
+ * one index scan for each author. The outer one applies the predicate to all rows at once,
+ * so the planner hashes the viewer's follows and blocks instead of probing them for each row.
+ */
 function selectRestrictedTotals(view: MapView): RawBuilder<unknown> {
+  const candidates = sql`
+    SELECT posts.*
+    FROM (
+      SELECT ${view.viewerId}::uuid
+      UNION ALL SELECT followee_id FROM user_follows WHERE follower_id = ${view.viewerId}
+    ) AS authors (id), LATERAL (
+      SELECT id, author_id, status, visibility, is_under_review, geohash_key, lat, lng, rank FROM posts
+      WHERE author_id = authors.id AND NOT is_aggregated AND NOT is_live AND ${isInView('posts', view)}
+      OFFSET 0
+    ) AS posts
+    OFFSET 0
+  `;
   return sql`
-    SELECT ${selectCellPrefix('posts', view.grid)}, ${POST_TOTALS} FROM posts
-    WHERE posts.author_id = ANY(
-        ${view.viewerId}::uuid
-        || ARRAY(SELECT followee_id FROM user_follows WHERE follower_id = ${view.viewerId})
-      )
-      AND NOT posts.is_aggregated AND NOT posts.is_live
-      AND ${isInView('posts', view)} AND ${isPostVisible(view.viewerId)}
+    SELECT ${selectCellPrefix('posts', view.grid)}, ${POST_TOTALS} FROM (${candidates}) AS posts
+    WHERE ${isPostVisible(view.viewerId)}
     GROUP BY 1
   `;
 }

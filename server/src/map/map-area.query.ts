@@ -38,11 +38,10 @@ export function isInArea(
  * and expect almost no rows. `coalesce` hides the parts from that estimate.
  */
 export function isInView(table: MapTable, view: MapView): RawBuilder<boolean> {
-  return sql<boolean>`coalesce(
-    ${isInArea(table, view.area)}
-    AND ${selectCellPrefix(table, view.grid)} = ANY(${view.grid.prefixes}::bigint[]),
-    false
-  )`;
+  const isInCluster = view.isCluster
+    ? sql`${selectCellPrefix(table, view.grid)} = ANY(${view.grid.prefixes}::bigint[])`
+    : sql`true`;
+  return sql<boolean>`coalesce(${isInArea(table, view.area)} AND ${isInCluster}, false)`;
 }
 
 /** No post of a `map_cells` row is farther than this from the middle of its bounds. */

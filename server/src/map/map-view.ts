@@ -15,6 +15,7 @@ export interface MapView {
   area: MapArea;
   /** The cells to read: all those of the area, or those of one cluster. */
   grid: Grid;
+  isCluster: boolean;
   filters: MapFilters;
   /** Keeps live streams only, or leaves them out. */
   isLive?: boolean;
@@ -38,6 +39,7 @@ export function createMapView(query: MapListQuery, viewerId: string): MapView {
     viewerId,
     area: { bounds: bbox, localCenter: isLocal ? { lat, lng } : undefined },
     grid: cluster?.grid ?? coverBounds(bbox),
+    isCluster: cluster !== undefined,
     filters: query,
     isLive: cluster && cluster.type === 'live',
   };

@@ -4,10 +4,15 @@ import type { Projection, ScreenPoint } from './projection.js';
 
 /** A 48-point pin with its tail and badge. */
 export const PIN_SPACING = 64;
-const SPACING_GROWTH_FACTOR = 1.15;
+/** Cells that are closer than this share a pin. It leaves some map visible between pins. */
+const MERGE_DISTANCE = 80;
+const MERGE_DISTANCE_GROWTH_FACTOR = 1.15;
+/** A pin that cannot move aside joins a pin of its own type that is at most this far away. */
+const MAX_JOIN_DISTANCE = 2 * PIN_SPACING;
 
 /** The moves that a pin tries when its position is taken, the shortest first. */
-const DISPLACEMENTS = listDisplacements(PIN_SPACING / 4, 24);
+const SHORT_DISPLACEMENTS = listDisplacements(PIN_SPACING / 4 + 1, 4);
+const LONG_DISPLACEMENTS = listDisplacements(PIN_SPACING / 2, 12);
 
 export interface CellGroup<Cell extends MapCell> {
   cells: Cell[];
@@ -31,17 +36,34 @@ function getAxisDistance(a: ScreenPoint, b: ScreenPoint): number {
   return Math.max(Math.abs(a.x - b.x), Math.abs(a.y - b.y));
 }
 
+function findNearestGroup<Cell extends MapCell>(
+  groups: CellGroup<Cell>[],
+  point: ScreenPoint,
+  maxDistance: number,
+): CellGroup<Cell> | undefined {
+  let nearestGroup: CellGroup<Cell> | undefined;
+  let nearestDistance = maxDistance;
+  for (const group of groups) {
+    const distance = getAxisDistance(group.point, point);
+    if (distance < nearestDistance) {
+      nearestGroup = group;
+      nearestDistance = distance;
+    }
+  }
+  return nearestGroup;
+}
+
 function mergeCloseGroups<Cell extends MapCell>(
   groups: CellGroup<Cell>[],
-  spacing: number,
+  mergeDistance: number,
 ): CellGroup<Cell>[] {
   const mergedGroups: CellGroup<Cell>[] = [];
   for (const group of groups) {
-    const getDistance = (other: CellGroup<Cell>) =>
-      getAxisDistance(other.point, group.point);
-    const [nearestGroup] = mergedGroups
-      .filter(other => getDistance(other) < spacing)
-      .sort((a, b) => getDistance(a) - getDistance(b));
+    const nearestGroup = findNearestGroup(
+      mergedGroups,
+      group.point,
+      mergeDistance,
+    );
     if (nearestGroup) {
       nearestGroup.cells.push(...group.cells);
     } else {
@@ -73,11 +95,11 @@ export class PinLayout {
         position: cell,
         point: this.projection.toScreenPoint(cell),
       }));
-    let spacing = PIN_SPACING;
-    let groups = mergeCloseGroups(singleCellGroups, spacing);
+    let mergeDistance = MERGE_DISTANCE;
+    let groups = mergeCloseGroups(singleCellGroups, mergeDistance);
     while (groups.length > maxPinCount) {
-      spacing *= SPACING_GROWTH_FACTOR;
-      groups = mergeCloseGroups(singleCellGroups, spacing);
+      mergeDistance *= MERGE_DISTANCE_GROWTH_FACTOR;
+      groups = mergeCloseGroups(singleCellGroups, mergeDistance);
     }
     return this.placeGroups(groups);
   }
@@ -90,7 +112,20 @@ export class PinLayout {
     const blockedGroups = groups.filter(group => !this.isFree(group.point));
     this.takenPoints.push(...placedGroups.map(group => group.point));
     for (const group of blockedGroups) {
-      const point = this.findFreePoint(group.point);
+      const nearPoint = this.findFreePoint(group.point, SHORT_DISPLACEMENTS);
+      const nearestGroup = findNearestGroup(
+        placedGroups,
+        group.point,
+        MAX_JOIN_DISTANCE,
+      );
+      if (!nearPoint && nearestGroup) {
+        nearestGroup.cells.push(...group.cells);
+        continue;
+      }
+      const point =
+        nearPoint ??
+        this.findFreePoint(group.point, LONG_DISPLACEMENTS) ??
+        group.point;
       this.takenPoints.push(point);
       const position = this.projection.toCoordinate(point);
       placedGroups.push({ ...group, point, position });
@@ -98,24 +133,18 @@ export class PinLayout {
     return placedGroups;
   }
 
-  /** Prefers a point on screen. A view that is too small for its pins has none. */
-  private findFreePoint(origin: ScreenPoint): ScreenPoint {
-    let offScreenPoint: ScreenPoint | undefined;
-    for (const { x, y } of DISPLACEMENTS) {
-      const point = { x: origin.x + x, y: origin.y + y };
-      if (this.isFree(point)) {
-        if (this.projection.isOnScreen(point)) {
-          return point;
-        }
-        offScreenPoint ??= point;
-      }
-    }
-    return offScreenPoint ?? origin;
+  private findFreePoint(
+    origin: ScreenPoint,
+    displacements: ScreenPoint[],
+  ): ScreenPoint | undefined {
+    return displacements
+      .map(({ x, y }) => ({ x: origin.x + x, y: origin.y + y }))
+      .find(point => this.projection.isOnScreen(point) && this.isFree(point));
   }
 
   private isFree(point: ScreenPoint): boolean {
     return this.takenPoints.every(
-      takenPoint => getAxisDistance(takenPoint, point) >= PIN_SPACING - 0.001,
+      takenPoint => getAxisDistance(takenPoint, point) >= PIN_SPACING,
     );
   }
 }
