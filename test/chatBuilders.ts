@@ -38,7 +38,7 @@ export function mockChat({
 }: MockChatOptions = {}): FakeRealtimeClient {
   const lastSequence = messages.at(-1)?.sequence ?? 0;
   mockApi('get', '/chats/{roomType}/{roomId}/messages', ({ query }) => ({
-    items: query?.order === 'oldest' ? messages : [...messages].reverse(),
+    items: query.order === 'oldest' ? messages : [...messages].reverse(),
     nextCursor: olderCursor ?? null,
     lastSequence,
   }));

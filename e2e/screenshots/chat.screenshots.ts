@@ -111,7 +111,7 @@ test('loading, failure and no access', async ({ openDevice }) => {
   const device = await openDevice({ account: await createAccount() });
   const { page } = device;
   await device.stallRequests('/chats');
-  await device.openLink(link);
+  await device.launchApp(link);
   await expect(page.getByText('This chat is read-only')).toBeVisible();
   await captureScreen(page, 'chat/loading-not-joined');
 

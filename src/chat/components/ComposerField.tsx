@@ -6,7 +6,9 @@ import { AppTextInput } from '../../components/common/AppTextInput';
 import { createThemedStyles } from '../../styles/theme';
 
 export const COMPOSER_HEIGHT = 46;
-const MAX_LINE_COUNT = 5;
+/** Five lines at the default text size. It leaves room for the messages above a keyboard. */
+const MAX_TEXT_HEIGHT = 105;
+const TEXT_INSET = 11.5;
 
 interface ComposerFieldProps {
   value: string;
@@ -26,11 +28,7 @@ export function ComposerField({
   const styles = useStyles();
   return (
     <View style={[styles.field, isOverlay && styles.overlayField]}>
-      <AppText
-        aria-hidden
-        numberOfLines={MAX_LINE_COUNT}
-        style={[styles.text, styles.heightGuide]}
-      >
+      <AppText aria-hidden style={[styles.text, styles.heightGuide]}>
         {`${value} `}
       </AppText>
       <AppTextInput
@@ -70,11 +68,16 @@ const useStyles = createThemedStyles(({ colors, spacing, typography }) => ({
     lineHeight: typography.body.lineHeight,
   },
   // Invisible. It gives the field the height of its text, and the input fills the field.
-  heightGuide: { opacity: 0, marginVertical: 11.5 },
+  heightGuide: {
+    opacity: 0,
+    maxHeight: MAX_TEXT_HEIGHT,
+    marginVertical: TEXT_INSET,
+    overflow: 'hidden',
+  },
   input: {
     position: 'absolute',
     inset: 0,
-    paddingVertical: 11.5,
+    paddingVertical: TEXT_INSET,
     textAlignVertical: 'top',
   },
 }));

@@ -7,6 +7,7 @@ import {
   createId,
 } from '../../../test/builders';
 import { buildChatMessage, mockChat } from '../../../test/chatBuilders';
+import { buildEvent } from '../../../test/eventBuilders';
 import { mockApi, mockApiError, mockPendingApi } from '../../../test/mockApi';
 import { renderScreen, setOnline } from '../../../test/render';
 import { ApiError } from '../../api/ApiError';
@@ -21,7 +22,11 @@ let room: ChatRoom;
 
 beforeEach(() => {
   room = { roomType: 'event', roomId: createId() };
-  mockApi('get', '/events/{id}', { id: room.roomId, title: 'Kites' });
+  mockApi(
+    'get',
+    '/events/{id}',
+    buildEvent({ id: room.roomId, title: 'Kites' }),
+  );
 });
 
 const getField = () => screen.getByLabelText('Message');
@@ -280,13 +285,14 @@ describe("a message's menu", () => {
       'delete',
       '/chats/{roomType}/{roomId}/senders/{senderId}/messages',
     );
-    const { pressButtons } = await openChat(asOrganizer);
+    const { pressButtons, queryClient } = await openChat(asOrganizer);
     await pressButtons(
       'highflyer: East lawn',
       /^Ban and delete messages/,
       'Ban and delete',
     );
     await screen.findByText(/is banned and their messages/);
+    await waitFor(() => expect(queryClient.isMutating()).toBe(0));
     expect([...bans, ...deletions]).toMatchObject([
       { path: { userId: sender.id } },
       { path: { senderId: sender.id } },

@@ -45,7 +45,7 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps) {
       {actor ? (
         <View>
           <Avatar user={actor} size={PICTURE_SIZE} />
-          <View style={[styles.kindBadge, isNew && styles.newKindBadge]}>
+          <View style={styles.kindBadge}>
             <IconTile icon={icon} tone={tone} size={KIND_BADGE_SIZE} isRound />
           </View>
         </View>
@@ -92,7 +92,6 @@ const useStyles = createThemedStyles(
       borderRadius: radius.round,
       backgroundColor: colors.background,
     },
-    newKindBadge: { backgroundColor: colors.surface },
     text: { flex: 1, gap: 1 },
     body: {
       fontSize: typography.label.fontSize,
