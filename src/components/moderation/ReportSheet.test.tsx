@@ -34,9 +34,9 @@ test('a report needs a reason', async () => {
 
 test('a report carries its target, reason and note', async () => {
   const requests = mockApi('post', '/reports');
-  const user = await fillReport(' Keeps naming my street ');
+  await fillReport(' Keeps naming my street ');
 
-  await user.press(getSendButton());
+  fireEvent.press(getSendButton());
 
   await screen.findByText(/Our editors will take a look/);
   expect(requests.map(({ body }) => body)).toEqual([
