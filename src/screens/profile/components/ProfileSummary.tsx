@@ -115,5 +115,5 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: 6,
   },
-  name: { flexShrink: 1 },
+  name: { maxWidth: '100%' },
 });
