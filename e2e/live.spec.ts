@@ -43,7 +43,7 @@ test('acceptance 8: a one-minute stream in an event becomes a replay in the even
   await test.step('the stream survives a camera flip and an outage', async () => {
     await host.page.getByRole('button', { name: 'Flip camera' }).click();
     await expect(host.page.getByTestId('live-camera-front')).toBeVisible();
-    await host.failRequests('/segments');
+    await host.failRequests('/live/');
     await expect(host.page.getByText('Weak connection')).toBeVisible();
     await host.restoreRequests();
     await expect(host.page.getByText('Weak connection')).toBeHidden();

@@ -27,6 +27,8 @@ div.map-container {
 
 .map-attribution {
   position: absolute;
+  right: 0;
+  container-type: inline-size;
   padding: 3px 12px;
   color: #8a8478;
   font: 8px sans-serif;
@@ -35,4 +37,11 @@ div.map-container {
 
 .map-attribution::after {
   content: '© OpenStreetMap contributors, Natural Earth';
+}
+
+@container (max-width: 120px) {
+  .map-attribution::after {
+    content: '© OpenStreetMap';
+    white-space: nowrap;
+  }
 }

@@ -2,23 +2,25 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Post } from '../../../api/types';
 import { RemoteImage } from '../../../components/common/RemoteImage';
-import { useTheme } from '../../../styles/theme';
+import { createThemedStyles } from '../../../styles/theme';
 
-/** The blurred first frame, behind a notice. */
+/** The blurred first frame, dark enough for muted text. */
 export function DimmedPoster({ post }: { post: Post }) {
-  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     post.thumbhash !== null && (
-      <>
+      <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
         <RemoteImage
           uri={null}
           thumbhash={post.thumbhash}
-          style={StyleSheet.absoluteFill}
+          style={styles.image}
         />
-        <View
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-        />
-      </>
+      </View>
     )
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  backdrop: { backgroundColor: colors.mediaBackground },
+  image: { flex: 1, opacity: 0.28 },
+}));

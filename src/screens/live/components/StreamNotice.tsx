@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
 import { Button, type ButtonAction } from '../../../components/common/Button';
@@ -12,15 +12,12 @@ interface StreamNoticeProps {
   action?: ButtonAction;
 }
 
-/** A wait that the user cannot shorten, or can only give up, centred over the video. */
+/** Explains a wait, in the centre of the free space. */
 export function StreamNotice({ title, message, action }: StreamNoticeProps) {
   const styles = useStyles();
   useAnnouncement(title);
   return (
-    <View
-      pointerEvents="box-none"
-      style={[StyleSheet.absoluteFill, styles.area]}
-    >
+    <View pointerEvents="box-none" style={styles.area}>
       <View role="status" style={styles.card}>
         <Spinner color="onFill" />
         <AppText variant="heading" color="onFill" align="center">
@@ -38,7 +35,7 @@ export function StreamNotice({ title, message, action }: StreamNoticeProps) {
 }
 
 const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
-  area: { alignItems: 'center', justifyContent: 'center' },
+  area: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   card: {
     gap: spacing.sm,
     maxWidth: 280,
