@@ -126,14 +126,25 @@ test('a lost response and a restart after the fix has expired leave one post', a
   const device = await openDevice({ account });
   const { page } = device;
   await composePhoto(page, 'One bar of signal');
-  // The request reaches the server, and its response never reaches the app.
-  await page.route('**/posts', route => route.fetch());
+  // The server creates the post, and a gateway replaces its response with an error.
+  await page.route('**/posts', async route => {
+    await route.fulfill({
+      response: await route.fetch(),
+      status: 503,
+      body: '',
+    });
+  });
   await dropPin(page);
-  await expect.poll(() => listPosts(account)).toHaveLength(1);
+  await expect(page.getByText(/Retrying/)).toBeVisible();
+  await device.setOffline(true);
+  await expect(page.getByText('Waiting for a connection')).toBeVisible();
 
   await device.restoreRequests();
   await page.clock.setSystemTime(Date.now() + 10 * 60_000);
+  await device.waitUntilStored(account.handle);
   await device.launchApp();
+  await expect(getButton(page, '1 post waiting to upload')).toBeVisible();
+  await device.setOffline(false);
 
   await expect(page.getByText('Your post is on the map')).toBeVisible();
   expect(await listPosts(account)).toHaveLength(1);
