@@ -22,6 +22,8 @@ test('every state', async ({ openDevice }) => {
   const { page } = device;
   await composeVoiceNote(page, 'The bells at noon, from the top of the steps');
   await saveDraft(page);
+  await expect(page.getByText('Draft saved')).toBeVisible();
+  await expect(page.getByText('Draft saved')).toBeHidden();
 
   await device.setNextCapture(Buffer.from('not a video'), 'video/mp4');
   await composeVideo(page, '');
@@ -34,6 +36,7 @@ test('every state', async ({ openDevice }) => {
   await composePhoto(page, 'Last light before they pulled the boats in');
   await dropPin(page);
   await getButton(page, /needs you/).click();
+  await expect(page.getByText(/^Saved/)).toBeHidden();
   await captureScreen(page, 'drafts/offline');
 
   await device.stallRequests('/media');
@@ -41,8 +44,10 @@ test('every state', async ({ openDevice }) => {
   await expect(page.getByText('Uploading', { exact: true })).toBeVisible();
   await captureScreen(page, 'drafts/uploading');
 
+  await device.setOffline(true);
   await page.clock.setSystemTime(Date.now() + 6 * 60_000);
   await device.launchApp();
+  await device.restoreRequests();
   await getButton(page, /need you/).click();
   await expect(getButton(page, 'Confirm location')).toBeVisible();
   await captureScreen(page, 'drafts/expired');

@@ -23,6 +23,13 @@ const refusingDestinations: Partial<Record<ApiErrorCode, DestinationType>> = {
   attendee_banned: 'event',
 };
 
+const MEDIA_REFUSAL_CODES: ApiErrorCode[] = [
+  'media_corrupt',
+  'media_unsupported',
+  'media_too_large',
+  'media_too_long',
+];
+
 export function createDraft(fields: Partial<Draft>): Draft {
   return {
     id: createUuid(),
@@ -100,6 +107,11 @@ export function findRefusingDestination(
   code: ApiErrorCode | null,
 ): DestinationType | null {
   return (code && refusingDestinations[code]) ?? null;
+}
+
+/** True when sending the same file again cannot succeed. */
+export function isMediaRefused({ refusalCode }: Draft): boolean {
+  return refusalCode !== null && MEDIA_REFUSAL_CODES.includes(refusalCode);
 }
 
 export function buildPostFields(

@@ -104,6 +104,12 @@ it('posts without a Layer that refused the draft', async () => {
   expect(requests.postRequests[0]?.body).not.toHaveProperty('layerId');
 });
 
+it('offers no retry for a damaged file', async () => {
+  await renderDrafts({ status: 'refused', refusalCode: 'media_corrupt' });
+  await screen.findByText(/That file is damaged/);
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
 it('retries a failed upload', async () => {
   mockApiError('post', '/media', 'network');
   const { user } = await renderDrafts({ status: 'queued', fix: buildFix() });

@@ -7,6 +7,7 @@ import { showToast } from '../../../components/common/toast';
 import {
   findDraftProblem,
   findRefusingDestination,
+  isMediaRefused,
 } from '../../../drafts/draft';
 import type { Draft } from '../../../drafts/draftSchema';
 import { useDraftServices, useTransferPhase } from '../../../drafts/useDrafts';
@@ -64,7 +65,11 @@ export function useDraftActions(draft: Draft) {
         ? { label, onPress: () => queue.retryNow() }
         : null;
     }
-    if (status === 'editing' || findDraftProblem(draft)) {
+    if (
+      status === 'editing' ||
+      isMediaRefused(draft) ||
+      findDraftProblem(draft)
+    ) {
       return null;
     }
     if (status === 'expired') {
