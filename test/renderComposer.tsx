@@ -27,11 +27,6 @@ export function mockPublishing() {
   };
 }
 
-/** Lets pending file operations and mocked responses settle inside `act`. */
-function flushEffects(): Promise<void> {
-  return act(async () => {});
-}
-
 /** Renders a screen beside the session's upload queue, as the owner of the test drafts. */
 export function renderWithUploader<Name extends 'Create' | 'Drafts'>(
   Component: ComponentType<RootScreenProps<Name>>,
@@ -58,11 +53,11 @@ export async function renderComposer(
     platform,
   });
   await screen.findByLabelText('Caption');
-  await flushEffects();
+  // Lets the zones and the place name arrive.
+  await act(async () => {});
 
   async function press(name: string | RegExp, role = 'button') {
     await result.user.press(await screen.findByRole(role, { name }));
-    await flushEffects();
   }
 
   async function takePhoto() {

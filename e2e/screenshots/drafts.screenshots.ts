@@ -36,7 +36,7 @@ test('every state', async ({ openDevice }) => {
   await composePhoto(page, 'Last light before they pulled the boats in');
   await dropPin(page);
   await getButton(page, /needs you/).click();
-  await expect(page.getByText(/^Saved/)).toBeHidden();
+  await expect(page.getByText(/back online/)).toBeHidden();
   await captureScreen(page, 'drafts/offline');
 
   await device.stallRequests('/media');

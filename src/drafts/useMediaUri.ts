@@ -1,7 +1,6 @@
-import { useEffect, useState } from 'react';
+import { skipToken, useQuery } from '@tanstack/react-query';
 
 import { usePlatform } from '../platform/PlatformContext';
-import { logError } from '../utils/logError';
 import type { DraftMedia } from './draftSchema';
 import { useDraftServices } from './useDrafts';
 
@@ -13,15 +12,12 @@ export function useMediaUri(
   const { fileSystem } = usePlatform();
   const { store } = useDraftServices();
   const path = media && store.getMediaFile(draftId, media).path;
-  const [resolved, setResolved] = useState<{ path: string; uri: string }>();
-
-  useEffect(() => {
-    if (path) {
-      fileSystem
-        .getFileUri(path)
-        .then(uri => setResolved({ path, uri }), logError);
-    }
-  }, [fileSystem, path]);
-
-  return resolved?.path === path ? resolved.uri : null;
+  const { data: uri } = useQuery({
+    queryKey: ['draftMediaUri', path],
+    queryFn: path ? () => fileSystem.getFileUri(path) : skipToken,
+    // The file is local, and each capture has a path of its own.
+    networkMode: 'always',
+    staleTime: Infinity,
+  });
+  return uri ?? null;
 }

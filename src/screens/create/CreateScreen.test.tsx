@@ -6,6 +6,7 @@ import { buildPage } from '../../../test/builders';
 import { getPositionNorth, loadStore } from '../../../test/draftBuilders';
 import { buildEvent } from '../../../test/eventBuilders';
 import { buildLayer } from '../../../test/layerBuilders';
+import { buildStream } from '../../../test/liveBuilders';
 import { mockApi, mockApiError, mockPendingApi } from '../../../test/mockApi';
 import { buildPrivacyZone } from '../../../test/peopleBuilders';
 import { setOnline } from '../../../test/render';
@@ -259,6 +260,20 @@ describe('going live', () => {
     await press('Go live');
     await waitFor(() => expect(streamRequests).toHaveLength(1));
     expect(streamRequests[0]?.body.fix).toMatchObject(DEFAULT_POSITION);
+  });
+
+  it('hands the started stream to the broadcaster', async () => {
+    const streamRequests = mockApi('post', '/live', buildStream());
+    const { press, navigations } = await renderComposer({ kind: 'live' });
+    await press('Go live');
+    await waitFor(() =>
+      expect(navigations).toEqual([
+        {
+          name: 'LiveBroadcast',
+          params: { postId: streamRequests[0]?.body.id },
+        },
+      ]),
+    );
   });
 
   it('is unavailable offline', async () => {

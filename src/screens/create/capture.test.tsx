@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakePlatform } from '../../../dev/fakes/createFakePlatform';
 import { mockPublishing, renderComposer } from '../../../test/renderComposer';
@@ -119,6 +119,7 @@ it('does not render the video again while the caption is typed', async () => {
   );
   await press('Record a video');
   await screen.findByText('Cole Valley');
+  await waitFor(() => expect(MediaPlayer).toHaveBeenCalled());
   MediaPlayer.mockClear();
   await act(async () => {
     fireEvent.changeText(screen.getByLabelText('Caption'), 'Boats');
