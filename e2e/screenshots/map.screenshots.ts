@@ -24,6 +24,14 @@ async function captureText(page: Page, text: string, name: string) {
   await captureScreen(page, `map/${name}`);
 }
 
+/** Holds the press until its card appears, however late the long-press timer fires. */
+async function holdPin(page: Page, name: RegExp): Promise<void> {
+  await page.getByRole('button', { name }).first().hover();
+  await page.mouse.down();
+  await page.getByRole('button', { name: 'Close card' }).waitFor();
+  await page.mouse.up();
+}
+
 test('the sheet', async ({ account, openDevice }) => {
   const { page } = await openDevice({ account });
   await waitForPins(page);
@@ -44,12 +52,11 @@ test('the sheet', async ({ account, openDevice }) => {
 test('floating cards', async ({ account, openDevice }) => {
   const { page } = await openDevice({ account });
   await waitForPins(page);
-  const longPress = (name: RegExp) =>
-    page.getByRole('button', { name }).first().click({ delay: 800 });
-  await longPress(/^Photo pin/);
-  await captureText(page, 'Verified here', 'post-card');
-  await longPress(/^Event pin/);
+  await holdPin(page, /^Event pin/);
   await captureScreen(page, 'map/event-card');
+  await page.getByRole('button', { name: 'Close card' }).click();
+  await holdPin(page, /^Photo pin, Editor/);
+  await captureText(page, 'Verified here', 'post-card');
 });
 
 test('filters and Global', async ({ account, openDevice }) => {

@@ -13,7 +13,7 @@ import { PlaceScreen } from './PlaceScreen';
 
 jest.useFakeTimers();
 
-const place = buildPlace({ postCount: 1 });
+const place = buildPlace({ kind: 'landmark', postCount: 1 });
 
 const renderPlace = () =>
   renderScreen(PlaceScreen, { name: 'Place', params: { placeId: place.id } });
@@ -30,6 +30,14 @@ test('shows the place’s posts as pins and as tiles', async () => {
   await renderPlace();
   expect(await findButton('Photo pin')).toBeOnTheScreen();
   expect(await findButton(/Last light/)).toBeOnTheScreen();
+});
+
+test('maps a city without the place filter', async () => {
+  mockApi('get', '/places/{id}', { ...place, kind: 'city' });
+  const requests = mockApi('get', '/map', buildMapContent([buildPostPin()]));
+  await renderPlace();
+  await findButton('Photo pin');
+  expect(requests.at(-1)?.query).not.toHaveProperty('placeId');
 });
 
 test('marks a count that the server capped', async () => {
@@ -61,6 +69,17 @@ test('hands Directions to the maps app', async () => {
   expect(platform.links.destinations).toEqual([
     { name: 'Lisbon', lat: place.lat, lng: place.lng },
   ]);
+});
+
+test('one retry loads the place and its posts', async () => {
+  mockApiError('get', '/places/{id}', 'network');
+  mockApiError('get', '/places/{id}/posts', 'network');
+  const { user } = await renderPlace();
+  const retryButton = await findButton('Try again');
+  mockApi('get', '/places/{id}', place);
+  mockApi('get', '/places/{id}/posts', buildPage([buildPost()]));
+  await user.press(retryButton);
+  expect(await findButton(/Last light/)).toBeOnTheScreen();
 });
 
 test('offers no actions for a place that is no longer visible', async () => {

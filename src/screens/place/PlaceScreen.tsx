@@ -24,6 +24,8 @@ export function PlaceScreen({ route }: RootScreenProps<'Place'>) {
   const placeQuery = usePlace(route.params.placeId);
   const postsQuery = usePlacePosts(route.params.placeId);
   const place = getAvailableData(placeQuery);
+  const refetch = () =>
+    Promise.all([placeQuery.refetch(), postsQuery.refetch()]);
 
   return (
     <Screen
@@ -42,7 +44,10 @@ export function PlaceScreen({ route }: RootScreenProps<'Place'>) {
       }
       footer={place && <PlaceActions place={place} />}
     >
-      <QueryState query={placeQuery} skeleton={<PlaceSkeleton />}>
+      <QueryState
+        query={{ ...placeQuery, refetch }}
+        skeleton={<PlaceSkeleton />}
+      >
         {loadedPlace => (
           <PostGrid
             query={postsQuery}

@@ -12,9 +12,11 @@ import { getPlaceDescription } from '../../../components/place/placeText';
 import { PostGridSkeleton } from '../../../components/post/PostGrid';
 import { useDistanceText } from '../../../location/position';
 import { radius, spacing } from '../../../styles/tokens';
-import { joinMetadata } from '../../../utils/text';
 
 const MAP_HEIGHT = 240;
+
+/** Their maps are unfiltered, which the server answers from its aggregates instead of reading every post. */
+const LARGE_PLACE_KINDS: Place['kind'][] = ['city', 'state', 'country'];
 
 export function PlaceOverview({ place }: { place: Place }) {
   const { t } = useTranslation();
@@ -29,14 +31,14 @@ export function PlaceOverview({ place }: { place: Place }) {
       <AppText role="heading" variant="title">
         {name}
       </AppText>
-      <AppText color="textMuted">
-        {joinMetadata(
-          getPlaceDescription(place),
-          distance && t('common.location.away', { distance }),
-        )}
-      </AppText>
+      <AppText color="textMuted">{getPlaceDescription(place)}</AppText>
+      {distance !== null && (
+        <AppText variant="metadata">
+          {t('common.location.away', { distance })}
+        </AppText>
+      )}
       <PostsMap
-        filters={{ placeId: id }}
+        filters={LARGE_PLACE_KINDS.includes(place.kind) ? {} : { placeId: id }}
         bounds={place.bounds}
         style={styles.map}
       >
