@@ -80,13 +80,11 @@ export function DraggableSheet({
   }));
 
   return (
-    <Animated.View style={[styles.sheet, sheetStyle]}>
+    <Animated.View pointerEvents="box-none" style={[styles.sheet, sheetStyle]}>
       <Animated.View
         aria-hidden={isListOpen}
-        style={[
-          isListOpen ? styles.hiddenAccessory : styles.accessory,
-          fadeOutStyle,
-        ]}
+        pointerEvents={isListOpen ? 'none' : 'box-none'}
+        style={fadeOutStyle}
       >
         {accessory}
       </Animated.View>
@@ -121,10 +119,7 @@ const useStyles = createThemedStyles(({ colors, radius, shadow }) => ({
     left: 0,
     right: 0,
     bottom: 0,
-    pointerEvents: 'box-none',
   },
-  accessory: { pointerEvents: 'box-none' },
-  hiddenAccessory: { pointerEvents: 'none' },
   panel: {
     ...shadow,
     borderTopLeftRadius: radius.sheet,
