@@ -11,8 +11,8 @@ import { Header } from '../../../../components/layout/Header';
 import { Screen } from '../../../../components/layout/Screen';
 import { useMapCamera } from '../../../../components/map/useMapCamera';
 import { PlacePickerSheet } from '../../../../components/place/PlacePickerSheet';
+import { useBackAction } from '../../../../navigation/useBackAction';
 import { spacing } from '../../../../styles/tokens';
-import { useBackAction } from '../../../map/hooks/useBackAction';
 import {
   createBoundaryDraft,
   findBoundaryProblem,
