@@ -7,7 +7,7 @@ import { createThemedStyles } from '../../styles/theme';
 
 export const COMPOSER_HEIGHT = 46;
 /** Five lines at the default text size. It leaves room for the messages above a keyboard. */
-const MAX_TEXT_HEIGHT = 105;
+const MAX_HEIGHT = 130;
 const TEXT_INSET = 11.5;
 
 interface ComposerFieldProps {
@@ -54,6 +54,8 @@ const useStyles = createThemedStyles(({ colors, spacing, typography }) => ({
   field: {
     flex: 1,
     minHeight: COMPOSER_HEIGHT,
+    maxHeight: MAX_HEIGHT,
+    overflow: 'hidden',
     borderRadius: COMPOSER_HEIGHT / 2,
     borderWidth: 1,
     borderColor: colors.surface,
@@ -68,12 +70,7 @@ const useStyles = createThemedStyles(({ colors, spacing, typography }) => ({
     lineHeight: typography.body.lineHeight,
   },
   // Invisible. It gives the field the height of its text, and the input fills the field.
-  heightGuide: {
-    opacity: 0,
-    maxHeight: MAX_TEXT_HEIGHT,
-    marginVertical: TEXT_INSET,
-    overflow: 'hidden',
-  },
+  heightGuide: { opacity: 0, marginVertical: TEXT_INSET },
   input: {
     position: 'absolute',
     inset: 0,

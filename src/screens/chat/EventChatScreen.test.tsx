@@ -60,7 +60,9 @@ async function openChat(options: Parameters<typeof mockChat>[0] = {}) {
   }
   async function pressButtons(...names: (string | RegExp)[]) {
     for (const name of names) {
-      await result.user.press(await findButton(name));
+      const button = await findButton(name);
+      // A menu acts after it has closed, and `act` covers those later updates too.
+      await act(async () => fireEvent.press(button));
     }
   }
   const listPayloads = (name: string) =>
