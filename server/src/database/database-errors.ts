@@ -4,7 +4,16 @@ const FOREIGN_KEY_VIOLATION = '23503';
 const UNIQUE_VIOLATION = '23505';
 /** SQLSTATE class 08 (connection), a deadlock, too many connections, and the 57P shutdown codes. */
 const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|40P01|53300|57P)/;
-const SOCKET_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET', 'EPIPE'];
+const SOCKET_ERROR_CODES = [
+  'ECONNREFUSED',
+  'ECONNRESET',
+  'EPIPE',
+  'ETIMEDOUT',
+  'EHOSTUNREACH',
+  'ENETUNREACH',
+  'ENOTFOUND',
+  'EAI_AGAIN',
+];
 /** node-postgres reports these without a code. */
 const LOST_CONNECTION_PATTERN =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;

@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import {
   Injectable,
   Logger,
@@ -5,11 +7,15 @@ import {
   type OnModuleDestroy,
 } from '@nestjs/common';
 import { CompiledQuery } from 'kysely';
+import type pg from 'pg';
 import PgBoss from 'pg-boss';
 
+import { SECOND_MS } from '../common/clock.js';
+import { isTransientDatabaseError } from '../database/database-errors.js';
 import { Database } from '../database/database.js';
 
 const RETRY_OPTIONS = { retryLimit: 10, retryDelay: 2, retryBackoff: true };
+const RECONNECT_DELAY_MS = SECOND_MS;
 
 type WorkerOptions = Pick<PgBoss.Queue, 'expireInSeconds' | 'retryLimit'>;
 
@@ -29,10 +35,11 @@ export class JobQueue implements OnApplicationBootstrap, OnModuleDestroy {
   private readonly boss: PgBoss;
   private readonly workers = new Map<string, Worker>();
   private readonly logger = new Logger(JobQueue.name);
+  private isStopping = false;
 
   constructor(private readonly database: Database) {
     this.boss = new PgBoss({
-      db: { executeSql: (text, values) => database.pool.query(text, values) },
+      db: { executeSql: (text, values) => this.executeWithRetry(text, values) },
     });
     this.boss.on('error', error => {
       this.logger.warn(`Job queue error: ${error.message}`);
@@ -62,7 +69,28 @@ export class JobQueue implements OnApplicationBootstrap, OnModuleDestroy {
   }
 
   async onModuleDestroy(): Promise<void> {
+    this.isStopping = true;
     await this.boss.stop({ graceful: true, wait: true });
+  }
+
+  /**
+   * Waits out a database outage. pg-boss does not await the query that records a job's outcome,
+   * so its rejection would end the process and leave the job active until it expires.
+   */
+  private async executeWithRetry(
+    text: string,
+    values: unknown[],
+  ): Promise<pg.QueryResult> {
+    for (;;) {
+      try {
+        return await this.database.pool.query(text, values);
+      } catch (error) {
+        if (this.isStopping || !isTransientDatabaseError(error)) {
+          throw error;
+        }
+      }
+      await setTimeout(RECONNECT_DELAY_MS);
+    }
   }
 
   private async startWorker(name: string, worker: Worker): Promise<void> {
