@@ -6,7 +6,7 @@ import { promisify } from 'node:util';
 
 import {
   Injectable,
-  type OnModuleDestroy,
+  type OnApplicationShutdown,
   type OnModuleInit,
 } from '@nestjs/common';
 import pLimit from 'p-limit';
@@ -50,7 +50,7 @@ function toProcessError(program: Program, error: unknown): ApiError {
 
 /** Runs FFmpeg's programs with bounded concurrency and run time. */
 @Injectable()
-export class Ffmpeg implements OnModuleInit, OnModuleDestroy {
+export class Ffmpeg implements OnModuleInit, OnApplicationShutdown {
   private readonly limitConcurrency = pLimit(MAX_PROCESS_COUNT);
   private readonly shutdown = new AbortController();
   private filterList = '';
@@ -79,7 +79,8 @@ export class Ffmpeg implements OnModuleInit, OnModuleDestroy {
     }
   }
 
-  onModuleDestroy(): void {
+  /** This hook runs after the requests in flight have finished. `onModuleDestroy` runs before. */
+  onApplicationShutdown(): void {
     this.shutdown.abort();
   }
 
