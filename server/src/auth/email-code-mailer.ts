@@ -7,6 +7,11 @@ import { ApiError } from '../errors/api-error.js';
 
 const SMTP_TIMEOUT_MS = 10 * SECOND_MS;
 
+/** The cause is logged, and an SMTP refusal quotes the recipient in its message and its fields. */
+function redactAddresses(error: unknown): Error {
+  return new Error(String(error).replace(/\S+@\S+/g, '[address]'));
+}
+
 @Injectable()
 export class EmailCodeMailer {
   private readonly transporter: Transporter;
@@ -41,7 +46,7 @@ export class EmailCodeMailer {
       throw new ApiError(
         'email_delivery_failed',
         'The SMTP server did not accept the message',
-        { cause: error },
+        { cause: redactAddresses(error) },
       );
     }
   }
