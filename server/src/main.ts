@@ -1,10 +1,12 @@
+import { Logger } from '@nestjs/common';
+
 import { createApplication } from './application.js';
 import { RemoteGoogleKeySource } from './auth/google-key-source.js';
 import { Clock } from './common/clock.js';
 import { parseConfig } from './config/config.js';
 import { withDatabase } from './database/database.js';
 import { verifyMigrations } from './database/migrate.js';
-import { runEntryPoint } from './errors/startup-error.js';
+import { runEntryPoint, StartupError } from './errors/startup-error.js';
 
 await runEntryPoint(async () => {
   const config = parseConfig(process.env);
@@ -15,5 +17,11 @@ await runEntryPoint(async () => {
     googleKeySource: new RemoteGoogleKeySource(),
   });
   app.enableShutdownHooks();
-  await app.listen(config.PORT, config.HOST);
+  await app.init();
+  await app.listen(config.PORT, config.HOST).catch((error: unknown) => {
+    throw new StartupError(
+      `Cannot listen (${(error as Error).message}). Correct HOST or PORT.`,
+    );
+  });
+  new Logger('Main').log(`Listening at ${await app.getUrl()}`);
 });

@@ -6,6 +6,16 @@ import { type HttpLogger, pinoHttp } from 'pino-http';
 
 import type { Config } from '../config/config.js';
 
+/** These NestJS classes log a line for each module and route, which buries a start-up error. */
+const BOOTSTRAP_CONTEXTS = new Set([
+  'InstanceLoader',
+  'NestApplication',
+  'NestFactory',
+  'RouterExplorer',
+  'RoutesResolver',
+  'WebSocketsController',
+]);
+
 export function createRootLogger(level: Config['LOG_LEVEL']): Logger {
   return pino({
     level,
@@ -50,7 +60,10 @@ export function createNestLogger(logger: Logger): LoggerService {
       }
     };
   return {
-    log: createMethod('info'),
+    log: (message: unknown, ...parameters: unknown[]) => {
+      const isBootstrap = BOOTSTRAP_CONTEXTS.has(String(parameters.at(-1)));
+      createMethod(isBootstrap ? 'debug' : 'info')(message, ...parameters);
+    },
     warn: createMethod('warn'),
     error: createMethod('error'),
     debug: createMethod('debug'),
