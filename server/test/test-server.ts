@@ -3,7 +3,6 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import type { NestExpressApplication } from '@nestjs/platform-express';
-import getPort from 'get-port';
 import supertest from 'supertest';
 import { afterAll, inject } from 'vitest';
 
@@ -15,6 +14,9 @@ import { SmtpSink } from '../dev/smtp-sink.js';
 import { createApplication } from '../src/application.js';
 import type { Config, Environment } from '../src/config/config.js';
 import { Database } from '../src/database/database.js';
+
+/** Four workers with two servers each stay below PostgreSQL's default of 100 connections. */
+const DATABASE_POOL_SIZE = 8;
 
 export interface TestServer {
   app: NestExpressApplication;
@@ -31,12 +33,12 @@ export interface TestServer {
 }
 
 /**
- * Starts the real application on its own database and media directory, until the test file ends.
- * Await it at the top level of the file.
+ * Builds the real application on its own database and media directory, until the test file ends.
+ * It serves no requests and runs no jobs until it listens.
  */
-export async function startTestServer(
-  environment: Environment = {},
-): Promise<TestServer> {
+export async function createTestApplication(
+  environment: Environment,
+): Promise<Omit<TestServer, 'url' | 'anonymous'>> {
   const smtpSink = new SmtpSink();
   const googleTokenIssuer = new GoogleTokenIssuer();
   const clock = new AdjustableClock();
@@ -45,13 +47,9 @@ export async function startTestServer(
     inject('templateDatabaseUrl'),
   );
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'hereabouts-test-'));
-  const port = await getPort();
-  const url = `http://127.0.0.1:${port}`;
   const config = parseDevConfig({
-    PORT: String(port),
-    PUBLIC_URL: url,
     DATABASE_URL: databaseUrl,
-    DATABASE_POOL_SIZE: '10',
+    DATABASE_POOL_SIZE: String(DATABASE_POOL_SIZE),
     MEDIA_DIRECTORY: mediaDirectory,
     SMTP_URL: await smtpSink.start(),
     REQUESTS_PER_MINUTE: '100000',
@@ -63,7 +61,6 @@ export async function startTestServer(
     clock,
     googleKeySource: googleTokenIssuer,
   });
-  await app.listen(config.PORT, config.HOST);
 
   afterAll(async () => {
     await app.close();
@@ -75,11 +72,27 @@ export async function startTestServer(
   return {
     app,
     config,
-    url,
-    anonymous: supertest.agent(url),
     clock,
     database: app.get(Database),
     smtpSink,
     googleTokenIssuer,
   };
+}
+
+/** Listens on port 0, because another worker can take a port that is chosen in advance. */
+export async function listenOnFreePort(
+  app: NestExpressApplication,
+): Promise<string> {
+  await app.listen(0, '127.0.0.1');
+  return app.getUrl();
+}
+
+/** Starts the application of `createTestApplication`. Await it at the top level of the file. */
+export async function startTestServer(
+  environment: Environment = {},
+): Promise<TestServer> {
+  const application = await createTestApplication(environment);
+  const url = await listenOnFreePort(application.app);
+  application.config.PUBLIC_URL = url;
+  return { ...application, url, anonymous: supertest.agent(url) };
 }

@@ -1,9 +1,8 @@
-import getPort from 'get-port';
 import { io, type Socket } from 'socket.io-client';
 import { afterAll, onTestFinished, vi } from 'vitest';
 
 import { createApplication } from '../../src/application.js';
-import type { TestServer } from '../test-server.js';
+import { listenOnFreePort, type TestServer } from '../test-server.js';
 
 const WAIT_OPTIONS = { timeout: 10_000, interval: 10 };
 
@@ -64,13 +63,11 @@ export async function connectSocket(
 
 /** Starts a second application on the database of `server`, until the test file ends. */
 export async function startPeerServer(server: TestServer) {
-  const port = await getPort();
   const app = await createApplication({
     config: server.config,
     clock: server.clock,
     googleKeySource: server.googleTokenIssuer,
   });
-  await app.listen(port, server.config.HOST);
   afterAll(() => app.close());
-  return { app, url: `http://${server.config.HOST}:${port}` };
+  return { app, url: await listenOnFreePort(app) };
 }
