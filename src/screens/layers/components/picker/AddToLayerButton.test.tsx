@@ -39,10 +39,10 @@ it('says that a submission went to the moderators', async () => {
   );
   await user.press(option);
   await user.press(screen.getByRole('button', { name: 'Submit for approval' }));
-  expect(
-    await screen.findByText('Sent to the moderators of Golden hour.'),
-  ).toBeOnTheScreen();
   await waitFor(() => expect(option).not.toBeOnTheScreen());
+  expect(
+    screen.getByText('Sent to the moderators of Golden hour.'),
+  ).toBeOnTheScreen();
 });
 
 it('shows the refusal of a post outside the area', async () => {
