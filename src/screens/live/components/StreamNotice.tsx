@@ -24,7 +24,7 @@ export function StreamNotice({ title, message, action }: StreamNoticeProps) {
           {title}
         </AppText>
         {Boolean(message) && (
-          <AppText variant="metadata" color="onFillMuted" align="center">
+          <AppText variant="metadata" color="onFill" align="center">
             {message}
           </AppText>
         )}
