@@ -1,14 +1,18 @@
 import { type RawBuilder, sql } from 'kysely';
 
 import { isPostVisible } from '../visibility/post-visibility.js';
-import { KEY_BIT_COUNT, MAX_STORED_BIT_COUNT } from './geohash-grid.js';
+import { selectBlockedUserIds } from '../visibility/relations.js';
+import { listSelectionsOutsideRegions, unionAll } from './direct-read.query.js';
+import { MAX_STORED_BIT_COUNT } from './geohash-grid.js';
 import {
+  CELL_KEY_RANGE,
   compareCellWithArea,
   isInArea,
   isInView,
   selectCellPrefix,
 } from './map-area.query.js';
 import { hasFilters } from './map-filters.query.js';
+import { compareCellWithRegions, isInRegions } from './map-regions.query.js';
 import type { MapView, PostCell } from './map-view.js';
 
 /** Reading this many posts costs less than descending to a cell's children. */
@@ -28,16 +32,18 @@ export function canUseAggregates(view: MapView): boolean {
   return (
     view.grid.bitCount <= MAX_STORED_BIT_COUNT &&
     view.isLive !== true &&
-    !hasFilters(view.filters, view.viewerId)
+    (view.regionIds.length > 0 || !hasFilters(view.filters, view.viewerId))
   );
 }
 
-/** Walks down from the grid's cells, splitting those that the area's edge crosses. */
-function selectVisitedCells({ area, grid }: MapView): RawBuilder<unknown> {
-  const { isInside, isOutside } = compareCellWithArea(area);
+/** Walks down from the grid's cells, splitting those that an edge of the area or the regions crosses. */
+function selectVisitedCells(view: MapView): RawBuilder<unknown> {
+  const { grid } = view;
+  const area = compareCellWithArea(view.area);
+  const regions = compareCellWithRegions(view);
   const action = sql`CASE
-    WHEN ${isInside} THEN 'count'
-    WHEN ${isOutside} THEN 'skip'
+    WHEN ${area.isInside} AND ${regions.isInside} THEN 'count'
+    WHEN ${area.isOutside} OR (NOT ${regions.isInside} AND ${regions.isOutside}) THEN 'skip'
     WHEN post_count > ${sql.lit(MAX_SCANNED_POST_COUNT)}
       AND bit_count < ${sql.lit(MAX_STORED_BIT_COUNT)} THEN 'split'
     ELSE 'scan'
@@ -63,16 +69,13 @@ const INTERIOR_TOTALS = sql`
   FROM visited_cells WHERE action = 'count'
 `;
 
-function selectEdgeTotals({ area }: MapView): RawBuilder<unknown> {
-  const shift = sql`(${sql.lit(KEY_BIT_COUNT)} - bit_count)`;
+function selectEdgeTotals(view: MapView): RawBuilder<unknown> {
   return sql`
     SELECT grid_prefix, totals.*
     FROM visited_cells, LATERAL (
       SELECT ${POST_TOTALS} FROM posts
-      WHERE posts.is_aggregated
-        AND posts.geohash_key >= prefix << ${shift}
-        AND posts.geohash_key < (prefix + 1) << ${shift}
-        AND ${isInArea('posts', area)}
+      WHERE posts.is_aggregated AND posts.geohash_key BETWEEN ${CELL_KEY_RANGE}
+        AND ${isInArea('posts', view.area)} AND ${isInRegions(view)}
       HAVING count(*) > 0
     ) AS totals
     WHERE action = 'scan'
@@ -99,9 +102,16 @@ function selectRestrictedTotals(view: MapView): RawBuilder<unknown> {
   `;
   return sql`
     SELECT ${selectCellPrefix('posts', view.grid)}, ${POST_TOTALS} FROM (${candidates}) AS posts
-    WHERE ${isPostVisible(view.viewerId)}
+    WHERE ${isPostVisible(view.viewerId)} AND ${isInRegions(view)}
     GROUP BY 1
   `;
+}
+
+function selectCellTotals(
+  view: MapView,
+  posts: RawBuilder<unknown>,
+): RawBuilder<unknown> {
+  return sql`SELECT ${selectCellPrefix('posts', view.grid)}, ${POST_TOTALS} FROM (${posts}) AS posts GROUP BY 1`;
 }
 
 /** The posts that `map_cells` counts, but a block hides from this viewer, as negative totals. */
@@ -110,11 +120,8 @@ function selectHiddenTotals(view: MapView): RawBuilder<unknown> {
     SELECT ${selectCellPrefix('posts', view.grid)}, -count(*), -sum(lat), -sum(lng),
       NULL, NULL, NULL, NULL, NULL
     FROM posts
-    WHERE posts.author_id = ANY(ARRAY(
-        SELECT blocked_id FROM blocks WHERE blocker_id = ${view.viewerId}
-        UNION SELECT blocker_id FROM blocks WHERE blocked_id = ${view.viewerId}
-      ))
-      AND posts.is_aggregated AND ${isInView('posts', view)}
+    WHERE posts.author_id = ANY(ARRAY(${selectBlockedUserIds(view.viewerId)}))
+      AND posts.is_aggregated AND ${isInView('posts', view)} AND ${isInRegions(view)}
     GROUP BY 1
   `;
 }
@@ -123,18 +130,22 @@ function selectHiddenTotals(view: MapView): RawBuilder<unknown> {
 export function selectAggregatedCells(
   view: MapView,
 ): RawBuilder<AggregatedCell> {
+  const parts = [
+    INTERIOR_TOTALS,
+    selectEdgeTotals(view),
+    selectRestrictedTotals(view),
+    selectHiddenTotals(view),
+    ...listSelectionsOutsideRegions(view).map(posts =>
+      selectCellTotals(view, posts),
+    ),
+  ];
   return sql<AggregatedCell>`
     WITH RECURSIVE visited_cells AS (${selectVisitedCells(view)})
     SELECT grid_prefix::double precision AS prefix, sum(post_count)::integer AS item_count,
       sum(lat_sum) / sum(post_count) AS lat, sum(lng_sum) / sum(post_count) AS lng,
       min(west) AS west, min(south) AS south, max(east) AS east, max(north) AS north,
       max(top_rank) AS top_rank, min(post_count) < 0 AS has_hidden_posts
-    FROM (
-      ${INTERIOR_TOTALS}
-      UNION ALL ${selectEdgeTotals(view)}
-      UNION ALL ${selectRestrictedTotals(view)}
-      UNION ALL ${selectHiddenTotals(view)}
-    ) AS totals
+    FROM (${unionAll(parts)}) AS totals
     GROUP BY grid_prefix
     HAVING sum(post_count) > 0
   `;

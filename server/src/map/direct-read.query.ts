@@ -2,17 +2,25 @@ import { type RawBuilder, sql } from 'kysely';
 
 import { isPostVisible } from '../visibility/post-visibility.js';
 import { getKeyRanges, getParentGrid, type Grid } from './geohash-grid.js';
-import { CELL_COLUMNS, isInView, selectCellPrefix } from './map-area.query.js';
+import {
+  CELL_COLUMNS,
+  isInView,
+  selectCellPrefix,
+  unnestKeyRanges,
+} from './map-area.query.js';
 import {
   type Condition,
   hasFilters,
   listFilterConditions,
   listFollowingBranches,
 } from './map-filters.query.js';
+import { isInRegions, isLinkedInGrid } from './map-regions.query.js';
 import type { MapView, PostCell } from './map-view.js';
 
 /** From this cell size, about 600 m, an area may hold fewer posts than a filter matches. */
 const MIN_NARROW_BIT_COUNT = 31;
+/** From this cell size, about 80 km, the view leaves out most areas of a Layer. */
+const MIN_REGIONAL_BIT_COUNT = 17;
 /** Few enough for the planner to weigh quickly against a filter's index. */
 const MAX_COARSE_CELL_COUNT = 8;
 
@@ -39,12 +47,8 @@ export function selectViewPosts(
 
 /** OFFSET 0 makes each range an index scan: as a plain join, the planner reads all posts. */
 function joinKeyRanges(grid: Grid): RawBuilder<unknown> {
-  const ranges = getKeyRanges(grid);
   return sql`
-    unnest(
-      ${ranges.map(range => range.firstKey)}::bigint[],
-      ${ranges.map(range => range.lastKey)}::bigint[]
-    ) AS key_ranges (first_key, last_key),
+    ${unnestKeyRanges(grid)},
     LATERAL (SELECT * FROM posts WHERE geohash_key BETWEEN first_key AND last_key OFFSET 0) AS posts
   `;
 }
@@ -61,25 +65,57 @@ function isNearGrid(grid: Grid): Condition {
   return sql`(${sql.join(rangeTests, sql` OR `)})`;
 }
 
-/** Selects every post of `view`, at a cost that grows with their number. */
-export function selectMatchingPosts(view: MapView): RawBuilder<unknown> {
-  const { filters, viewerId, grid } = view;
-  if (!hasFilters(filters, viewerId)) {
-    return selectViewPosts(
-      view,
-      view.isLive ? sql`posts` : joinKeyRanges(grid),
-    );
-  }
-  const conditions = listFilterConditions(filters, viewerId);
+export function unionAll(
+  selections: RawBuilder<unknown>[],
+): RawBuilder<unknown> {
+  return sql.join(selections, sql` UNION ALL `);
+}
+
+/** Disjoint selections of the posts that pass the filters, without those in `view.regionIds`. */
+function listFilterSelections(view: MapView): RawBuilder<unknown>[] {
+  const { filters, viewerId, grid, area, regionIds } = view;
+  const bounds =
+    grid.bitCount >= MIN_REGIONAL_BIT_COUNT ? area.bounds : undefined;
+  const conditions = listFilterConditions(filters, viewerId, bounds);
   if (grid.bitCount >= MIN_NARROW_BIT_COUNT) {
     conditions.push(isNearGrid(grid));
   }
+  if (regionIds.length > 0) {
+    conditions.push(sql`NOT ${isInRegions(view)}`);
+  }
   const branches = filters.following
-    ? listFollowingBranches(viewerId).map(branch => [branch, ...conditions])
+    ? listFollowingBranches(viewerId, regionIds).map(branch => [
+        branch,
+        ...conditions,
+      ])
     : [conditions];
-  return sql.join(
-    branches.map(branch => selectViewPosts(view, sql`posts`, branch)),
-    sql` UNION ALL `,
+  return branches.map(branch => selectViewPosts(view, sql`posts`, branch));
+}
+
+/** Selects what Following matches outside `view.regionIds`, if the view has any. */
+export function listSelectionsOutsideRegions(
+  view: MapView,
+): RawBuilder<unknown>[] {
+  return view.regionIds.length > 0 && view.filters.following
+    ? listFilterSelections(view)
+    : [];
+}
+
+/** Selects every post of `view`, at a cost that grows with their number. */
+export function selectMatchingPosts(view: MapView): RawBuilder<unknown> {
+  if (view.regionIds.length > 0) {
+    const isInRegion = view.isLive ? isInRegions(view) : isLinkedInGrid(view);
+    return unionAll([
+      selectViewPosts(view, sql`posts`, [isInRegion]),
+      ...listSelectionsOutsideRegions(view),
+    ]);
+  }
+  if (hasFilters(view.filters, view.viewerId)) {
+    return unionAll(listFilterSelections(view));
+  }
+  return selectViewPosts(
+    view,
+    view.isLive ? sql`posts` : joinKeyRanges(view.grid),
   );
 }
 

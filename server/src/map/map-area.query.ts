@@ -7,7 +7,7 @@ import {
   selectDistanceM,
   splitAtAntimeridian,
 } from '../places/bounds.js';
-import { type Grid, KEY_BIT_COUNT } from './geohash-grid.js';
+import { getKeyRanges, type Grid, KEY_BIT_COUNT } from './geohash-grid.js';
 import type { MapArea, MapView } from './map-view.js';
 
 type MapTable = 'posts' | 'events';
@@ -16,6 +16,19 @@ export function selectCellPrefix(table: MapTable, grid: Grid) {
   const shift = sql.lit(KEY_BIT_COUNT - grid.bitCount);
   return sql`(${sql.table(table)}.geohash_key >> ${shift})`;
 }
+
+/** The table `key_ranges (first_key, last_key)` of the grid's geohash keys. */
+export function unnestKeyRanges(grid: Grid): RawBuilder<unknown> {
+  const ranges = getKeyRanges(grid);
+  return sql`unnest(
+    ${ranges.map(range => range.firstKey)}::bigint[],
+    ${ranges.map(range => range.lastKey)}::bigint[]
+  ) AS key_ranges (first_key, last_key)`;
+}
+
+const CELL_SHIFT = sql`(${sql.lit(KEY_BIT_COUNT)} - bit_count)`;
+/** The operands of BETWEEN for the geohash keys of a `map_cells` row. */
+export const CELL_KEY_RANGE = sql`(prefix << ${CELL_SHIFT}) AND ((prefix + 1) << ${CELL_SHIFT}) - 1`;
 
 export function isInArea(
   table: MapTable,

@@ -1,6 +1,7 @@
 import { type Expression, type RawBuilder, sql } from 'kysely';
 
 import { isAnyUuid } from '../database/expressions.js';
+import { type Bounds, overlapsBounds } from '../places/bounds.js';
 import {
   isEventVisible,
   selectEventCutoff,
@@ -10,13 +11,22 @@ import type { MapFilters } from './map-request.schemas.js';
 
 export type Condition = RawBuilder<unknown>;
 
+/** Keeps the submissions whose area overlaps `bounds`, so that the others' posts are never read. */
+function joinAreasIn(bounds: Bounds): RawBuilder<unknown> {
+  return sql`JOIN layer_areas
+    ON (layer_areas.layer_id, layer_areas.area) = (layers.id, layer_submissions.post_area)
+    AND ${overlapsBounds('layerAreas.extent', bounds)}`;
+}
+
 function isInLayers(
   viewerId: string,
   isChosen: Expression<unknown>,
+  bounds: Bounds | undefined,
 ): Condition {
   return sql`posts.id IN (
     SELECT layer_submissions.post_id
     FROM layers JOIN layer_submissions ON layer_submissions.layer_id = layers.id
+    ${bounds ? joinAreasIn(bounds) : sql``}
     WHERE ${isChosen}
       AND ${isNotBlocked(viewerId, 'layers.ownerId')}
       AND layer_submissions.state = 'approved'
@@ -30,18 +40,19 @@ function isInEvent(viewerId: string, eventId: string): Condition {
   )`;
 }
 
-/** The conditions of every filter but Following. */
+/** The conditions of every filter but Following. They may omit the posts outside `bounds`. */
 export function listFilterConditions(
   filters: MapFilters,
   viewerId: string,
+  bounds?: Bounds,
 ): Condition[] {
   const { since, layerIds, authorId, placeId, eventId } = filters;
   const isFollowedLayer = sql`layers.id IN (SELECT layer_id FROM layer_follows WHERE follower_id = ${viewerId})`;
   return [
     filters.picks && sql`posts.editor_pick`,
     since && sql`posts.created_at >= ${since}`,
-    filters.followedLayers && isInLayers(viewerId, isFollowedLayer),
-    layerIds && isInLayers(viewerId, isAnyUuid('layers.id', layerIds)),
+    filters.followedLayers && isInLayers(viewerId, isFollowedLayer, bounds),
+    layerIds && isInLayers(viewerId, isAnyUuid('layers.id', layerIds), bounds),
     filters.saved &&
       sql`posts.id IN (SELECT post_id FROM saved_spots WHERE user_id = ${viewerId})`,
     authorId && sql`posts.author_id = ${authorId}`,
@@ -52,11 +63,14 @@ export function listFilterConditions(
 }
 
 /** The Following filter as two disjoint conditions. Joined by OR, neither could use its index. */
-export function listFollowingBranches(viewerId: string): Condition[] {
+export function listFollowingBranches(
+  viewerId: string,
+  excludedPlaceIds: string[] = [],
+): Condition[] {
   const isByFollowedUser = isFollowing(viewerId, 'posts.authorId');
   const isInFollowedPlace = sql`posts.id IN (
     SELECT post_places.post_id FROM place_follows JOIN post_places USING (place_id)
-    WHERE place_follows.follower_id = ${viewerId}
+    WHERE place_follows.follower_id = ${viewerId} AND NOT ${isAnyUuid('placeFollows.placeId', excludedPlaceIds)}
   )`;
   return [
     isByFollowedUser,

@@ -12,11 +12,14 @@ import {
   selectPublicPostCount,
 } from './aggregated-read.query.js';
 import {
+  listSelectionsOutsideRegions,
   selectDirectCells,
   selectMatchingPosts,
   selectViewPosts,
+  unionAll,
 } from './direct-read.query.js';
 import { getCellBounds, KEY_BIT_COUNT } from './geohash-grid.js';
+import { isInRegions, selectRegionIds } from './map-regions.query.js';
 import type { RankPageQuery } from './map-request.schemas.js';
 import type { MapView, PostCell } from './map-view.js';
 
@@ -59,6 +62,7 @@ function selectCoverId(view: MapView): RawBuilder<string> {
   const cellPosts = selectViewPosts(view, sql`posts`, [
     sql`posts.geohash_key >= cells.prefix << ${shift}`,
     sql`posts.geohash_key < (cells.prefix + 1) << ${shift}`,
+    isInRegions(view),
   ]);
   return sql<string>`coalesce(
     (SELECT id FROM (${topPosts}) AS top_posts LIMIT 1),
@@ -70,9 +74,31 @@ function selectCoverId(view: MapView): RawBuilder<string> {
   )`;
 }
 
+/** The first `limit + 1` of `posts` after the cursor, in parentheses. */
+function selectTopPosts(
+  posts: RawBuilder<unknown>,
+  { cursor, limit }: RankPageQuery,
+): RawBuilder<unknown> {
+  const isAfterCursor = cursor
+    ? sql`(rank, id) < (${cursor[0]}, ${cursor[1]})`
+    : sql`true`;
+  return sql`(
+    SELECT * FROM (${posts}) AS candidates
+    WHERE ${isAfterCursor}
+    ORDER BY rank DESC, id DESC LIMIT ${limit + 1}
+  )`;
+}
+
 @Injectable()
 export class MapPostsRepository {
   constructor(private readonly database: Database) {}
+
+  /** Returns `view` with its `regionIds`. */
+  async resolveRegions(view: MapView): Promise<MapView> {
+    const statement = selectRegionIds(view);
+    const regions = statement ? await this.listRows(statement) : [];
+    return { ...view, regionIds: regions.map(region => region.id) };
+  }
 
   /** Groups the posts of `view` by cell. `view.isLive` must be set. */
   async listCells(view: MapView): Promise<PostCell[]> {
@@ -108,23 +134,22 @@ export class MapPostsRepository {
   /** Returns up to `limit + 1` posts, the top rank first. */
   async listRankedPosts(
     view: MapView,
-    { cursor, limit }: RankPageQuery,
+    page: RankPageQuery,
   ): Promise<(PostRow & { rank: string })[]> {
     // OFFSET 0 keeps the planner from walking the rank index for an area with few posts.
     const candidates = (await this.isDense(view))
-      ? selectViewPosts(view, sql`posts`)
+      ? unionAll([
+          selectTopPosts(
+            selectViewPosts(view, sql`posts`, [isInRegions(view)]),
+            page,
+          ),
+          ...listSelectionsOutsideRegions(view),
+        ])
       : sql`${selectMatchingPosts(view)} OFFSET 0`;
-    const isAfterCursor = cursor
-      ? sql`(rank, id) < (${cursor[0]}, ${cursor[1]})`
-      : sql`true`;
     return selectVisiblePosts(this.database.query, view.viewerId)
       .select('posts.rank')
       .where(
-        sql<boolean>`posts.id = ANY(ARRAY(
-          SELECT id FROM (${candidates}) AS candidates
-          WHERE ${isAfterCursor}
-          ORDER BY rank DESC, id DESC LIMIT ${limit + 1}
-        ))`,
+        sql<boolean>`posts.id = ANY(ARRAY(SELECT id FROM ${selectTopPosts(candidates, page)} AS top_posts))`,
       )
       .orderBy('posts.rank', 'desc')
       .orderBy('posts.id', 'desc')

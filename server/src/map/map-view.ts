@@ -17,6 +17,11 @@ export interface MapView {
   grid: Grid;
   isCluster: boolean;
   filters: MapFilters;
+  /**
+   * The countries, states and cities among the places of `placeId` or of Following, when that is
+   * the only filter. It changes how their posts are read, and never which posts match.
+   */
+  regionIds: string[];
   /** Keeps live streams only, or leaves them out. */
   isLive?: boolean;
 }
@@ -41,6 +46,7 @@ export function createMapView(query: MapListQuery, viewerId: string): MapView {
     grid: cluster?.grid ?? coverBounds(bbox),
     isCluster: cluster !== undefined,
     filters: query,
+    regionIds: [],
     isLive: cluster && cluster.type === 'live',
   };
 }

@@ -9,6 +9,7 @@ import { MapPostsRepository } from './map-posts.repository.js';
 import type {
   MapEventsQuery,
   MapFilters,
+  MapListQuery,
   MapPostsQuery,
   MapQuery,
 } from './map-request.schemas.js';
@@ -46,7 +47,7 @@ export class MapService {
   ) {}
 
   async getContent(query: MapQuery, viewerId: string): Promise<MapContent> {
-    const view = createMapView(query, viewerId);
+    const view = await this.createView(query, viewerId);
     const postView = { ...view, isLive: false };
     const liveView = { ...view, isLive: true };
     const [postCells, liveCells, eventCells] = await Promise.all([
@@ -79,7 +80,7 @@ export class MapService {
   }
 
   async getBounds(filters: MapFilters, viewerId: string): Promise<MapBounds> {
-    const view = createMapView(
+    const view = await this.createView(
       { ...filters, bbox: WORLD_BOUNDS, scope: 'global' },
       viewerId,
     );
@@ -92,7 +93,7 @@ export class MapService {
   }
 
   async listPosts(query: MapPostsQuery, viewerId: string): Promise<Page<Post>> {
-    const view = createMapView(query, viewerId);
+    const view = await this.createView(query, viewerId);
     return buildPage(
       await this.posts.listRankedPosts(view, query),
       query.limit,
@@ -115,6 +116,10 @@ export class MapService {
         endAt: row.endAt?.toISOString() ?? null,
       }),
     );
+  }
+
+  private createView(query: MapListQuery, viewerId: string): Promise<MapView> {
+    return this.posts.resolveRegions(createMapView(query, viewerId));
   }
 
   private async createPostPins(

@@ -12,7 +12,6 @@ const COMMUNITY_IMPORTANCE = 3;
 export interface LinkablePost extends Coordinate {
   id: string;
   placeName: string | null;
-  createdAt: Date;
   /** Only such a post creates or joins a community place. */
   isPublic: boolean;
 }
@@ -101,10 +100,10 @@ export class PostPlacesRepository {
       .execute();
   }
 
-  async insertLinks(post: LinkablePost, placeIds: string[]): Promise<void> {
+  async insertLinks(postId: string, placeIds: string[]): Promise<void> {
     await sql`
-      INSERT INTO post_places (post_id, place_id, post_created_at)
-      SELECT ${post.id}, unnest(${placeIds}::uuid[]), ${post.createdAt}
+      INSERT INTO post_places (post_id, place_id, post_created_at, post_geohash_key)
+      SELECT id, unnest(${placeIds}::uuid[]), created_at, geohash_key FROM posts WHERE id = ${postId}
       ON CONFLICT DO NOTHING
     `.execute(this.database.query);
   }
@@ -151,7 +150,7 @@ export class PostPlacesRepository {
   private selectPosts(postIds: string[]) {
     return this.database.query
       .selectFrom('posts')
-      .select(['id', 'lat', 'lng', 'placeName', 'createdAt'])
+      .select(['id', 'lat', 'lng', 'placeName'])
       .select(IS_PUBLIC.as('isPublic'))
       .where(isAnyUuid('id', postIds));
   }

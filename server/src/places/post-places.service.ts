@@ -67,7 +67,7 @@ export class PostPlacesService {
       await this.repository.setNamedPlace(post.id, namedPlaceId);
       placeIds.push(namedPlaceId);
     }
-    await this.repository.insertLinks(post, placeIds);
+    await this.repository.insertLinks(post.id, placeIds);
   }
 
   /** Returns the place that the post names. For a public post, it creates a missing one. */

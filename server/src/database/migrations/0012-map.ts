@@ -55,9 +55,40 @@ const MAP_COLUMNS = sql`
     post_id uuid NOT NULL REFERENCES posts ON DELETE CASCADE,
     place_id uuid NOT NULL REFERENCES places ON DELETE CASCADE,
     post_created_at timestamptz(3) NOT NULL,
+    post_geohash_key bigint NOT NULL,
     PRIMARY KEY (post_id, place_id)
   );
   CREATE INDEX ON post_places (place_id, post_created_at, post_id);
+  CREATE INDEX ON post_places (place_id, post_geohash_key);
+`;
+
+/** A region is a place that can hold too many posts to read one by one. */
+const REGION_FUNCTIONS = sql`
+  CREATE FUNCTION is_region(kind place_kind) RETURNS boolean LANGUAGE sql IMMUTABLE
+    RETURN kind IN ('country', 'state', 'city');
+
+  -- The regions that every post with a key in the range is linked to.
+  CREATE FUNCTION list_common_regions(first_key bigint, last_key bigint) RETURNS uuid[]
+  LANGUAGE plpgsql STABLE AS $$
+  BEGIN
+    RETURN ARRAY(
+      SELECT place_id FROM post_places AS first_links
+      WHERE post_id = (SELECT id FROM posts WHERE geohash_key BETWEEN first_key AND last_key LIMIT 1)
+        AND (SELECT is_region(kind) FROM places WHERE id = place_id)
+        AND (SELECT count(*) FROM posts WHERE geohash_key BETWEEN first_key AND last_key) = (
+          SELECT count(*) FROM post_places
+          WHERE place_id = first_links.place_id AND post_geohash_key BETWEEN first_key AND last_key
+        )
+    );
+  END $$;
+
+  CREATE FUNCTION intersect_ids(first_ids uuid[], second_ids uuid[]) RETURNS uuid[]
+  LANGUAGE plpgsql IMMUTABLE STRICT AS $$
+  BEGIN
+    RETURN ARRAY(SELECT id FROM unnest(first_ids) AS id WHERE id = ANY(second_ids));
+  END $$;
+
+  CREATE AGGREGATE intersect_ids_agg(uuid[]) (SFUNC = intersect_ids, STYPE = uuid[]);
 `;
 
 const MAP_CELLS = sql`
@@ -73,6 +104,8 @@ const MAP_CELLS = sql`
     east double precision NOT NULL,
     north double precision NOT NULL,
     top_rank bigint NOT NULL,
+    -- Regions that hold every post of the cell. An omitted one costs time, but changes no result.
+    common_region_ids uuid[] NOT NULL,
     -- With bit_count first, the planner may scan a whole level of a table that it thinks is small.
     PRIMARY KEY (prefix, bit_count)
   );
@@ -85,7 +118,7 @@ const MAP_CELLS = sql`
   BEGIN
     DELETE FROM map_cells WHERE bit_count = 35 AND prefix = ANY(prefixes);
     INSERT INTO map_cells
-    SELECT 35, cell_prefix, totals.*
+    SELECT 35, cell_prefix, totals.*, list_common_regions(cell_prefix << 15, ((cell_prefix + 1) << 15) - 1)
     FROM unnest(prefixes) AS cell_prefix, LATERAL (
       SELECT count(*), sum(lat), sum(lng), min(lng), min(lat), max(lng), max(lat), max(rank)
       FROM posts
@@ -101,7 +134,7 @@ const MAP_CELLS = sql`
       SELECT parent_bit_count, cell_prefix, totals.*
       FROM unnest(prefixes) AS cell_prefix, LATERAL (
         SELECT sum(post_count), sum(lat_sum), sum(lng_sum),
-          min(west), min(south), max(east), max(north), max(top_rank)
+          min(west), min(south), max(east), max(north), max(top_rank), intersect_ids_agg(common_region_ids)
         FROM map_cells
         WHERE bit_count = parent_bit_count + 2
           AND prefix >= cell_prefix << 2 AND prefix < (cell_prefix + 1) << 2
@@ -167,6 +200,7 @@ const MAP_CELL_TRIGGERS = sql`
 
 export async function up(database: Kysely<unknown>): Promise<void> {
   await MAP_COLUMNS.execute(database);
+  await REGION_FUNCTIONS.execute(database);
   await MAP_CELLS.execute(database);
   await MAP_CELL_TRIGGERS.execute(database);
 }

@@ -95,8 +95,8 @@ async function relinkPlaces(
       AND posts.id = post_places.post_id AND posts.place_id IS DISTINCT FROM post_places.place_id
   `.execute(database.query);
   await sql`
-    INSERT INTO post_places (post_id, place_id, post_created_at)
-    SELECT posts.id, places.id, posts.created_at
+    INSERT INTO post_places (post_id, place_id, post_created_at, post_geohash_key)
+    SELECT posts.id, places.id, posts.created_at, posts.geohash_key
     FROM posts, ST_Point(posts.lng, posts.lat, 4326) AS point, places
     WHERE ${isAnyUuid('places.id', placeIds)}
       AND places.shape && ST_Expand(point, ${LINK_MARGIN_DEGREES})

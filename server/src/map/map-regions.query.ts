@@ -1,0 +1,55 @@
+import { type RawBuilder, sql } from 'kysely';
+
+import { CELL_KEY_RANGE, unnestKeyRanges } from './map-area.query.js';
+import { type Condition, hasFilters } from './map-filters.query.js';
+import type { MapView } from './map-view.js';
+
+/** Selects the ids for `MapView.regionIds`. Returns undefined unless the one filter is by place. */
+export function selectRegionIds({
+  filters,
+  viewerId,
+}: MapView): RawBuilder<{ id: string }> | undefined {
+  const { following, placeId, ...otherFilters } = filters;
+  if (hasFilters(otherFilters, viewerId) || !following === !placeId) {
+    return undefined;
+  }
+  const isChosen = following
+    ? sql`id IN (SELECT place_id FROM place_follows WHERE follower_id = ${viewerId})`
+    : sql`id = ${placeId}`;
+  return sql`SELECT id FROM places WHERE ${isChosen} AND is_region(kind)`;
+}
+
+/** Tests one post. Without OFFSET 0, the planner may read every link of the regions instead. */
+export function isInRegions({ regionIds }: MapView): Condition {
+  if (regionIds.length === 0) {
+    return sql`true`;
+  }
+  return sql`EXISTS (
+    SELECT FROM post_places WHERE post_id = posts.id AND place_id = ANY(${regionIds}::uuid[]) OFFSET 0
+  )`;
+}
+
+/** Like `isInRegions`, but makes the query start from the regions' links inside the grid. */
+export function isLinkedInGrid({ regionIds, grid }: MapView): Condition {
+  return sql`posts.id = ANY(ARRAY(
+    SELECT post_id FROM ${unnestKeyRanges(grid)}, LATERAL (
+      SELECT post_id FROM post_places
+      WHERE place_id = ANY(${regionIds}::uuid[]) AND post_geohash_key BETWEEN first_key AND last_key
+      OFFSET 0
+    ) AS links
+  ))`;
+}
+
+/** Tests a `map_cells` row. One that passes neither test may have posts inside and outside. */
+export function compareCellWithRegions({ regionIds }: MapView) {
+  if (regionIds.length === 0) {
+    return { isInside: sql`true`, isOutside: sql`false` };
+  }
+  return {
+    isInside: sql`map_cells.common_region_ids && ${regionIds}::uuid[]`,
+    isOutside: sql`NOT EXISTS (
+      SELECT FROM post_places
+      WHERE place_id = ANY(${regionIds}::uuid[]) AND post_geohash_key BETWEEN ${CELL_KEY_RANGE}
+    )`,
+  };
+}
