@@ -46,7 +46,6 @@ export function LiveVideo({ stream, post, playback }: LiveVideoProps) {
           format="hls"
           isPaused={false}
           resizeMode={getResizeMode(post)}
-          isTransformed={isRotated}
           style={
             isRotated
               ? getRotatedStyle(size, stream.rotationDeg)
