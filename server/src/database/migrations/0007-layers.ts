@@ -67,8 +67,9 @@ const createTables = sql`
   CREATE TABLE layer_areas (
     layer_id uuid NOT NULL REFERENCES layers ON DELETE CASCADE,
     area text NOT NULL,
+    -- Not ST_GeomFromGeoHash: it fails under the empty search_path of pg_restore.
     extent geometry NOT NULL
-      GENERATED ALWAYS AS (ST_SetSRID(ST_GeomFromGeoHash(area), 4326)) STORED,
+      GENERATED ALWAYS AS (ST_SetSRID(ST_Box2dFromGeoHash(area)::geometry, 4326)) STORED,
     PRIMARY KEY (layer_id, area)
   );
   CREATE INDEX ON layer_areas USING gist (extent);
