@@ -1,5 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
+import {
+  getLatestCode,
+  postCodeRequest,
+} from '../../test/factories/email-codes.js';
 import { createTestUser, generateHandle } from '../../test/factories/users.js';
 import { startTestServer } from '../../test/test-server.js';
 import { MINUTE_MS } from '../common/clock.js';
@@ -7,15 +11,13 @@ import { MINUTE_MS } from '../common/clock.js';
 const server = await startTestServer();
 
 const generateEmail = () => `${generateHandle()}@example.com`;
-const postCodeRequest = email =>
-  server.anonymous.post('/auth/email-codes').send({ email });
 const signIn = (email, code) =>
   server.anonymous.post('/auth/sessions').send({ email, code });
 const getWrongCode = code => (code === '000000' ? '000001' : '000000');
 
 async function requestCode(email) {
-  await postCodeRequest(email).expect(204);
-  return server.smtpSink.listEmails(email)[0].text.match(/\d{6}/)[0];
+  await postCodeRequest(server, email).expect(204);
+  return getLatestCode(server, email);
 }
 
 describe('email sign-in', () => {
@@ -109,7 +111,7 @@ describe('email sign-in', () => {
     for (let index = 0; index < 5; index++) {
       await requestCode(email);
     }
-    expect((await postCodeRequest(email)).body).toMatchObject({
+    expect((await postCodeRequest(server, email)).body).toMatchObject({
       code: 'rate_limited',
       retryAfterSec: 600,
     });
@@ -127,7 +129,10 @@ describe('email sign-in', () => {
   });
 
   it('refuses an address that holds a second header', async () => {
-    const response = await postCodeRequest('a@example.com\nBcc: b@example.com');
+    const response = await postCodeRequest(
+      server,
+      'a@example.com\nBcc: b@example.com',
+    );
     expect(response.body.code).toBe('invalid_request');
   });
 

@@ -18,7 +18,7 @@ import {
 import { listItemIds } from '../factories/people.js';
 import { buildPostCreation } from '../factories/posts.js';
 import { createTestUser } from '../factories/users.js';
-import { requestCode } from '../faults/email-codes.js';
+import { postCodeRequest } from '../factories/email-codes.js';
 import {
   listJobStates,
   runStorageOutage,
@@ -60,7 +60,7 @@ describe('two server processes', () => {
   it('share a rate limit', async () => {
     const user = await createTestUser(server);
     for (let requestCount = 0; requestCount < 5; requestCount++) {
-      await requestCode(server, user.email).expect(204);
+      await postCodeRequest(server, user.email).expect(204);
     }
     const response = await secondary
       .routeUser(user)

@@ -9,7 +9,7 @@ import { publishPost, SAN_FRANCISCO } from '../factories/posts.js';
 import { connectSocket } from '../factories/sockets.js';
 import { createTestUser } from '../factories/users.js';
 import { createTestDeployment } from '../test-deployment.js';
-import { getLatestCode, requestCode } from './email-codes.js';
+import { getLatestCode, postCodeRequest } from '../factories/email-codes.js';
 import { runStorageOutage } from './inject-faults.js';
 
 const { server, primary, databaseProxy, smtpProxy } =
@@ -47,7 +47,7 @@ async function rejectRecipients(): Promise<void> {
 describe('the log', () => {
   it('holds no address, code or token of a sign-in', async () => {
     const { email } = await createTestUser(server);
-    await requestCode(server, email).expect(204);
+    await postCodeRequest(server, email).expect(204);
     const code = getLatestCode(server, email);
     const { body } = await server.anonymous
       .post('/auth/sessions')
@@ -63,7 +63,7 @@ describe('the log', () => {
   it('holds no address that the SMTP server rejected', async () => {
     const { email } = await createTestUser(server);
     await rejectRecipients();
-    await requestCode(server, email);
+    await postCodeRequest(server, email);
     const log = await readLog();
     expect(log).toContain('email_delivery_failed');
     expect(log).not.toContain(email);

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createTestUser } from '../factories/users.js';
 import { createTestDeployment } from '../test-deployment.js';
-import { getLatestCode, requestCode } from './email-codes.js';
+import { getLatestCode, postCodeRequest } from '../factories/email-codes.js';
 
 const { server, primary, smtpProxy } = await createTestDeployment();
 await primary.start();
@@ -16,22 +16,22 @@ describe('an SMTP outage', () => {
   it('fails a code request with email_delivery_failed', async () => {
     const { email } = await createTestUser(server);
     const response = await smtpProxy.runOutage(() =>
-      requestCode(server, email),
+      postCodeRequest(server, email),
     );
     expect(response.body).toMatchObject({ code: 'email_delivery_failed' });
   });
 
   it('leaves the delivered code valid', async () => {
     const { email } = await createTestUser(server);
-    await requestCode(server, email).expect(204);
-    await smtpProxy.runOutage(() => requestCode(server, email));
+    await postCodeRequest(server, email).expect(204);
+    await smtpProxy.runOutage(() => postCodeRequest(server, email));
     expect((await redeemLatestCode(email)).status).toBe(201);
   });
 
   it('is followed by exactly one email for the next request', async () => {
     const { email } = await createTestUser(server);
-    await smtpProxy.runOutage(() => requestCode(server, email));
-    await requestCode(server, email).expect(204);
+    await smtpProxy.runOutage(() => postCodeRequest(server, email));
+    await postCodeRequest(server, email).expect(204);
     expect(server.smtpSink.listEmails(email)).toHaveLength(1);
   });
 });
