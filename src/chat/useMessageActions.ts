@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { ChatMessage, ChatRoom } from '../api/chatApi';
 import { useCurrentUser } from '../auth/useCurrentUser';
 import type { MenuAction } from '../components/common/ActionMenu';
+import { useModerationActions } from '../components/event/useModerationActions';
 import { useBlockActions } from '../components/people/useBlockActions';
-import { useModerationActions } from '../screens/events/hooks/useModerationActions';
 import { useMessageDeletion } from './useMessageDeletion';
 
 /** Returns the function that lists what the user may do with a stored message. */

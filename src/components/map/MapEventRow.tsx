@@ -5,7 +5,7 @@ import { useDistanceText } from '../../location/position';
 import { joinMetadata } from '../../utils/text';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
-import { useEventScheduleText } from './useEventScheduleText';
+import { useEventScheduleText } from '../event/useEventScheduleText';
 
 export function MapEventRow({ event }: { event: MapEvent }) {
   const navigation = useNavigation();

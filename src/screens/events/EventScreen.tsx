@@ -6,9 +6,9 @@ import { CardsSkeleton, RowsSkeleton } from '../../components/common/Skeleton';
 import { Header } from '../../components/layout/Header';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import type { RootScreenProps } from '../../navigation/routes';
+import { useActiveRefresh } from '../../navigation/useActiveRefresh';
 import { spacing } from '../../styles/tokens';
 import { EventView } from './components/detail/EventView';
-import { useActiveRefresh } from './hooks/useActiveRefresh';
 
 export function EventScreen({ route }: RootScreenProps<'Event'>) {
   const { t } = useTranslation();

@@ -10,10 +10,10 @@ import { ChipRow } from '../../components/common/ChipRow';
 import { OfflineBar } from '../../components/common/OfflineBar';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
+import { useActiveRefresh } from '../../navigation/useActiveRefresh';
 import { spacing } from '../../styles/tokens';
 import { JoinedEvents } from './components/list/JoinedEvents';
 import { NearbyEvents } from './components/list/NearbyEvents';
-import { useActiveRefresh } from './hooks/useActiveRefresh';
 
 const listNames = ['nearby', 'current', 'past'] as const;
 

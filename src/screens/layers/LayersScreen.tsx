@@ -7,7 +7,7 @@ import { Button } from '../../components/common/Button';
 import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
-import { useActiveRefresh } from '../events/hooks/useActiveRefresh';
+import { useActiveRefresh } from '../../navigation/useActiveRefresh';
 import { LayerBrowser } from './components/list/LayerBrowser';
 import { LayerSearch } from './components/list/LayerSearch';
 

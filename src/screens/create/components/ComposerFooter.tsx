@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '../../../api/ApiError';
 import { Button } from '../../../components/common/Button';
+import { TransferStatus } from '../../../drafts/components/TransferStatus';
 import {
   findDraftProblem,
   findRefusingDestination,
 } from '../../../drafts/draft';
 import { useDraftValue } from '../../../drafts/useDrafts';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { TransferStatus } from '../../drafts/components/TransferStatus';
 import type { Submission } from '../hooks/useSubmission';
 import { SubmissionNotice } from './SubmissionNotice';
 

@@ -6,6 +6,7 @@ import { usePostableEvents } from '../../../api/eventsApi';
 import { ErrorBanner } from '../../../components/common/ErrorBanner';
 import { OptionRow } from '../../../components/common/OptionRow';
 import { SectionHeader } from '../../../components/common/SectionHeader';
+import { LayerPickerList } from '../../../components/layer/LayerPickerList';
 import { LIMITS } from '../../../config/limits';
 import type { DestinationType } from '../../../drafts/draft';
 import type { Destination } from '../../../drafts/draftSchema';
@@ -13,7 +14,6 @@ import { useDraftValue } from '../../../drafts/useDrafts';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { formatDistance } from '../../../utils/formatDistance';
 import type { Coordinate } from '../../../utils/geoTypes';
-import { LayerPickerList } from '../../layers/components/picker/LayerPickerList';
 import { useDraftPosition } from '../hooks/useDraftPosition';
 
 interface DestinationListProps {

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/common/Banner';
 import { ErrorBanner } from '../../../components/common/ErrorBanner';
+import { FailureBanner } from '../../../drafts/components/FailureBanner';
+import { VerificationBanner } from '../../../drafts/components/VerificationBanner';
 import { findDraftProblem, hasUnsentContent } from '../../../drafts/draft';
 import { useDraftsState, useDraftValue } from '../../../drafts/useDrafts';
 import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { FailureBanner } from '../../drafts/components/FailureBanner';
 import type { Submission } from '../hooks/useSubmission';
-import { VerificationBanner } from './VerificationBanner';
 
 interface SubmissionNoticeProps {
   draftId: string;

@@ -10,11 +10,11 @@ import {
   visibilityIcons,
   VisibilitySheet,
 } from '../../../components/common/VisibilitySheet';
+import { confirmZoneVisibility } from '../../../components/post/confirmZoneVisibility';
+import { useVisibilityDescriptions } from '../../../components/post/useVisibilityDescriptions';
 import { useDraftServices, useDraftValue } from '../../../drafts/useDrafts';
 import { spacing } from '../../../styles/tokens';
 import { useDraftPosition } from '../hooks/useDraftPosition';
-import { useVisibilityDescriptions } from '../hooks/useVisibilityDescriptions';
-import { confirmZoneVisibility } from '../confirmZoneVisibility';
 import type { FieldProps } from './FieldProps';
 
 export function VisibilityRow({ draftId, isLocked }: FieldProps) {

@@ -8,9 +8,9 @@ import { useStartStream } from '../../../api/liveApi';
 import { showErrorToast } from '../../../components/common/toast';
 import { buildPostFields, type DestinationType } from '../../../drafts/draft';
 import { useDraftServices } from '../../../drafts/useDrafts';
+import { useDraftVerification } from '../../../drafts/useDraftVerification';
 import { enqueueDraft } from '../../../drafts/verifyDraft';
 import { showSavedToast } from '../showSavedToast';
-import { useDraftVerification } from './useDraftVerification';
 
 export type Submission = ReturnType<typeof useSubmission>;
 

@@ -5,16 +5,16 @@ import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { IconButton } from '../../../components/common/IconButton';
+import { FailureBanner } from '../../../drafts/components/FailureBanner';
+import { TransferStatus } from '../../../drafts/components/TransferStatus';
+import { VerificationBanner } from '../../../drafts/components/VerificationBanner';
 import { getPlaceName } from '../../../drafts/draft';
 import type { Draft } from '../../../drafts/draftSchema';
 import { spacing } from '../../../styles/tokens';
 import { formatDuration, formatTimeAgo } from '../../../utils/formatTime';
 import { joinMetadata } from '../../../utils/text';
-import { VerificationBanner } from '../../create/components/VerificationBanner';
 import { useDraftActions } from '../hooks/useDraftActions';
 import { DraftThumbnail } from './DraftThumbnail';
-import { FailureBanner } from './FailureBanner';
-import { TransferStatus } from './TransferStatus';
 
 export function DraftCard({ draft }: { draft: Draft }) {
   const { t } = useTranslation();

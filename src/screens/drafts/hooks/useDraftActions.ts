@@ -11,8 +11,8 @@ import {
 } from '../../../drafts/draft';
 import type { Draft } from '../../../drafts/draftSchema';
 import { useDraftServices, useTransferPhase } from '../../../drafts/useDrafts';
+import { useDraftVerification } from '../../../drafts/useDraftVerification';
 import { enqueueDraft } from '../../../drafts/verifyDraft';
-import { useDraftVerification } from '../../create/hooks/useDraftVerification';
 
 export function useDraftActions(draft: Draft) {
   const { id, status, mayBePosted } = draft;

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import type { LayerSummary } from '../../../api/layersApi';
 import { Icon } from '../../../components/common/Icon';
 import { RemoteImage } from '../../../components/common/RemoteImage';
+import { layerTypeIcons } from '../../../components/layer/layerText';
 import { createThemedStyles } from '../../../styles/theme';
-import { layerTypeIcons } from '../layerText';
 
 const GAP = 3;
 

@@ -12,8 +12,8 @@ import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { ListRow } from '../../../components/common/ListRow';
 import { showErrorToast, showToast } from '../../../components/common/toast';
+import { LayerThumbnail } from '../../../components/layer/LayerThumbnail';
 import { spacing } from '../../../styles/tokens';
-import { LayerThumbnail } from './LayerThumbnail';
 
 const answers = ['decline', 'accept'] as const;
 type Answer = (typeof answers)[number];

@@ -8,7 +8,7 @@ import {
 import { useDeleteLayer, type Layer } from '../../../api/layersApi';
 import { useCurrentUser } from '../../../auth/useCurrentUser';
 import type { MenuAction } from '../../../components/common/ActionMenu';
-import { runConfirmedAction } from '../runConfirmedAction';
+import { runConfirmedAction } from '../../../components/layer/runConfirmedAction';
 
 /** What the viewer's role lets them do to the Layer itself: edit and delete it, or leave it. */
 export function useLayerActions({ id, name, viewerRole }: Layer): MenuAction[] {

@@ -11,9 +11,9 @@ import {
   Sheet,
   type SheetControlProps,
 } from '../../../components/common/Sheet';
+import { LayerThumbnail } from '../../../components/layer/LayerThumbnail';
 import { spacing } from '../../../styles/tokens';
 import { formatCount } from '../../../utils/formatCount';
-import { LayerThumbnail } from '../../layers/components/LayerThumbnail';
 import { hasLayerFilter, type LayerFilter } from '../chipFilters';
 
 interface LayerFilterSheetProps extends SheetControlProps {

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/common/Banner';
 import { StatusPill } from '../../../components/common/StatusPill';
 import { MapStatus } from '../../../components/map/MapStatus';
+import { DraftsPill } from '../../../drafts/components/DraftsPill';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useCoarsePosition } from '../../../location/position';
 import { useLocationPermission } from '../../../location/useLocationPermission';
 import { spacing } from '../../../styles/tokens';
-import { DraftsPill } from '../../drafts/components/DraftsPill';
 import type { MapScreenState } from '../hooks/useMapScreen';
 
 /** The banners and pills beneath the chips. */

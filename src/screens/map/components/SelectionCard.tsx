@@ -13,6 +13,8 @@ import { IconButton } from '../../../components/common/IconButton';
 import { getAvailableData } from '../../../components/common/QueryState';
 import { Spinner } from '../../../components/common/Spinner';
 import { Touchable } from '../../../components/common/Touchable';
+import { EventStateBadge } from '../../../components/event/EventStateBadge';
+import { formatSchedule } from '../../../components/event/eventTime';
 import { PostMetadata } from '../../../components/post/PostMetadata';
 import { getPostLabel, getPostTitle } from '../../../components/post/postText';
 import { PostThumbnail } from '../../../components/post/PostThumbnail';
@@ -23,8 +25,6 @@ import { usePlatform } from '../../../platform/PlatformContext';
 import { sizes, spacing } from '../../../styles/tokens';
 import { getServerTimeMs } from '../../../utils/serverClock';
 import { joinMetadata } from '../../../utils/text';
-import { EventStateBadge } from '../../events/components/EventStateBadge';
-import { formatSchedule } from '../../events/eventTime';
 import type { Selection } from '../hooks/useMapScreen';
 import { EventArtwork } from './EventArtwork';
 

@@ -7,11 +7,11 @@ import { Badge } from '../../../components/common/Badge';
 import { Banner } from '../../../components/common/Banner';
 import { Sheet } from '../../../components/common/Sheet';
 import { visibilityIcons } from '../../../components/common/VisibilitySheet';
+import { EventChip } from '../../../components/event/EventChip';
+import { PostLayerChips } from '../../../components/layer/PostLayerChips';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { spacing } from '../../../styles/tokens';
 import { formatDistance } from '../../../utils/formatDistance';
-import { EventChip } from '../../events/components/EventChip';
-import { PostLayerChips } from '../../layers/components/picker/PostLayerChips';
 
 export function PostBadges({ post }: { post: Post }) {
   const { t } = useTranslation();

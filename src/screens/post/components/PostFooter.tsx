@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSaveToggle } from '../../../api/postsApi';
 import type { Post } from '../../../api/types';
 import { Button } from '../../../components/common/Button';
+import { AddToLayerButton } from '../../../components/layer/AddToLayerButton';
 import { spacing } from '../../../styles/tokens';
-import { AddToLayerButton } from '../../layers/components/picker/AddToLayerButton';
 
 export function PostFooter({ post }: { post: Post }) {
   const { t } = useTranslation();

@@ -6,9 +6,9 @@ import type { Visibility } from '../../../api/types';
 import { OptionRow } from '../../../components/common/OptionRow';
 import { SectionHeader } from '../../../components/common/SectionHeader';
 import { visibilityIcons } from '../../../components/common/VisibilitySheet';
+import { confirmZoneVisibility } from '../../../components/post/confirmZoneVisibility';
+import { useVisibilityDescriptions } from '../../../components/post/useVisibilityDescriptions';
 import type { Coordinate } from '../../../utils/geoTypes';
-import { confirmZoneVisibility } from '../../create/confirmZoneVisibility';
-import { useVisibilityDescriptions } from '../../create/hooks/useVisibilityDescriptions';
 
 const VISIBILITIES = ['public', 'followers', 'private'] as const;
 

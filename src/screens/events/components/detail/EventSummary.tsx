@@ -9,14 +9,17 @@ import { Button } from '../../../../components/common/Button';
 import { ListRow } from '../../../../components/common/ListRow';
 import { Touchable } from '../../../../components/common/Touchable';
 import { visibilityIcons } from '../../../../components/common/VisibilitySheet';
+import { EventStateBadge } from '../../../../components/event/EventStateBadge';
+import {
+  formatCountdown,
+  formatSchedule,
+} from '../../../../components/event/eventTime';
 import { useNow } from '../../../../hooks/useNow';
 import { useDistanceText } from '../../../../location/position';
 import { usePlatform } from '../../../../platform/PlatformContext';
 import { sizes, spacing } from '../../../../styles/tokens';
 import { isEventOpen } from '../../eventRules';
-import { formatCountdown, formatSchedule } from '../../eventTime';
 import { AttendeeSummary, getAttendanceText } from '../AttendeeSummary';
-import { EventStateBadge } from '../EventStateBadge';
 
 const CLOCK_INTERVAL_MS = 15_000;
 

@@ -6,11 +6,11 @@ import { Banner } from '../../../../components/common/Banner';
 import { FieldError } from '../../../../components/common/FieldError';
 import { SectionHeader } from '../../../../components/common/SectionHeader';
 import { SwitchRow } from '../../../../components/common/SwitchRow';
+import { getZoneLabel } from '../../../../components/event/eventTime';
 import { usePlatform } from '../../../../platform/PlatformContext';
 import { spacing } from '../../../../styles/tokens';
 import { getServerTimeMs } from '../../../../utils/serverClock';
 import { getDefaultEnd, moveStart } from '../../eventForm';
-import { getZoneLabel } from '../../eventTime';
 import type { EventForm } from '../../hooks/useEventForm';
 import { DateTimeRow } from './DateTimeRow';
 

@@ -9,14 +9,14 @@ import { Icon } from '../../../../components/common/Icon';
 import { RemoteImage } from '../../../../components/common/RemoteImage';
 import { Touchable } from '../../../../components/common/Touchable';
 import { visibilityIcons } from '../../../../components/common/VisibilitySheet';
+import { EventStateBadge } from '../../../../components/event/EventStateBadge';
+import { formatSchedule } from '../../../../components/event/eventTime';
 import { useDistanceText } from '../../../../location/position';
 import { usePlatform } from '../../../../platform/PlatformContext';
 import { radius, spacing } from '../../../../styles/tokens';
 import { joinMetadata } from '../../../../utils/text';
 import { isEventOpen } from '../../eventRules';
-import { formatSchedule } from '../../eventTime';
 import { AttendeeSummary, getAttendanceText } from '../AttendeeSummary';
-import { EventStateBadge } from '../EventStateBadge';
 import { DateTile } from './DateTile';
 
 export const EVENT_COVER_HEIGHT = 136;

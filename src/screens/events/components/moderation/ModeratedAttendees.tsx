@@ -10,9 +10,9 @@ import { DebouncedSearchField } from '../../../../components/common/DebouncedSea
 import { EmptyState } from '../../../../components/common/EmptyState';
 import { PagedList } from '../../../../components/common/PagedList';
 import { UserRow } from '../../../../components/common/UserRow';
+import { useModerationActions } from '../../../../components/event/useModerationActions';
 import { spacing } from '../../../../styles/tokens';
 import { formatTimeAgo } from '../../../../utils/formatTime';
-import { useModerationActions } from '../../hooks/useModerationActions';
 import { OrganizerBadge } from '../OrganizerBadge';
 import { ModerationButton } from './ModerationButton';
 import type { ModerationTarget } from './ModerationMenu';

@@ -2,7 +2,7 @@ import type { EventDetails } from '../../../../api/eventsApi';
 import type { UserSummary } from '../../../../api/types';
 import { ActionMenu } from '../../../../components/common/ActionMenu';
 import type { SheetControlProps } from '../../../../components/common/Sheet';
-import { useModerationActions } from '../../hooks/useModerationActions';
+import { useModerationActions } from '../../../../components/event/useModerationActions';
 
 export interface ModerationTarget {
   user: UserSummary;

@@ -6,14 +6,14 @@ import type { Layer } from '../../../../api/layersApi';
 import { AppText } from '../../../../components/common/AppText';
 import { Badge } from '../../../../components/common/Badge';
 import { SectionHeader } from '../../../../components/common/SectionHeader';
-import { spacing } from '../../../../styles/tokens';
-import { joinMetadata } from '../../../../utils/text';
-import { createBoundaryDraft } from '../../boundary';
 import {
   approvalModeIcons,
   formatFollowerCount,
   formatPostCount,
-} from '../../layerText';
+} from '../../../../components/layer/layerText';
+import { spacing } from '../../../../styles/tokens';
+import { joinMetadata } from '../../../../utils/text';
+import { createBoundaryDraft } from '../../boundary';
 import { BoundaryPreview } from '../boundary/BoundaryPreview';
 import { CoverMosaic } from '../CoverMosaic';
 import { InvitationCard } from '../InvitationCard';

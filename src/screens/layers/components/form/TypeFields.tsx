@@ -5,9 +5,9 @@ import { AppText } from '../../../../components/common/AppText';
 import { Button } from '../../../../components/common/Button';
 import { FieldError } from '../../../../components/common/FieldError';
 import { SegmentedControl } from '../../../../components/common/SegmentedControl';
+import { layerTypeIcons } from '../../../../components/layer/layerText';
 import { spacing } from '../../../../styles/tokens';
 import type { LayerForm } from '../../hooks/useLayerForm';
-import { layerTypeIcons } from '../../layerText';
 import { BoundaryPreview } from '../boundary/BoundaryPreview';
 
 export type BoundarySource = 'search' | 'map';

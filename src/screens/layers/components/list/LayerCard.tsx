@@ -6,10 +6,10 @@ import type { LayerSummary } from '../../../../api/layersApi';
 import { AppText } from '../../../../components/common/AppText';
 import { Button } from '../../../../components/common/Button';
 import { Touchable } from '../../../../components/common/Touchable';
+import { formatLayerMetadata } from '../../../../components/layer/layerText';
 import { usePlatform } from '../../../../platform/PlatformContext';
 import { spacing } from '../../../../styles/tokens';
 import { formatCount } from '../../../../utils/formatCount';
-import { formatLayerMetadata } from '../../layerText';
 import { CoverMosaic } from '../CoverMosaic';
 import { LayerFollowButton } from '../LayerFollowButton';
 

@@ -11,7 +11,7 @@ import type { Layer } from '../../../../api/layersApi';
 import { ActionMenu } from '../../../../components/common/ActionMenu';
 import { IconButton } from '../../../../components/common/IconButton';
 import { UserRow } from '../../../../components/common/UserRow';
-import { runConfirmedAction } from '../../runConfirmedAction';
+import { runConfirmedAction } from '../../../../components/layer/runConfirmedAction';
 
 interface ModeratorRowProps {
   layer: Layer;

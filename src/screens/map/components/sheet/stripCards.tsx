@@ -9,7 +9,7 @@ import { AppText } from '../../../../components/common/AppText';
 import { Icon } from '../../../../components/common/Icon';
 import { Skeleton } from '../../../../components/common/Skeleton';
 import { Touchable } from '../../../../components/common/Touchable';
-import { useEventScheduleText } from '../../../../components/map/useEventScheduleText';
+import { useEventScheduleText } from '../../../../components/event/useEventScheduleText';
 import { PostMetadata } from '../../../../components/post/PostMetadata';
 import {
   getPostLabel,

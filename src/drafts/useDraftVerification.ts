@@ -1,15 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { findPrivacyZone, usePrivacyZones } from '../../../api/privacyZonesApi';
-import { useDraftServices } from '../../../drafts/useDrafts';
-import {
-  verifyDraft,
-  type DraftVerification,
-} from '../../../drafts/verifyDraft';
-import { usePlatform } from '../../../platform/PlatformContext';
-import type { DeviceFix } from '../../../platform/types/location';
-import { logError } from '../../../utils/logError';
-import { confirmZoneVisibility } from '../confirmZoneVisibility';
+import { findPrivacyZone, usePrivacyZones } from '../api/privacyZonesApi';
+import { confirmZoneVisibility } from '../components/post/confirmZoneVisibility';
+import { usePlatform } from '../platform/PlatformContext';
+import type { DeviceFix } from '../platform/types/location';
+import { logError } from '../utils/logError';
+import { useDraftServices } from './useDrafts';
+import { verifyDraft, type DraftVerification } from './verifyDraft';
 
 export type VerificationFailure = Exclude<
   DraftVerification['status'],

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useEvent } from '../../../api/eventsApi';
-import { Badge } from '../../../components/common/Badge';
-import { getAvailableData } from '../../../components/common/QueryState';
+import { useEvent } from '../../api/eventsApi';
+import { Badge } from '../common/Badge';
+import { getAvailableData } from '../common/QueryState';
 
 /** Links a post to its event. It renders nothing until the event has loaded. */
 export function EventChip({ eventId }: { eventId: string }) {

@@ -2,13 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  useWithdrawPost,
-  type LayerSubmission,
-} from '../../../../api/layersApi';
-import { ActionMenu } from '../../../../components/common/ActionMenu';
-import { Badge } from '../../../../components/common/Badge';
-import { runConfirmedAction } from '../../runConfirmedAction';
+import { useWithdrawPost, type LayerSubmission } from '../../api/layersApi';
+import { ActionMenu } from '../common/ActionMenu';
+import { Badge } from '../common/Badge';
+import { runConfirmedAction } from './runConfirmedAction';
 
 /** Opens the Layer. For someone who may withdraw the post, it opens a menu with both. */
 export function SubmissionChip({

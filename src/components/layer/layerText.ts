@@ -1,9 +1,9 @@
 import type { LayerSummary } from '../../api/layersApi';
-import type { IconName } from '../../components/common/Icon';
 import { i18n } from '../../i18n';
 import { formatCount } from '../../utils/formatCount';
 import { formatDistance } from '../../utils/formatDistance';
 import { joinMetadata } from '../../utils/text';
+import type { IconName } from '../common/Icon';
 
 export const layerTypeIcons = {
   thematic: 'layers-outline',

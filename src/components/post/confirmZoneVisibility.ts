@@ -1,6 +1,6 @@
 import type { Schemas, Visibility } from '../../api/types';
-import { confirmAction } from '../../components/common/confirmAction';
 import { i18n } from '../../i18n';
+import { confirmAction } from '../common/confirmAction';
 
 /** Resolves to true when a post in `zone` may have `visibility`, asking the user if it is wider than Private. */
 export async function confirmZoneVisibility(

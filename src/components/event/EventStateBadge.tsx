@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import type { EventState } from '../../../api/eventsApi';
-import { Badge } from '../../../components/common/Badge';
-import type { IconName } from '../../../components/common/Icon';
-import type { Tone } from '../../../styles/tones';
+import type { EventState } from '../../api/eventsApi';
+import type { Tone } from '../../styles/tones';
+import { Badge } from '../common/Badge';
+import type { IconName } from '../common/Icon';
 
 const appearances: Record<EventState, { icon: IconName; tone: Tone }> = {
   upcoming: { icon: 'time', tone: 'warning' },

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Visibility } from '../../../api/types';
+import type { Visibility } from '../../api/types';
 
 /** Says in words who sees a post and its exact spot. */
 export function useVisibilityDescriptions(): Record<Visibility, string> {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildSubmission } from '../../../../../test/layerBuilders';
-import { mockApi } from '../../../../../test/mockApi';
-import { renderComponent } from '../../../../../test/render';
-import type { LayerSubmission } from '../../../../api/layersApi';
+import { buildSubmission } from '../../../test/layerBuilders';
+import { mockApi } from '../../../test/mockApi';
+import { renderComponent } from '../../../test/render';
+import type { LayerSubmission } from '../../api/layersApi';
 import { PostLayerChips } from './PostLayerChips';
 
 async function renderChips(...items: LayerSubmission[]) {

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/common/AppText';
-import { Icon } from '../../../components/common/Icon';
-import { ProgressBar } from '../../../components/common/ProgressBar';
-import { useTransfer } from '../../../drafts/useDrafts';
-import { spacing } from '../../../styles/tokens';
+import { AppText } from '../../components/common/AppText';
+import { Icon } from '../../components/common/Icon';
+import { ProgressBar } from '../../components/common/ProgressBar';
+import { spacing } from '../../styles/tokens';
+import { useTransfer } from '../useDrafts';
 
 const phaseIcons = {
   offline: 'cloud-offline-outline',

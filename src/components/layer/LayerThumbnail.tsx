@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import type { LayerSummary } from '../../../api/layersApi';
-import { IconTile } from '../../../components/common/IconTile';
-import { RemoteImage } from '../../../components/common/RemoteImage';
-import { sizes } from '../../../styles/tokens';
-import { layerTypeIcons } from '../layerText';
+import type { LayerSummary } from '../../api/layersApi';
+import { sizes } from '../../styles/tokens';
+import { IconTile } from '../common/IconTile';
+import { RemoteImage } from '../common/RemoteImage';
+import { layerTypeIcons } from './layerText';
 
 /** The Layer's newest cover, in the size of a row's icon tile. */
 export function LayerThumbnail({ layer }: { layer: LayerSummary }) {

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../../components/common/Banner';
-import { useOpenSettingsAction } from '../../../hooks/useOpenSettingsAction';
-import { MAX_ORIGIN_DISTANCE_M } from '../../../location/fixRules';
-import { usePlatform } from '../../../platform/PlatformContext';
-import { formatDistance } from '../../../utils/formatDistance';
-import type { VerificationFailure } from '../hooks/useDraftVerification';
+import { Banner } from '../../components/common/Banner';
+import { useOpenSettingsAction } from '../../hooks/useOpenSettingsAction';
+import { MAX_ORIGIN_DISTANCE_M } from '../../location/fixRules';
+import { usePlatform } from '../../platform/PlatformContext';
+import { formatDistance } from '../../utils/formatDistance';
+import type { VerificationFailure } from '../useDraftVerification';
 
 interface VerificationBannerProps {
   failure: VerificationFailure;

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import type { Post } from '../../../../api/types';
-import { useCurrentUser } from '../../../../auth/useCurrentUser';
-import { Button } from '../../../../components/common/Button';
+import type { Post } from '../../api/types';
+import { useCurrentUser } from '../../auth/useCurrentUser';
+import { Button } from '../common/Button';
 import { AddToLayerSheet } from './AddToLayerSheet';
 
 interface AddToLayerButtonProps {

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { MapEvent } from '../../api/mapApi';
 import { usePlatform } from '../../platform/PlatformContext';
-import { formatSchedule } from '../../screens/events/eventTime';
 import { getServerTimeMs } from '../../utils/serverClock';
+import { formatSchedule } from './eventTime';
 
 /** The start of an upcoming event, or the state of any other. */
 export function useEventScheduleText({

@@ -1,19 +1,19 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useDeleteSenderMessages } from '../../../api/chatApi';
-import { patchCachedEntity } from '../../../api/entityCache';
+import { useDeleteSenderMessages } from '../../api/chatApi';
+import { patchCachedEntity } from '../../api/entityCache';
 import {
   banAttendee,
   removeAttendee,
   removeEventPost,
   unbanAttendee,
-} from '../../../api/eventModerationApi';
-import { eventKeys } from '../../../api/eventsApi';
-import type { Post, UserSummary } from '../../../api/types';
-import type { MenuAction } from '../../../components/common/ActionMenu';
-import { confirmAction } from '../../../components/common/confirmAction';
-import { showErrorToast, showToast } from '../../../components/common/toast';
+} from '../../api/eventModerationApi';
+import { eventKeys } from '../../api/eventsApi';
+import type { Post, UserSummary } from '../../api/types';
+import type { MenuAction } from '../common/ActionMenu';
+import { confirmAction } from '../common/confirmAction';
+import { showErrorToast, showToast } from '../common/toast';
 
 const actions = {
   removePost: { icon: 'trash-outline', sendRequest: removeEventPost },

@@ -1,7 +1,7 @@
-import { confirmAction } from '../../components/common/confirmAction';
-import { showErrorToast, showToast } from '../../components/common/toast';
 import { i18n } from '../../i18n';
 import type { layers } from '../../i18n/en/layers';
+import { confirmAction } from '../common/confirmAction';
+import { showErrorToast, showToast } from '../common/toast';
 
 /** Asks first, then sends the request and shows its result. `name` is the Layer or person that the texts mention. */
 export async function runConfirmedAction(

@@ -1,7 +1,7 @@
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
-import { useIsScreenActive } from '../../../navigation/useIsScreenActive';
+import { useIsScreenActive } from './useIsScreenActive';
 
 const REFRESH_INTERVAL_MS = 30_000;
 

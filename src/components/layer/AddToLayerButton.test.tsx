@@ -1,14 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildPage, buildPost } from '../../../../../test/builders';
+import { buildPage, buildPost } from '../../../test/builders';
 import {
   buildLayer,
   buildRegionalLayer,
   buildSubmission,
-} from '../../../../../test/layerBuilders';
-import { mockApi, mockApiError } from '../../../../../test/mockApi';
-import { renderComponent } from '../../../../../test/render';
-import type { Layer, LayerSubmission } from '../../../../api/layersApi';
+} from '../../../test/layerBuilders';
+import { mockApi, mockApiError } from '../../../test/mockApi';
+import { renderComponent } from '../../../test/render';
+import type { Layer, LayerSubmission } from '../../api/layersApi';
 import { AddToLayerButton } from './AddToLayerButton';
 
 async function openPicker(layer: Layer, submissions: LayerSubmission[] = []) {

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { StatusPill } from '../../../components/common/StatusPill';
-import type { Draft } from '../../../drafts/draftSchema';
-import { selectDrafts } from '../../../drafts/DraftStore';
-import { useDraftsState } from '../../../drafts/useDrafts';
-import { useIsOnline } from '../../../hooks/useIsOnline';
+import { StatusPill } from '../../components/common/StatusPill';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { Draft } from '../draftSchema';
+import { selectDrafts } from '../DraftStore';
+import { useDraftsState } from '../useDrafts';
 
 function useStatusCount(...statuses: Draft['status'][]): number {
   return useDraftsState(

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../../components/common/Banner';
-import { useDraftValue } from '../../../drafts/useDrafts';
-import { MAX_ORIGIN_DISTANCE_M } from '../../../location/fixRules';
-import { usePlatform } from '../../../platform/PlatformContext';
-import { formatDistance } from '../../../utils/formatDistance';
+import { Banner } from '../../components/common/Banner';
+import { MAX_ORIGIN_DISTANCE_M } from '../../location/fixRules';
+import { usePlatform } from '../../platform/PlatformContext';
+import { formatDistance } from '../../utils/formatDistance';
+import { useDraftValue } from '../useDrafts';
 
 /** Says why the queue gave a draft back. It renders nothing for any other draft. */
 export function FailureBanner({ draftId }: { draftId: string }) {

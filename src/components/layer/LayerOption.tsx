@@ -5,12 +5,12 @@ import {
   isSubmissionOpen,
   type LayerSubmission,
   type LayerSummary,
-} from '../../../../api/layersApi';
-import { AppText } from '../../../../components/common/AppText';
-import { OptionRow } from '../../../../components/common/OptionRow';
-import { createThemedStyles } from '../../../../styles/theme';
-import { joinMetadata } from '../../../../utils/text';
-import { LayerThumbnail } from '../LayerThumbnail';
+} from '../../api/layersApi';
+import { createThemedStyles } from '../../styles/theme';
+import { joinMetadata } from '../../utils/text';
+import { AppText } from '../common/AppText';
+import { OptionRow } from '../common/OptionRow';
+import { LayerThumbnail } from './LayerThumbnail';
 
 const COLLAPSED_RULE_LINE_COUNT = 2;
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildEvent } from '../../../../test/eventBuilders';
-import { mockApi } from '../../../../test/mockApi';
-import { renderComponent } from '../../../../test/render';
+import { buildEvent } from '../../../test/eventBuilders';
+import { mockApi } from '../../../test/mockApi';
+import { renderComponent } from '../../../test/render';
 import { EventChip } from './EventChip';
 
 it('opens the event that it names', async () => {

@@ -1,7 +1,4 @@
-import {
-  isSubmissionOpen,
-  usePostSubmissions,
-} from '../../../../api/layersApi';
+import { isSubmissionOpen, usePostSubmissions } from '../../api/layersApi';
 import { SubmissionChip } from './SubmissionChip';
 
 /** Renders one badge for each Layer of the post, as siblings, for a wrapping row. */

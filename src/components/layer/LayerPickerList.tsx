@@ -6,12 +6,12 @@ import {
   useLayers,
   type LayerSubmission,
   type LayerSummary,
-} from '../../../../api/layersApi';
-import { DebouncedSearchField } from '../../../../components/common/DebouncedSearchField';
-import { EmptyState } from '../../../../components/common/EmptyState';
-import { PagedList } from '../../../../components/common/PagedList';
-import { spacing } from '../../../../styles/tokens';
-import type { Coordinate } from '../../../../utils/geoTypes';
+} from '../../api/layersApi';
+import { spacing } from '../../styles/tokens';
+import type { Coordinate } from '../../utils/geoTypes';
+import { DebouncedSearchField } from '../common/DebouncedSearchField';
+import { EmptyState } from '../common/EmptyState';
+import { PagedList } from '../common/PagedList';
 import { LayerOption } from './LayerOption';
 
 interface LayerPickerListProps {

@@ -5,16 +5,13 @@ import {
   usePostSubmissions,
   useSubmitPost,
   type LayerSummary,
-} from '../../../../api/layersApi';
-import type { Post } from '../../../../api/types';
-import { Banner } from '../../../../components/common/Banner';
-import { Button } from '../../../../components/common/Button';
-import { ErrorBanner } from '../../../../components/common/ErrorBanner';
-import {
-  Sheet,
-  type SheetControlProps,
-} from '../../../../components/common/Sheet';
-import { showToast } from '../../../../components/common/toast';
+} from '../../api/layersApi';
+import type { Post } from '../../api/types';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { ErrorBanner } from '../common/ErrorBanner';
+import { Sheet, type SheetControlProps } from '../common/Sheet';
+import { showToast } from '../common/toast';
 import { LayerPickerList } from './LayerPickerList';
 
 interface AddToLayerSheetProps extends SheetControlProps {
