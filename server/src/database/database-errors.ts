@@ -30,7 +30,11 @@ export function isForeignKeyViolation(error: unknown): boolean {
 
 export function isTransientDatabaseError(error: unknown): boolean {
   if (error instanceof pg.DatabaseError) {
-    return UNAVAILABLE_SQLSTATE_PATTERN.test(error.code ?? '');
+    // FATAL means that PostgreSQL refused or ended the session, whatever the SQLSTATE.
+    return (
+      error.severity === 'FATAL' ||
+      UNAVAILABLE_SQLSTATE_PATTERN.test(error.code ?? '')
+    );
   }
   if (!(error instanceof Error)) {
     return false;
