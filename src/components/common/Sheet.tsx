@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -13,6 +13,7 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import { createThemedStyles } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { ModalFrame } from './ModalFrame';
 
@@ -116,13 +117,12 @@ function SheetPanel({
       {hasList ? (
         <View style={styles.list}>{children}</View>
       ) : (
-        <ScrollView
+        <FormScrollView
           alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       )}
       {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
     </Animated.View>

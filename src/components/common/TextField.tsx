@@ -13,6 +13,7 @@ import { countGraphemes } from '../../utils/text';
 import { AppText } from './AppText';
 import { AppTextInput } from './AppTextInput';
 import { FieldError } from './FieldError';
+import { FieldFrame } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
@@ -53,7 +54,7 @@ export function TextField({
     excessCount > 0 ? t('common.tooLong', { count: excessCount }) : error;
 
   return (
-    <View style={[styles.field, style]}>
+    <FieldFrame isFocused={isFocused} style={[styles.field, style]}>
       {!isLabelHidden && (
         <AppText aria-hidden variant="label">
           {label}
@@ -102,7 +103,7 @@ export function TextField({
       ) : (
         Boolean(hint) && <AppText variant="metadata">{hint}</AppText>
       )}
-    </View>
+    </FieldFrame>
   );
 }
 

@@ -1,28 +1,16 @@
-import type { Ref } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../styles/tokens';
+import { FormScrollView } from '../common/FormScrollView';
 import { Screen, type ScreenProps } from './Screen';
 
-interface FormScreenProps extends ScreenProps {
-  scrollRef?: Ref<ScrollView>;
-}
-
 /** A screen whose content scrolls inside the screen margin, with `footer` kept above the keyboard. */
-export function FormScreen({
-  children,
-  scrollRef,
-  ...screenProps
-}: FormScreenProps) {
+export function FormScreen({ children, ...screenProps }: ScreenProps) {
   return (
     <Screen avoidsKeyboard {...screenProps}>
-      <ScrollView
-        ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
+      <FormScrollView contentContainerStyle={styles.content}>
         {children}
-      </ScrollView>
+      </FormScrollView>
     </Screen>
   );
 }

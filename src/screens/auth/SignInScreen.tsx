@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { ApiError, hasErrorCode } from '../../api/ApiError';
 import { createGoogleSession, requestEmailCode } from '../../api/authApi';
@@ -52,6 +53,8 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
     if (!EMAIL_PATTERN.test(email)) {
       setIsMalformed(true);
     } else if (!codeRequest.isPending) {
+      // Android reports no event for a keyboard that stays open, so the next screen would not avoid it.
+      Keyboard.dismiss();
       codeRequest.mutate(email);
     }
   }

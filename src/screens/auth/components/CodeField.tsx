@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { AppTextInput } from '../../../components/common/AppTextInput';
 import { FieldError } from '../../../components/common/FieldError';
+import { FieldFrame } from '../../../components/common/FieldFrame';
 import { LIMITS } from '../../../config/limits';
 import { createThemedStyles } from '../../../styles/theme';
 import { COMPACT_MAX_FONT_SCALE } from '../../../styles/tokens';
@@ -30,7 +31,7 @@ export function CodeField({ code, error, onChange }: CodeFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
 
   return (
-    <View style={styles.field}>
+    <FieldFrame isFocused={isFocused} style={styles.field}>
       <View>
         <View aria-hidden style={styles.cells}>
           {Array.from({ length: LIMITS.emailCodeLength }, (_, index) => (
@@ -65,7 +66,7 @@ export function CodeField({ code, error, onChange }: CodeFieldProps) {
         />
       </View>
       {error !== null && <FieldError message={error} />}
-    </View>
+    </FieldFrame>
   );
 }
 

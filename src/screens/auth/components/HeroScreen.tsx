@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { FormScrollView } from '../../../components/common/FormScrollView';
 import { Screen } from '../../../components/layout/Screen';
 import { spacing } from '../../../styles/tokens';
 import { MapHero } from './MapHero';
@@ -11,14 +12,13 @@ type HeroScreenProps = ComponentProps<typeof MapHero> & { children: ReactNode };
 export function HeroScreen({ centerpiece, children }: HeroScreenProps) {
   return (
     <Screen edges={['bottom']} avoidsKeyboard>
-      <ScrollView
+      <FormScrollView
         bounces={false}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrollContent}
       >
         <MapHero centerpiece={centerpiece} />
         <View style={styles.content}>{children}</View>
-      </ScrollView>
+      </FormScrollView>
     </Screen>
   );
 }

@@ -5,15 +5,7 @@ import { LIMITS } from '../../../config/limits';
 import { useDraftServices, useDraftValue } from '../../../drafts/useDrafts';
 import type { FieldProps } from './FieldProps';
 
-interface CaptionFieldProps extends FieldProps {
-  onFocusChange: (isFocused: boolean) => void;
-}
-
-export function CaptionField({
-  draftId,
-  isLocked,
-  onFocusChange,
-}: CaptionFieldProps) {
+export function CaptionField({ draftId, isLocked }: FieldProps) {
   const { t } = useTranslation();
   const { store } = useDraftServices();
   const value = useDraftValue(draftId, draft => draft.caption);
@@ -26,8 +18,6 @@ export function CaptionField({
       maxGraphemes={LIMITS.maxCaptionLength}
       readOnly={isLocked}
       value={value}
-      onFocus={() => onFocusChange(true)}
-      onBlur={() => onFocusChange(false)}
       onChangeText={caption => void store.updateDraft(draftId, { caption })}
     />
   );

@@ -8,7 +8,6 @@ import { FormScreen } from '../../../components/layout/FormScreen';
 import { postKindIcons } from '../../../components/post/postKindIcons';
 import { useDraftValue } from '../../../drafts/useDrafts';
 import { spacing } from '../../../styles/tokens';
-import { useCaptionScroll } from '../hooks/useCaptionScroll';
 import { useCapture } from '../hooks/useCapture';
 import { useSubmission } from '../hooks/useSubmission';
 import { CaptionField } from './CaptionField';
@@ -33,8 +32,6 @@ export function Composer({ draftId, isNew, header }: ComposerProps) {
   const { t } = useTranslation();
   const capture = useCapture(draftId);
   const submission = useSubmission(draftId, capture.requestPermissions);
-  const { scrollRef, onCaptionLayout, setIsCaptionFocused } =
-    useCaptionScroll();
   const isQueued = useDraftValue(draftId, draft => draft.status === 'queued');
   const isLocked =
     isQueued || submission.isVerifying || submission.isStartingStream;
@@ -55,7 +52,6 @@ export function Composer({ draftId, isNew, header }: ComposerProps) {
   return (
     <FormScreen
       header={header}
-      scrollRef={scrollRef}
       footer={
         <ComposerFooter
           draftId={draftId}
@@ -81,9 +77,7 @@ export function Composer({ draftId, isNew, header }: ComposerProps) {
           onCapture={captureMedia}
         />
         <LocationStatus draftId={draftId} />
-        <View onLayout={onCaptionLayout}>
-          <CaptionField {...fieldProps} onFocusChange={setIsCaptionFocused} />
-        </View>
+        <CaptionField {...fieldProps} />
         <View>
           <PlaceNameRow {...fieldProps} />
           <VisibilityRow {...fieldProps} />

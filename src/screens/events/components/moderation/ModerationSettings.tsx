@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { EventDetails } from '../../../../api/eventsApi';
 import { Button } from '../../../../components/common/Button';
 import { ErrorBanner } from '../../../../components/common/ErrorBanner';
+import { FormScrollView } from '../../../../components/common/FormScrollView';
 import { ListRow } from '../../../../components/common/ListRow';
 import { spacing } from '../../../../styles/tokens';
 import { useOrganizerActions } from '../../hooks/useOrganizerActions';
@@ -23,10 +24,7 @@ export function ModerationSettings({
   const { t } = useTranslation();
   const organizerActions = useOrganizerActions(event);
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    >
+    <FormScrollView contentContainerStyle={styles.content}>
       <SlowModeField event={event} />
       <View style={styles.rules}>
         <RulesField value={rulesDraft.rules} onChange={rulesDraft.setRules} />
@@ -43,7 +41,7 @@ export function ModerationSettings({
           <ListRow key={label} title={label} hasChevron={false} {...action} />
         ))}
       </View>
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

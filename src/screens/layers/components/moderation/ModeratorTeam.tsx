@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useLayerModerators } from '../../../../api/layerModeratorsApi';
 import type { Layer } from '../../../../api/layersApi';
+import { FormScrollView } from '../../../../components/common/FormScrollView';
 import { ListRow } from '../../../../components/common/ListRow';
 import { QueryState } from '../../../../components/common/QueryState';
 import { SectionHeader } from '../../../../components/common/SectionHeader';
@@ -18,10 +19,7 @@ export function ModeratorTeam({ layer }: { layer: Layer }) {
   const actions = useLayerActions(layer);
 
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    >
+    <FormScrollView contentContainerStyle={styles.content}>
       {layer.viewerRole === 'owner' && <InviteField layerId={layer.id} />}
       <View>
         <SectionHeader title={t('layers.team.title')} />
@@ -51,7 +49,7 @@ export function ModeratorTeam({ layer }: { layer: Layer }) {
           />
         ))}
       </View>
-    </ScrollView>
+    </FormScrollView>
   );
 }
 
