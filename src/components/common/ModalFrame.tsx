@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   StyleSheet,
   useWindowDimensions,
@@ -16,6 +17,7 @@ import { useTheme } from '../../styles/theme';
 import { durationsMs, spacing } from '../../styles/tokens';
 import { useModalSlot } from './modalStack';
 import { ToastView } from './ToastView';
+import { useModalDismissal } from './useModalDismissal';
 
 const animations = {
   bottom: { animationIn: 'slideInUp', animationOut: 'slideOutDown' },
@@ -53,10 +55,27 @@ export function ModalFrame({
     ? INSTANT_DURATION_MS
     : durationsMs.medium;
   const { isGranted, occupySlot, releaseSlot } = useModalSlot(isVisible);
+  const dismissalProps = useModalDismissal(() => {
+    // The modal can be requested again before iOS reports its dismissal.
+    if (!isGranted) {
+      releaseSlot();
+    }
+    if (!isVisible) {
+      onHidden?.();
+    }
+  });
+
+  // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+  useEffect(() => {
+    if (isVisible) {
+      Keyboard.dismiss();
+    }
+  }, [isVisible]);
 
   return (
     <Modal
       {...animations[position]}
+      {...dismissalProps}
       isVisible={isGranted}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
@@ -71,12 +90,6 @@ export function ModalFrame({
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onModalWillShow={occupySlot}
-      onModalHide={() => {
-        releaseSlot();
-        if (!isVisible) {
-          onHidden?.();
-        }
-      }}
       style={styles.modal}
     >
       {/* A modal is a separate native window on Android, so it needs its own gesture root. */}
