@@ -6,11 +6,17 @@ import { createThemedStyles } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 
+interface PlaybackErrorProps {
+  /** The file is on the device, so the connection cannot be the cause. */
+  isLocalFile: boolean;
+  onRetry: () => void;
+}
+
 /** Covers its parent, a player. */
-export function PlaybackError({ onRetry }: { onRetry: () => void }) {
+export function PlaybackError({ isLocalFile, onRetry }: PlaybackErrorProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const message = t('posts.player.failed');
+  const message = t(`posts.player.${isLocalFile ? 'fileFailed' : 'failed'}`);
   useAnnouncement(message);
   return (
     <View role="alert" style={[StyleSheet.absoluteFill, styles.cover]}>

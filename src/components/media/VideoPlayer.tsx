@@ -65,7 +65,10 @@ export function VideoPlayer({
       )}
       {children}
       {playback.hasFailed ? (
-        <PlaybackError onRetry={playback.retry} />
+        <PlaybackError
+          isLocalFile={playback.isLocalFile}
+          onRetry={playback.retry}
+        />
       ) : (
         <>
           {/* A shortcut for touch. Screen readers use the play button. */}

@@ -39,7 +39,10 @@ export function VoicePlayer({ waveform, style, ...options }: VoicePlayerProps) {
         style={styles.hiddenPlayer}
       />
       {playback.hasFailed ? (
-        <PlaybackError onRetry={playback.retry} />
+        <PlaybackError
+          isLocalFile={playback.isLocalFile}
+          onRetry={playback.retry}
+        />
       ) : (
         <>
           <SeekArea playback={playback}>

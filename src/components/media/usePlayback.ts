@@ -89,6 +89,7 @@ export function usePlayback({
     isPlaying,
     isStalled: isWaiting && hasWaitedLong,
     hasFailed: status === 'failed',
+    isLocalFile: !uri.startsWith('http'),
     positionSec,
     durationSec,
     seekTo,

@@ -46,6 +46,7 @@ export const posts = {
     positionText: '{{position}} of {{duration}}',
     time: '{{position}} / {{duration}}',
     failed: 'We couldn’t play this. Check your connection.',
+    fileFailed: 'This recording is damaged and can’t be played.',
   },
 } as const;
 
