@@ -7,6 +7,8 @@ import { hideToast, useToastStore } from './toast';
 import { ToastView } from './ToastView';
 
 const TOAST_DURATION_MS = 4500;
+/** Leaves time to reach the action with a screen reader. */
+const ACTION_TOAST_DURATION_MS = 10_000;
 
 /** Hosts the confirmation dialog and the toast. Mounted once, above every screen. */
 export function OverlayHost() {
@@ -19,7 +21,10 @@ export function OverlayHost() {
     if (!toast) {
       return undefined;
     }
-    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
+    const timer = setTimeout(
+      hideToast,
+      toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
+    );
     return () => clearTimeout(timer);
   }, [toast]);
 

@@ -76,7 +76,8 @@ export function SliderArea({
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // iOS gives role="slider" no trait, so VoiceOver could not adjust it.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={Math.round(maxValue)}

@@ -14,7 +14,7 @@ export function Spinner({ color = 'textMuted', size = 'small' }: SpinnerProps) {
   const { colors } = useTheme();
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessibilityLabel={t('common.loading')}
       color={colors[color]}
       size={size}
     />

@@ -1,5 +1,6 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -23,6 +24,8 @@ export function StatusPill({
   style,
 }: StatusPillProps) {
   const styles = useStyles();
+  // Announced instead of marked as a live region, which iOS lacks. Loading recurs too often to announce.
+  useAnnouncement(isLoading ? null : label);
   const children = (
     <>
       {isLoading ? (
@@ -50,7 +53,6 @@ export function StatusPill({
       accessible
       role="status"
       aria-label={label}
-      aria-live="polite"
       style={[styles.pill, style]}
     >
       {children}

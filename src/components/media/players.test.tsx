@@ -31,14 +31,14 @@ describe('VideoPlayer', () => {
   it('reports its position to screen readers', async () => {
     const { player } = await renderVideo();
     act(() => player.props.onProgress(12));
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
       text: '0:12 of 0:50',
     });
   });
 
   it('seeks by a screen reader action', async () => {
     const { player } = await renderVideo();
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
     expect(player.seekPositionsSec).toEqual([5]);
@@ -58,6 +58,20 @@ describe('VideoPlayer', () => {
     await user.press(getButton('Try again'));
     act(() => player.props.onLoad({ durationSec: 50 }));
     expect(player.seekPositionsSec).toEqual([20]);
+  });
+
+  it.each([
+    [uri, 'We couldn’t play this. Check your connection.'],
+    [
+      'file:///drafts/clip.mp4',
+      'This recording is damaged and can’t be played.',
+    ],
+  ])('names the cause when %s fails', async (failingUri, expectedMessage) => {
+    const { platform } = await renderComponent(
+      <VideoPlayer uri={failingUri} />,
+    );
+    act(() => platform.player.props.onError(new Error('Playback failed')));
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 });
 

@@ -45,7 +45,7 @@ test('the map moves a zone and the slider widens it', async () => {
 
   fireEvent.press(screen.getByTestId('map'), { lat: 11, lng: 21 });
   fireEvent(
-    screen.getByRole('slider', { name: 'Radius' }),
+    screen.getByRole('adjustable', { name: 'Radius' }),
     'accessibilityAction',
     {
       nativeEvent: { actionName: 'increment' },

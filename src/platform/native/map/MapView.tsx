@@ -11,6 +11,7 @@ import GoogleMap, {
   type MapPressEvent,
   PROVIDER_GOOGLE,
 } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { MapViewport, MapViewProps } from '../../types/map';
 import {
@@ -57,6 +58,7 @@ export function MapView({
   onPress,
   children,
 }: MapViewProps) {
+  const isMotionReduced = useReducedMotion();
   const mapRef = useRef<GoogleMap>(null);
   const isReadyRef = useRef(false);
   const pendingCommandRef = useRef<CameraCommand>(null);
@@ -76,19 +78,19 @@ export function MapView({
     return {
       moveCamera: (camera, { animated }) =>
         runWhenReady(map =>
-          animated
+          animated && !isMotionReduced
             ? map.animateCamera(convertToNativeCamera(camera))
             : map.setCamera(convertToNativeCamera(camera)),
         ),
       fitBounds: (bounds, { animated, padding: edgePadding }) =>
         runWhenReady(map =>
           map.fitToCoordinates(listBoundsPoints(bounds), {
-            animated,
+            animated: animated && !isMotionReduced,
             edgePadding,
           }),
         ),
     };
-  }, []);
+  }, [isMotionReduced]);
 
   async function reportViewport() {
     if (!isReadyRef.current || !mapRef.current || !onViewportChange) {
