@@ -2,10 +2,12 @@ import { useImperativeHandle, useMemo, useRef } from 'react';
 import Video, {
   type OnVideoErrorData,
   type VideoRef,
-  ViewType,
 } from 'react-native-video';
 
 import type { MediaPlayerProps } from '../types/media';
+
+// Android draws its own LIVE badge on a stream, even without controls.
+const CONTROLS_STYLES = { hideLiveBadge: true };
 
 function convertToError({ error }: OnVideoErrorData): Error {
   const code = error.errorCode ?? error.code ?? 'unknown';
@@ -24,7 +26,6 @@ export function MediaPlayer({
   isPaused,
   isMuted = false,
   resizeMode = 'contain',
-  isTransformed = false,
   style,
   onLoad,
   onFirstFrame,
@@ -53,7 +54,7 @@ export function MediaPlayer({
       paused={isPaused}
       muted={isMuted}
       resizeMode={resizeMode}
-      viewType={isTransformed ? ViewType.TEXTURE : ViewType.SURFACE}
+      controlsStyles={CONTROLS_STYLES}
       ignoreSilentSwitch="ignore"
       shutterColor="transparent"
       style={style}

@@ -42,8 +42,6 @@ export interface MediaPlayerProps {
   isPaused: boolean;
   isMuted?: boolean;
   resizeMode?: 'contain' | 'cover';
-  /** Set when `style` has a transform: Android then needs a texture view. */
-  isTransformed?: boolean;
   style?: StyleProp<ViewStyle>;
   onLoad?: (details: { durationSec: number }) => void;
   onFirstFrame?: () => void;
