@@ -57,6 +57,20 @@ const colorLiteral = {
   message: 'Colours are theme tokens, defined in src/styles.',
 };
 
+// The preview's browser has these in full, and the TypeScript library declares them.
+const hermesGlobals = [
+  {
+    name: 'Intl',
+    message:
+      'Hermes implements part of Intl, differently on each platform. Use moment-timezone, i18next or unicode-segmenter.',
+  },
+  {
+    name: 'URL',
+    message:
+      "React Native's URL parses the host and path of http and https URLs only.",
+  },
+];
+
 export default defineConfig(
   globalIgnores([
     'android/',
@@ -121,6 +135,7 @@ export default defineConfig(
     },
     rules: {
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'no-restricted-globals': ['error', ...hermesGlobals],
       'no-restricted-imports': [
         'error',
         {

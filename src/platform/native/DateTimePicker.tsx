@@ -1,10 +1,12 @@
 import SystemPicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
+import moment from 'moment-timezone';
 import { Platform, Pressable, Text } from 'react-native';
 import { uses24HourClock } from 'react-native-localize';
 
 import { createThemedStyles, useTheme } from '../../styles/theme';
+import { formatClockTime } from '../../utils/formatTime';
 import type { DateTimePickerProps } from '../types/system';
 
 function getPickerOptions(props: DateTimePickerProps) {
@@ -17,18 +19,12 @@ function getPickerOptions(props: DateTimePickerProps) {
   };
 }
 
+/** Hermes' Intl throws for a zone that is newer than the phone's own time zone data. */
 function formatValue({ mode, value, timeZone }: DateTimePickerProps): string {
-  const fields: Intl.DateTimeFormatOptions =
-    mode === 'date'
-      ? { year: 'numeric', month: 'short', day: 'numeric' }
-      : {
-          hour: 'numeric',
-          minute: '2-digit',
-          hourCycle: uses24HourClock() ? 'h23' : 'h12',
-        };
-  return new Intl.DateTimeFormat(undefined, { ...fields, timeZone }).format(
-    value,
-  );
+  const time = moment.tz(value, timeZone);
+  return mode === 'date'
+    ? time.format('MMM D, YYYY')
+    : formatClockTime(time, uses24HourClock());
 }
 
 /** Android's picker is only a dialog, so the control that opens it is drawn here. */
