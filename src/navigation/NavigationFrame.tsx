@@ -29,7 +29,14 @@ export function NavigationFrame({ children, services }: NavigationFrameProps) {
 
   return (
     <NavigationContainer theme={theme}>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          animation,
+          // iOS 26 otherwise goes back on any rightward drag, including one on a map, slider or zoomed photo.
+          fullScreenGestureEnabled: false,
+        }}
+      >
         {children}
       </Stack.Navigator>
       {services}

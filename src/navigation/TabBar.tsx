@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../components/common/AppText';
@@ -10,6 +10,9 @@ import { createThemedStyles } from '../styles/theme';
 import { COMPACT_MAX_FONT_SCALE, spacing } from '../styles/tokens';
 import type { TabParamList } from './routes';
 import { useOpenCreate } from './useOpenCreate';
+
+/** The iOS inset has spare room above the home indicator. Android's buttons fill theirs. */
+const INSET_OVERLAP = Platform.OS === 'android' ? 0 : spacing.sm;
 
 type TabName = keyof TabParamList;
 
@@ -70,7 +73,7 @@ export function TabBar({ activeName, onSelect }: TabBarProps) {
       role="tablist"
       style={[
         styles.bar,
-        { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.sm) },
+        { paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, spacing.sm) },
       ]}
     >
       {renderTab('Map')}

@@ -140,7 +140,7 @@ export const events = {
   pin: {
     title: 'Place the pin',
     marker: 'Event pin',
-    hint: 'Tap the map or drag the pin',
+    hint: 'Tap the map, or hold the pin to move it',
     confirm: 'Use this spot',
   },
   moderation: {

@@ -7,6 +7,7 @@ import type { Layer } from '../../../../api/layersApi';
 import { confirmAction } from '../../../../components/common/confirmAction';
 import { EmptyState } from '../../../../components/common/EmptyState';
 import { PagedList } from '../../../../components/common/PagedList';
+import { useBackAction } from '../../../../navigation/useBackAction';
 import { createThemedStyles } from '../../../../styles/theme';
 import { useDecisions } from '../../hooks/useDecisions';
 import { useQueueSelection } from '../../hooks/useQueueSelection';
@@ -32,6 +33,7 @@ export function PendingQueue({ layer, onRefresh }: PendingQueueProps) {
     isVisible: boolean;
   }>({ isVisible: false });
   const items = queue.data ?? [];
+  useBackAction(selection.isActive, selection.finish);
 
   function decideItem({ postId }: QueueItem, state: Verdict) {
     void sendDecision({ postIds: [postId], state });
