@@ -10,14 +10,12 @@ const COLUMN_COUNT = 3;
 const SKELETON_ROW_COUNT = 3;
 const GAP = 5;
 
-interface PostGridProps extends Omit<
+type PostGridProps = Omit<
   PagedListProps<Post>,
   'renderItem' | 'getKey' | 'columnCount' | 'gap'
-> {
-  onLongPress?: (post: Post) => void;
-}
+>;
 
-export function PostGrid({ onLongPress, ...listProps }: PostGridProps) {
+export function PostGrid(listProps: PostGridProps) {
   return (
     <PagedList
       skeleton={<PostGridSkeleton />}
@@ -25,7 +23,7 @@ export function PostGrid({ onLongPress, ...listProps }: PostGridProps) {
       columnCount={COLUMN_COUNT}
       gap={GAP}
       getKey={post => post.id}
-      renderItem={post => <PostTile post={post} onLongPress={onLongPress} />}
+      renderItem={post => <PostTile post={post} />}
     />
   );
 }

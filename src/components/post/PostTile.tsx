@@ -9,21 +9,13 @@ import { useOpenPost } from './useOpenPost';
 
 interface PostTileProps {
   post: Post;
-  onLongPress?: (post: Post) => void;
 }
 
 /** A square that fills its column and opens the post. */
-export const PostTile = memo(function PostTileContent({
-  post,
-  onLongPress,
-}: PostTileProps) {
+export const PostTile = memo(function PostTileContent({ post }: PostTileProps) {
   const openPost = useOpenPost();
   return (
-    <Touchable
-      aria-label={getPostLabel(post)}
-      onPress={() => openPost(post)}
-      onLongPress={onLongPress && (() => onLongPress(post))}
-    >
+    <Touchable aria-label={getPostLabel(post)} onPress={() => openPost(post)}>
       <PostThumbnail post={post} style={styles.thumbnail} />
     </Touchable>
   );
