@@ -15,10 +15,7 @@ export class ChatSequenceRepository {
    * Changes therefore commit in the order of their numbers, and a rollback leaves no gap.
    */
   async lockNextSequence(room: ChatRoom): Promise<number> {
-    const key = sql`hashtextextended(${getSubscriberRoom(room)}, 0)`;
-    await sql`SELECT pg_advisory_xact_lock(${key})`.execute(
-      this.database.query,
-    );
+    await this.database.lockKey(getSubscriberRoom(room));
     return (await this.getLastSequence(room)) + 1;
   }
 

@@ -1,6 +1,7 @@
 import pg from 'pg';
 
 const FOREIGN_KEY_VIOLATION = '23503';
+const DEADLOCK_DETECTED = '40P01';
 const UNIQUE_VIOLATION = '23505';
 /** SQLSTATE class 08 (connection), a deadlock, too many connections, and the 57P shutdown codes. */
 const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|40P01|53300|57P)/;
@@ -26,6 +27,10 @@ export function isForeignKeyViolation(error: unknown): boolean {
   return (
     error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_VIOLATION
   );
+}
+
+export function isDeadlock(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED;
 }
 
 export function isTransientDatabaseError(error: unknown): boolean {

@@ -1,12 +1,14 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 
 import { Logger, type OnApplicationShutdown } from '@nestjs/common';
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 
+import { isDeadlock } from './database-errors.js';
 import type { DB } from './tables.generated.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const MAX_TRANSACTION_ATTEMPT_COUNT = 3;
 
 type CommitCallback = () => void | Promise<void>;
 
@@ -49,23 +51,26 @@ export class Database implements OnApplicationShutdown {
     return this.context.getStore()?.transaction ?? this.root;
   }
 
-  /** Runs `operation` in a transaction. A nested call joins the outer transaction. */
+  /**
+   * Runs `operation` in a transaction. A nested call joins the outer transaction.
+   * After a deadlock `operation` runs again, so its other side effects belong in `runAfterCommit`.
+   */
   async runInTransaction<Result>(
     operation: () => Promise<Result>,
   ): Promise<Result> {
     if (this.context.getStore()) {
       return operation();
     }
-    const commitCallbacks: CommitCallback[] = [];
-    const result = await this.root
-      .transaction()
-      .execute(transaction =>
-        this.context.run({ transaction, commitCallbacks }, operation),
-      );
-    for (const callback of commitCallbacks) {
-      await this.runCommitCallback(callback);
+    for (let attemptCount = 1; ; attemptCount++) {
+      try {
+        return await this.attemptTransaction(operation);
+      } catch (error) {
+        if (!isDeadlock(error) || attemptCount === MAX_TRANSACTION_ATTEMPT_COUNT) {
+          throw error;
+        }
+        this.logger.warn(`Deadlock in transaction attempt ${attemptCount}`);
+      }
     }
-    return result;
   }
 
   /**
@@ -81,12 +86,34 @@ export class Database implements OnApplicationShutdown {
     }
   }
 
+  /** Makes other transactions that lock `key` wait until the current one ends. */
+  async lockKey(key: string): Promise<void> {
+    await sql`SELECT pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(
+      this.query,
+    );
+  }
+
   async close(): Promise<void> {
     await this.pool.end();
   }
 
   async onApplicationShutdown(): Promise<void> {
     await this.close();
+  }
+
+  private async attemptTransaction<Result>(
+    operation: () => Promise<Result>,
+  ): Promise<Result> {
+    const commitCallbacks: CommitCallback[] = [];
+    const result = await this.root
+      .transaction()
+      .execute(transaction =>
+        this.context.run({ transaction, commitCallbacks }, operation),
+      );
+    for (const callback of commitCallbacks) {
+      await this.runCommitCallback(callback);
+    }
+    return result;
   }
 
   private async runCommitCallback(callback: CommitCallback): Promise<void> {

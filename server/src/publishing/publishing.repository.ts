@@ -15,10 +15,8 @@ export class PublishingRepository {
   constructor(private readonly database: Database) {}
 
   /** Makes concurrent requests with the same post id wait until this transaction ends. */
-  async lockPostId(id: string): Promise<void> {
-    await sql`SELECT pg_advisory_xact_lock(hashtextextended(${`post:${id}`}, 0))`.execute(
-      this.database.query,
-    );
+  lockPostId(id: string): Promise<void> {
+    return this.database.lockKey(`post:${id}`);
   }
 
   /** Reads both tables in one statement, so that a concurrent deletion shows in exactly one. */
