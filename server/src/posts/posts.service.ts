@@ -15,6 +15,12 @@ import { PostMapper } from './post.mapper.js';
 import type { Post, PostUpdate } from './post.schema.js';
 import { PostsRepository } from './posts.repository.js';
 
+function assertAuthor(id: string, authorId: string, viewerId: string): void {
+  if (authorId !== viewerId) {
+    throw new ApiError('forbidden', `Only its author may change post ${id}`);
+  }
+}
+
 @Injectable()
 export class PostsService {
   constructor(
@@ -82,11 +88,11 @@ export class PostsService {
     );
   }
 
+  /** Checks the author without a lock: upgrading a weaker lock would deadlock with a concurrent save. */
   async deleteOwnPost(id: string, viewerId: string): Promise<void> {
-    await this.database.runInTransaction(async () => {
-      await this.lockOwnPost(id, viewerId);
-      await this.deletePosts([id]);
-    });
+    const { author } = await this.getPost(id, viewerId);
+    assertAuthor(id, author.id, viewerId);
+    await this.deletePosts([id]);
   }
 
   /** Deletes posts with their media, without an access check. Ignores ids that do not exist. */
@@ -119,9 +125,7 @@ export class PostsService {
     if (!post) {
       throw createNotFoundError('Post', id);
     }
-    if (post.authorId !== viewerId) {
-      throw new ApiError('forbidden', `Only its author may change post ${id}`);
-    }
+    assertAuthor(id, post.authorId, viewerId);
     return post;
   }
 
