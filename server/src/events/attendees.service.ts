@@ -8,6 +8,7 @@ import { DomainEvents } from '../domain-events/domain-events.js';
 import { ApiError, createNotFoundError } from '../errors/api-error.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
 import { UserMapper } from '../users/user.mapper.js';
+import { UsersService } from '../users/users.service.js';
 import {
   type AttendeeRow,
   AttendeesRepository,
@@ -37,6 +38,7 @@ export class AttendeesService {
   constructor(
     private readonly repository: AttendeesRepository,
     private readonly access: EventAccess,
+    private readonly users: UsersService,
     private readonly userMapper: UserMapper,
     private readonly notifications: NotificationsService,
     private readonly domainEvents: DomainEvents,
@@ -70,6 +72,7 @@ export class AttendeesService {
 
   joinEvent(eventId: string, userId: string): Promise<void> {
     return this.database.runInTransaction(async () => {
+      await this.users.lockActiveUser(userId);
       const event = await this.access.lockVisibleEvent(eventId, userId);
       if (event.attendanceState === 'banned') {
         throw createBannedError(eventId, userId);

@@ -13,6 +13,7 @@ import {
 } from '../domain-events/domain-events.js';
 import { ApiError } from '../errors/api-error.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
+import { UsersService } from '../users/users.service.js';
 import { AttendeesRepository } from './attendees.repository.js';
 import { EventAccess } from './event-access.js';
 import { assertEventState } from './event-errors.js';
@@ -33,6 +34,7 @@ export class EventsService {
     private readonly attendees: AttendeesRepository,
     private readonly access: EventAccess,
     private readonly mapper: EventMapper,
+    private readonly users: UsersService,
     private readonly notifications: NotificationsService,
     private readonly domainEvents: DomainEvents,
     private readonly database: Database,
@@ -50,6 +52,7 @@ export class EventsService {
   ): Promise<EventDetails> {
     const now = this.clock.now();
     return this.database.runInTransaction(async () => {
+      await this.users.lockActiveUser(organizerId);
       const isInserted = await this.repository.insertEvent({
         ...fields,
         id,

@@ -2,7 +2,6 @@ import { Injectable } from '@nestjs/common';
 import { type RawBuilder, sql } from 'kysely';
 
 import { Database } from '../database/database.js';
-import { isUserActive } from '../people/person.query.js';
 import {
   isEventVisible,
   selectEventCutoff,
@@ -10,6 +9,7 @@ import {
 import { isLayerVisible } from '../visibility/layer-visibility.js';
 import { isPostVisible } from '../visibility/post-visibility.js';
 import { isNotBlocked } from '../visibility/relations.js';
+import { isUserActive } from '../visibility/user-visibility.js';
 import type { ReportTarget, TargetType } from './report-target.js';
 
 function isMessageVisible(viewerId: string): RawBuilder<boolean> {

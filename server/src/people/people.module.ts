@@ -20,7 +20,6 @@ import { ProfilesService } from './profiles/profiles.service.js';
 import { SavedSpotsController } from './saved-spots/saved-spots.controller.js';
 import { SavedSpotsRepository } from './saved-spots/saved-spots.repository.js';
 import { SavedSpotsService } from './saved-spots/saved-spots.service.js';
-import { UserLocksRepository } from './user-locks.repository.js';
 
 @Module({
   imports: [NotificationsModule, PostsModule, UsersModule],
@@ -44,7 +43,6 @@ import { UserLocksRepository } from './user-locks.repository.js';
     ProfilesService,
     SavedSpotsRepository,
     SavedSpotsService,
-    UserLocksRepository,
   ],
 })
 export class PeopleModule {}

@@ -1,12 +1,8 @@
 import { type InferResult, type Kysely, sql } from 'kysely';
 
 import type { DB } from '../database/tables.generated.js';
+import { isUserActive } from '../visibility/user-visibility.js';
 import type { FollowState } from './people.schemas.js';
-
-/** True for a user who has finished signing up and is neither suspended nor being deleted. */
-export const isUserActive = sql<boolean>`(
-  users.handle IS NOT NULL AND users.suspended_at IS NULL
-)`;
 
 /** The base of every people list. It does not apply blocks. */
 export function selectPeople(query: Kysely<DB>, viewerId: string) {

@@ -10,6 +10,7 @@ import { SubmissionsService } from '../layers/submissions/submissions.service.js
 import { MediaService } from '../media/media.service.js';
 import type { Post } from '../posts/post.schema.js';
 import { PostsService } from '../posts/posts.service.js';
+import { UsersService } from '../users/users.service.js';
 import { PublishingRepository } from './publishing.repository.js';
 import type { PostCreation } from './publishing.schemas.js';
 import { verifyFix } from './verify-fix.js';
@@ -18,6 +19,7 @@ import { verifyFix } from './verify-fix.js';
 export class PublishingService {
   constructor(
     private readonly repository: PublishingRepository,
+    private readonly users: UsersService,
     private readonly posts: PostsService,
     private readonly media: MediaService,
     private readonly eventPosts: EventPostsService,
@@ -30,6 +32,7 @@ export class PublishingService {
   /** A repeat returns the first request's post, even after its fix has expired. A refusal keeps the upload. */
   createPost(authorId: string, input: PostCreation): Promise<Post> {
     return this.database.runInTransaction(async () => {
+      await this.users.lockActiveUser(authorId);
       if (!(await this.findExistingPost(input.id, authorId))) {
         const media = await this.media.claimUpload(input.mediaId, authorId);
         verifyFix(input.fix, this.clock.now(), {
@@ -48,6 +51,7 @@ export class PublishingService {
     input: Omit<PostCreation, 'mediaId'>,
   ): Promise<{ mediaId: string; isRepeat: boolean }> {
     return this.database.runInTransaction(async () => {
+      await this.users.lockActiveUser(authorId);
       const existingPost = await this.findExistingPost(input.id, authorId);
       if (existingPost) {
         return { mediaId: existingPost.mediaId, isRepeat: true };

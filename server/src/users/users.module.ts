@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 
+import { UserLocksRepository } from './user-locks.repository.js';
 import { UserMapper } from './user.mapper.js';
 import { UsersController } from './users.controller.js';
 import { UsersRepository } from './users.repository.js';
@@ -7,7 +8,7 @@ import { UsersService } from './users.service.js';
 
 @Module({
   controllers: [UsersController],
-  providers: [UserMapper, UsersRepository, UsersService],
-  exports: [UserMapper, UsersService],
+  providers: [UserLocksRepository, UserMapper, UsersRepository, UsersService],
+  exports: [UserLocksRepository, UserMapper, UsersService],
 })
 export class UsersModule {}

@@ -5,6 +5,7 @@ import { isUniqueViolation } from '../database/database-errors.js';
 import { Database } from '../database/database.js';
 import { DomainEvents } from '../domain-events/domain-events.js';
 import { ApiError, createNotFoundError } from '../errors/api-error.js';
+import { UserLocksRepository } from './user-locks.repository.js';
 import { UserMapper } from './user.mapper.js';
 import { UsersRepository } from './users.repository.js';
 import type { CurrentUser, UserUpdate } from './users.schemas.js';
@@ -20,6 +21,7 @@ function rethrowAsTaken(error: unknown): never {
 export class UsersService {
   constructor(
     private readonly repository: UsersRepository,
+    private readonly userLocks: UserLocksRepository,
     private readonly mapper: UserMapper,
     private readonly database: Database,
     private readonly domainEvents: DomainEvents,
@@ -54,6 +56,17 @@ export class UsersService {
       }
       return this.getCurrentUser(userId);
     });
+  }
+
+  /**
+   * Call it first in a transaction that creates something which a suspension must remove.
+   * A concurrent suspension then either commits first, and this throws, or sees the new rows.
+   */
+  async lockActiveUser(userId: string): Promise<void> {
+    const [user] = await this.userLocks.lockActiveUsers([userId]);
+    if (!user) {
+      throw new ApiError('unauthenticated', `User ${userId} is not active`);
+    }
   }
 
   async isHandleAvailable(handle: string, viewerId: string): Promise<boolean> {

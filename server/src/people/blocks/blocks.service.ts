@@ -5,10 +5,10 @@ import type { Page, PageQuery } from '../../common/pagination.js';
 import { Database } from '../../database/database.js';
 import { DomainEvents } from '../../domain-events/domain-events.js';
 import { ApiError, createNotFoundError } from '../../errors/api-error.js';
+import { UserLocksRepository } from '../../users/user-locks.repository.js';
 import { FollowsService } from '../follows/follows.service.js';
 import type { Person } from '../people.schemas.js';
 import { PersonMapper } from '../person.mapper.js';
-import { UserLocksRepository } from '../user-locks.repository.js';
 import { type BlockKey, BlocksRepository } from './blocks.repository.js';
 
 @Injectable()

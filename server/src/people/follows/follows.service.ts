@@ -9,10 +9,10 @@ import {
 } from '../../domain-events/domain-events.js';
 import { ApiError, createNotFoundError } from '../../errors/api-error.js';
 import { NotificationsService } from '../../notifications/notifications.service.js';
+import { UserLocksRepository } from '../../users/user-locks.repository.js';
 import type { FollowState, Person } from '../people.schemas.js';
 import { PersonMapper } from '../person.mapper.js';
 import { ProfilesService } from '../profiles/profiles.service.js';
-import { UserLocksRepository } from '../user-locks.repository.js';
 import {
   type FollowKey,
   type FollowListName,

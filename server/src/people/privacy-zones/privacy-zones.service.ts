@@ -4,7 +4,7 @@ import { Clock } from '../../common/clock.js';
 import { LIMITS } from '../../config/limits.js';
 import { Database } from '../../database/database.js';
 import { ApiError, createNotFoundError } from '../../errors/api-error.js';
-import { UserLocksRepository } from '../user-locks.repository.js';
+import { UsersService } from '../../users/users.service.js';
 import { PrivacyZonesRepository } from './privacy-zones.repository.js';
 import type { PrivacyZone, PrivacyZoneInput } from './privacy-zones.schemas.js';
 
@@ -13,7 +13,7 @@ import type { PrivacyZone, PrivacyZoneInput } from './privacy-zones.schemas.js';
 export class PrivacyZonesService {
   constructor(
     private readonly repository: PrivacyZonesRepository,
-    private readonly userLocks: UserLocksRepository,
+    private readonly users: UsersService,
     private readonly database: Database,
     private readonly clock: Clock,
   ) {}
@@ -24,7 +24,7 @@ export class PrivacyZonesService {
 
   createZone(userId: string, input: PrivacyZoneInput): Promise<PrivacyZone> {
     return this.database.runInTransaction(async () => {
-      await this.userLocks.lockActiveUsers([userId]);
+      await this.users.lockActiveUser(userId);
       const zones = await this.repository.listZones(userId);
       if (zones.length >= LIMITS.maxPrivacyZoneCount) {
         throw new ApiError(

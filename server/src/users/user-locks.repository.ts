@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 
 import { Database } from '../database/database.js';
-import { isUserActive } from './person.query.js';
+import { isUserActive } from '../visibility/user-visibility.js';
 
 @Injectable()
 export class UserLocksRepository {
@@ -9,7 +9,8 @@ export class UserLocksRepository {
 
   /**
    * Returns the active users among `userIds`, locked until the transaction ends. This serializes
-   * follows with blocks, suspensions and changes of `approvesFollowers`. The order prevents deadlocks.
+   * their writes with blocks, suspensions and changes of `approvesFollowers`. To prevent deadlocks,
+   * it locks in id order, and a transaction calls it before it locks any other row.
    */
   lockActiveUsers(userIds: string[]) {
     return this.database.query
