@@ -122,7 +122,8 @@ export class AttendeesRepository {
     // A second statement, so that the snapshot's attendee_count excludes the user.
     await this.updateAttendance(eventId, userId)
       .set({
-        eventSnapshot: sql`(SELECT to_jsonb(events) FROM events WHERE id = ${eventId})`,
+        // Without organizer_id, which must not outlive the organizer's account.
+        eventSnapshot: sql`(SELECT to_jsonb(events) - 'organizer_id' FROM events WHERE id = ${eventId})`,
       })
       .execute();
   }

@@ -4,10 +4,12 @@ import { type RawBuilder, sql } from 'kysely';
 import { Database } from '../../database/database.js';
 import { rowCount } from '../../database/expressions.js';
 import { isEventOpen } from '../../events/event-expressions.js';
+import { isUserActive } from '../../visibility/user-visibility.js';
 import type { DeletionSummary } from './deletion.schemas.js';
 
 const hasCoModerator = sql`EXISTS (
-  SELECT FROM layer_moderators WHERE layer_id = layers.id AND role = 'co' AND state = 'active'
+  SELECT FROM layer_moderators JOIN users ON users.id = user_id
+  WHERE layer_id = layers.id AND role = 'co' AND state = 'active' AND ${isUserActive}
 )`;
 
 function countRows(table: string, condition: RawBuilder<unknown>) {

@@ -4,6 +4,9 @@ import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { createPopulatedAccount } from '../../../test/factories/accounts.js';
+import { createTestAttendee, insertEvent } from '../../../test/factories/events.js';
+import { addCoModerator, createTestLayer } from '../../../test/factories/layers.js';
+import { finishStream, startLiveStream } from '../../../test/factories/live.js';
 import { getSaveCount } from '../../../test/factories/people.js';
 import { insertPost } from '../../../test/factories/posts.js';
 import {
@@ -11,8 +14,10 @@ import {
   type TestUser,
 } from '../../../test/factories/users.js';
 import { startTestServer } from '../../../test/test-server.js';
+import { StreamsRepository } from '../../live/streams.repository.js';
 import { PostsService } from '../../posts/posts.service.js';
 import { UsersService } from '../../users/users.service.js';
+import { DeactivationService } from '../deactivation.service.js';
 import { DeletionRepository } from './deletion.repository.js';
 import { DeletionService, ERASURE_BATCH_SIZE } from './deletion.service.js';
 
@@ -88,6 +93,45 @@ describe('account deletion', () => {
     expect(await listTablesMentioning(user)).toContain('public.email_codes');
     await deleteAccount(user);
     expect(await listTablesMentioning(user)).toEqual([]);
+  });
+
+  it('is summarized without a suspended co-moderator as successor', async () => {
+    const owner = await createTestUser(server);
+    const coModerator = await createTestUser(server);
+    await addCoModerator(owner, await createTestLayer(owner), coModerator);
+    await server.app.get(DeactivationService).suspendAccount(coModerator.id);
+    expect((await owner.api.get('/me/deletion-summary')).body).toMatchObject({
+      deletedLayerCount: 1,
+      transferredLayerCount: 0,
+    });
+  });
+
+  it("leaves no row with the id of an organizer who banned someone", async () => {
+    const organizer = await createTestUser(server);
+    const event = await insertEvent(server, organizer);
+    const attendee = await createTestAttendee(server, event);
+    await organizer.api.put(`/events/${event.id}/bans/${attendee.id}`).expect(204);
+    await deleteAccount(organizer);
+    expect(await listTablesMentioning(organizer)).toEqual([]);
+  });
+
+  it('leaves no row of a host who is live', async () => {
+    const { host } = await startLiveStream(server);
+    await deleteAccount(host);
+    expect(await listTablesMentioning(host)).toEqual([]);
+  });
+
+  it.each([
+    ['running stream', () => Promise.resolve()],
+    ['replay', finishStream],
+  ])('leaves no file of a %s', async (_name, advanceStream) => {
+    const stream = await startLiveStream(server);
+    await advanceStream(stream);
+    const row = await server.app.get(StreamsRepository).findStream(stream.id);
+    const mediaIds = [String(row?.mediaId)];
+    expect(await listStoredFiles(mediaIds)).not.toEqual([]);
+    await deleteAccount(stream.host);
+    await expect.poll(() => listStoredFiles(mediaIds)).toEqual([]);
   });
 
   it("leaves none of the account's files", async () => {

@@ -28,6 +28,9 @@ export const EXPORT_SECTIONS: Record<string, SectionQuery> = {
       event_id, status, editor_pick, created_at, edited_at
     FROM posts WHERE author_id = ${userId}`,
 
+  streams: userId => sql`
+    SELECT id, post_id, state, end_reason, duration_ms, started_at, ended_at
+    FROM live_streams WHERE host_id = ${userId}`,
   following: userId => sql`
     SELECT followee_id AS id, handle, state, user_follows.created_at
     FROM user_follows JOIN users ON users.id = followee_id WHERE follower_id = ${userId}`,

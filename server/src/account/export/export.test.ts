@@ -5,6 +5,7 @@ import { describe, expect, it } from 'vitest';
 import yauzl from 'yauzl';
 
 import { createPopulatedAccount } from '../../../test/factories/accounts.js';
+import { finishStream, startLiveStream } from '../../../test/factories/live.js';
 import {
   createTestUser,
   type TestUser,
@@ -78,6 +79,20 @@ describe('an export', () => {
       ).metadata();
       expect(format).toBe('jpeg');
     }
+  });
+
+  it('has a stream that is still running', async () => {
+    const { id, host } = await startLiveStream(server);
+    expect(parseRows(await downloadFiles(host), 'streams')).toMatchObject([
+      { id, state: 'live', endedAt: null },
+    ]);
+  });
+
+  it('has the video of a replay', async () => {
+    const stream = await startLiveStream(server);
+    await finishStream(stream);
+    const fileNames = [...(await downloadFiles(stream.host)).keys()];
+    expect(fileNames).toContainEqual(expect.stringMatching(/^media\/.+\.mp4$/));
   });
 
   it("has no other user's address", () => {
