@@ -67,6 +67,13 @@ function selectPostCount(viewerId: string) {
   return sql<number>`(layers.public_post_count - ${blockedPublicCount} + ${visibleRestrictedCount})::integer`;
 }
 
+function selectFollowerCount(viewerId: string) {
+  return sql<number>`(
+    SELECT layers.follower_count - count(*)::integer FROM layer_follows
+    WHERE layer_id = layers.id AND follower_id = ANY(ARRAY(${selectBlockedUserIds(viewerId)}))
+  )`;
+}
+
 function selectPendingCount(viewerId: string) {
   return sql<number>`(
     SELECT count(*)::integer FROM layer_submissions AS pending
@@ -101,10 +108,11 @@ export function selectVisibleLayers(
       'layers.theme',
       'layers.rules',
       'layers.approvalMode',
-      'layers.followerCount',
+      'layers.followerCount as totalFollowerCount',
       'layers.createdAt',
       selectUserSummary('layers.ownerId').as('owner'),
       selectCovers(viewerId).as('covers'),
+      selectFollowerCount(viewerId).as('followerCount'),
       selectPostCount(viewerId).as('postCount'),
       selectPendingCount(viewerId).as('pendingCount'),
       isFollowedBy(viewerId).as('isFollowed'),

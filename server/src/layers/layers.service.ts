@@ -51,7 +51,7 @@ export class LayersService {
     return buildPage(
       await this.repository.listLayers(viewerId, query),
       query.limit,
-      row => [row.followerCount, row.id],
+      row => [row.totalFollowerCount, row.id],
       row => this.mapper.toLayerSummary(row, viewerId),
     );
   }

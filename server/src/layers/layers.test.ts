@@ -91,6 +91,17 @@ describe('following a Layer', () => {
     });
   });
 
+  it('does not count a follower whom the viewer blocks', async () => {
+    const { id, followerCount } = await createTestLayer(owner);
+    const viewer = await createTestUser(server);
+    const follower = await createTestUser(server);
+    await follower.api.put(`/layers/${id}/follow`);
+    await insertBlock(server, viewer, follower);
+    expect((await viewer.api.get(`/layers/${id}`)).body).toMatchObject({
+      followerCount,
+    });
+  });
+
   it('lists the Layer until it is unfollowed', async () => {
     const kept = await createTestLayer(owner);
     const dropped = await createTestLayer(owner);

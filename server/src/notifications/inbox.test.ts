@@ -1,8 +1,10 @@
 import { describe, expect, it } from 'vitest';
 
+import { createTestLayer } from '../../test/factories/layers.js';
 import { fetchNotifications } from '../../test/factories/notifications.js';
 import { createTestUser, type TestUser } from '../../test/factories/users.js';
 import { startTestServer } from '../../test/test-server.js';
+import { DeactivationService } from '../account/deactivation.service.js';
 import { SessionsService } from '../auth/sessions.service.js';
 import { SECOND_MS } from '../common/clock.js';
 import { notificationPageSchema } from './notifications.schemas.js';
@@ -37,6 +39,19 @@ describe('the inbox', () => {
     expect(
       await listIds(user, `/notifications?cursor=${nextCursor ?? ''}`),
     ).toEqual([oldestId]);
+  });
+
+  it('omits a notification about a Layer whose owner is suspended', async () => {
+    const user = await createTestUser(server);
+    const owner = await createTestUser(server);
+    const layer = await createTestLayer(owner);
+    await server.app.get(NotificationsService).notify({
+      type: 'submission_approved',
+      recipientIds: [user.id],
+      layerId: layer.id,
+    });
+    await server.app.get(DeactivationService).suspendAccount(owner.id);
+    expect(await fetchNotifications(user)).toEqual([]);
   });
 
   it('leaves unread what arrived after the notification marked as read', async () => {

@@ -2,6 +2,7 @@ import { type RawBuilder, sql } from 'kysely';
 
 import type { NotificationType } from '../database/tables.generated.js';
 import { isCurrentEventVisible } from '../visibility/event-visibility.js';
+import { isLayerVisible } from '../visibility/layer-visibility.js';
 import { isPostVisible } from '../visibility/post-visibility.js';
 import { isNotBlocked } from '../visibility/relations.js';
 
@@ -24,7 +25,7 @@ export const visibleEventSource = sql`
   FROM events WHERE events.id = notifications.event_id AND ${isCurrentEventVisible(recipient)}`;
 
 export const visibleLayerSource = sql`
-  FROM layers WHERE layers.id = notifications.layer_id AND ${isNotBlocked(recipient, 'layers.ownerId')}`;
+  FROM layers WHERE layers.id = notifications.layer_id AND ${isLayerVisible(recipient)}`;
 
 /** The one rule for creating and for listing a notification. `notifications` must be in scope. */
 export const isNotificationVisible: RawBuilder<boolean> = sql`(

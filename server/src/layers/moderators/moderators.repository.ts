@@ -114,6 +114,15 @@ export class ModeratorsRepository {
       .execute();
   }
 
+  /** Removes the moderators who block `ownerId` or whom `ownerId` blocks. */
+  async deleteBlockedModerators(layerId: string, ownerId: string): Promise<void> {
+    await this.database.query
+      .deleteFrom('layerModerators')
+      .where('layerId', '=', layerId)
+      .where(eb => eb.not(isNotBlocked(ownerId, 'layerModerators.userId')))
+      .execute();
+  }
+
   /** Removes `userId` as a moderator of every Layer that `ownerId` owns. */
   async deleteFromOwnedLayers(ownerId: string, userId: string): Promise<void> {
     await this.database.query

@@ -207,6 +207,7 @@ export class ModeratorsService {
   private async changeOwner(layerId: string, ownerId: string): Promise<void> {
     await this.layers.updateLayer(layerId, { ownerId });
     await this.repository.assignRoles(layerId, ownerId);
+    await this.repository.deleteBlockedModerators(layerId, ownerId);
     await this.notifications.notify({
       type: 'layer_transferred',
       recipientIds: [ownerId],

@@ -110,6 +110,16 @@ describe('ownership', () => {
     ]);
   });
 
+  it('drops a co-moderator whom the new owner blocks', async () => {
+    const blocked = await createTestUser(server);
+    await addCoModerator(owner, layer, user);
+    await addCoModerator(owner, layer, blocked);
+    await user.api.put(`/users/${blocked.id}/block`).expect(204);
+    await transferLayer(user);
+    await user.api.delete(`/users/${blocked.id}/block`).expect(204);
+    expect(await getRole(blocked)).toBeNull();
+  });
+
   it('cannot go to someone who is only invited', async () => {
     await postInvitation(owner, layer, user.handle);
     expect((await transferLayer(user)).status).toBe(404);
