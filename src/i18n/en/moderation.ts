@@ -52,7 +52,10 @@ export const moderation = {
     bio: 'Bio',
     noBio: 'No bio',
     eventChat: 'In the chat of {{title}}',
-    streamChat: 'In the chat of a live stream',
+    untitledChat: {
+      event: 'In the chat of an event that isn’t public',
+      stream: 'In the chat of a live stream',
+    },
     rules: 'Rules: {{rules}}',
     dismiss: 'Dismiss',
     dismissed: 'Reports dismissed',

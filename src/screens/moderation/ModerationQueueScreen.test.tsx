@@ -67,7 +67,10 @@ test('a card groups the reasons and notes of its reports', async () => {
 test.each<[string, Content]>([
   ['Last light', postContent],
   ['Buy figs', { type: 'user', bio: 'Buy figs' }],
-  ['Go away', { type: 'message', text: 'Go away', eventTitle: null }],
+  [
+    'Go away',
+    { type: 'message', text: 'Go away', roomType: 'stream', eventTitle: null },
+  ],
   [
     'Rules: None',
     { type: 'layer', name: 'Roofs', theme: 'Views', rules: 'None' },

@@ -45,8 +45,14 @@ const textContent = sql<TextContent | null>`CASE reports.target_type
     SELECT json_build_object('type', 'user', 'bio', bio) FROM users WHERE id = reports.user_id
   )
   WHEN 'message' THEN (
-    SELECT json_build_object('type', 'message', 'text', text, 'eventTitle', events.title)
-    FROM chat_messages LEFT JOIN events ON events.id = chat_messages.event_id
+    SELECT json_build_object(
+      'type', 'message',
+      'text', text,
+      'roomType', CASE WHEN event_id IS NULL THEN 'stream' ELSE 'event' END,
+      'eventTitle', events.title
+    )
+    FROM chat_messages
+    LEFT JOIN events ON events.id = chat_messages.event_id AND events.visibility = 'public'
     WHERE chat_messages.id = reports.message_id
   )
   WHEN 'layer' THEN (

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { chatRoomSchema } from '../../chat/chat.schemas.js';
 import {
   idSchema,
   timestampSchema,
@@ -17,7 +18,8 @@ const textContentSchemas = [
   z.object({
     type: z.literal('message'),
     text: z.string(),
-    eventTitle: z.string().nullable().describe("Null in a stream's chat."),
+    roomType: chatRoomSchema.shape.roomType,
+    eventTitle: z.string().nullable().describe('Null unless the room is a public event.'),
   }),
   z.object({
     type: z.literal('layer'),

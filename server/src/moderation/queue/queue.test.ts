@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { createChatMessage, createEventChat } from '../../../test/factories/chat.js';
 import {
   createReporters,
   createTargets,
@@ -47,6 +48,18 @@ describe('the moderation queue', () => {
     expect(await findQueueItem(editor, targets[type])).toMatchObject({
       owner: { id: owner.id },
       content: { type, ...content },
+    });
+  });
+
+  it('does not name the private event of a reported message', async () => {
+    const { room, sender, reader } = await createEventChat(server, {
+      visibility: 'private',
+    });
+    const { id } = await createChatMessage(server, room, sender);
+    const target = { targetType: 'message', targetId: id } as const;
+    await postReport(reader, target).expect(204);
+    expect(await findQueueItem(editor, target)).toMatchObject({
+      content: { roomType: 'event', eventTitle: null },
     });
   });
 

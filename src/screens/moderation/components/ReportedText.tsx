@@ -30,7 +30,7 @@ function describeContent(content: TextContent): ContentText {
       return {
         context:
           content.eventTitle === null
-            ? i18n.t('moderation.queue.streamChat')
+            ? i18n.t(`moderation.queue.untitledChat.${content.roomType}`)
             : i18n.t('moderation.queue.eventChat', {
                 title: content.eventTitle,
               }),
