@@ -26,7 +26,7 @@ const { result } = concurrently(
   [
     {
       name: 'api',
-      command: 'npm run --silent dev --prefix server',
+      command: 'npm run --silent dev --prefix server -- {@}',
       env: { PORT: apiPort },
     },
     {
@@ -40,6 +40,8 @@ const { result } = concurrently(
     },
   ],
   {
+    // Replaces {@} in the API's command.
+    additionalArguments: process.argv.slice(2),
     killOthersOn: ['failure', 'success'],
     prefixColors: 'auto',
     padPrefix: true,

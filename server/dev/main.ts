@@ -9,14 +9,18 @@ import { createDatabaseIfAbsent } from './databases.js';
 import { parseDevConfig } from './dev-config.js';
 import { DevModule } from './dev.module.js';
 import { GoogleTokenIssuer } from './google-token-issuer.js';
-import { seedEmptyDatabase } from './seed/seed.js';
+import { eraseContent } from './seed/seed-state.js';
+import { discardIncompleteSeed, seedEmptyDatabase } from './seed/seed.js';
 import { SmtpSink } from './smtp-sink.js';
 import { getTestEmail, TEST_LOGINS } from './test-logins.js';
 
 const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 
 const { values: options } = parseArgs({
-  options: { 'no-seed': { type: 'boolean', default: false } },
+  options: {
+    'no-seed': { type: 'boolean', default: false },
+    reset: { type: 'boolean', default: false },
+  },
 });
 
 await runEntryPoint(async () => {
@@ -45,6 +49,10 @@ await runEntryPoint(async () => {
   app.enableShutdownHooks();
   await app.init();
 
+  if (options.reset) {
+    await eraseContent(app);
+  }
+  await discardIncompleteSeed(app);
   if (!options['no-seed']) {
     await seedEmptyDatabase(app, clock);
     console.log('Test logins:');

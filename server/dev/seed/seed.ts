@@ -10,6 +10,13 @@ import { seedModeration } from './seed-moderation.js';
 import { seedPeople } from './seed-people.js';
 import { seedPlaces } from './seed-places.js';
 import { seedPosts } from './seed-posts.js';
+import {
+  clearSeedMarker,
+  eraseContent,
+  hasUsers,
+  isSeedIncomplete,
+  markSeedIncomplete,
+} from './seed-state.js';
 import { seedUsers } from './seed-users.js';
 
 const SEED_STEPS = [
@@ -23,24 +30,35 @@ const SEED_STEPS = [
   seedModeration,
 ];
 
+/** Erases what a failed or interrupted seed left. The API never listened, so no other data is lost. */
+export async function discardIncompleteSeed(
+  app: INestApplicationContext,
+): Promise<void> {
+  if (await isSeedIncomplete(app.get(Database))) {
+    console.log('Discarding an incomplete seed…');
+    await eraseContent(app);
+  }
+}
+
 /** Fills a database that has no user yet with demo content, through the real services. */
 export async function seedEmptyDatabase(
   app: INestApplicationContext,
   clock: AdjustableClock,
+  seedSteps = SEED_STEPS,
 ): Promise<void> {
-  const existingUser = await app
-    .get(Database)
-    .query.selectFrom('users')
-    .select('id')
-    .limit(1)
-    .executeTakeFirst();
-  if (existingUser) {
+  const database = app.get(Database);
+  if (await hasUsers(database)) {
+    console.log(
+      'To replace all content with a current demo: npm run dev -- --reset',
+    );
     return;
   }
   console.log('Seeding the demo content…');
+  await markSeedIncomplete(database);
   const context = { app, clock, userIds: await seedUsers(app) };
-  for (const seedStep of SEED_STEPS) {
+  for (const seedStep of seedSteps) {
     await seedStep(context);
     clock.resumeSystemTime();
   }
+  await clearSeedMarker(database);
 }
