@@ -3,6 +3,7 @@ import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { IoAdapter } from '@nestjs/platform-socket.io';
 import compression from 'compression';
+import type { RequestHandler } from 'express';
 import helmet from 'helmet';
 
 import { AppModule } from './app.module.js';
@@ -18,6 +19,15 @@ import { SOCKET_ADAPTER_OPTIONS } from './realtime/socket-options.js';
 
 /** Large enough for a Layer boundary with the maximum number of vertices. */
 const MAX_JSON_BODY_SIZE = '1mb';
+
+/**
+ * The HTTP clients of iOS and Android keep cacheable responses on disk, where an account's data
+ * would outlast its session. A route that may be cached sets its own header.
+ */
+const disableCaching: RequestHandler = (_request, response, next) => {
+  response.setHeader('Cache-Control', 'no-store');
+  next();
+};
 
 /** Builds the application that production, development and tests all run. */
 export async function createApplication(
@@ -39,6 +49,7 @@ export async function createApplication(
   app.use(createRequestLogger(logger));
   // Link previews embed our images from other origins.
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
+  app.use(disableCaching);
   app.use(compression());
   app.useBodyParser('json', { limit: MAX_JSON_BODY_SIZE });
   app.getHttpServer().requestTimeout = LIMITS.uploadTimeoutSec * SECOND_MS;
