@@ -6,7 +6,8 @@ import {
   isEventVisible,
   selectEventCutoff,
 } from '../visibility/event-visibility.js';
-import { isFollowing, isNotBlocked } from '../visibility/relations.js';
+import { isLayerVisible } from '../visibility/layer-visibility.js';
+import { isFollowing } from '../visibility/relations.js';
 import type { MapFilters } from './map-request.schemas.js';
 
 export type Condition = RawBuilder<unknown>;
@@ -28,7 +29,7 @@ function isInLayers(
     FROM layers JOIN layer_submissions ON layer_submissions.layer_id = layers.id
     ${bounds ? joinAreasIn(bounds) : sql``}
     WHERE ${isChosen}
-      AND ${isNotBlocked(viewerId, 'layers.ownerId')}
+      AND ${isLayerVisible(viewerId)}
       AND layer_submissions.state = 'approved'
   )`;
 }

@@ -111,6 +111,21 @@ describe('map filters', () => {
     );
   });
 
+  it("keeps no post of a suspended owner's Layer", async () => {
+    const owner = await createTestUser(server);
+    const layer = await createTestLayer(owner);
+    await postSubmission(stranger, layer, await insertPost(server, stranger));
+    await server.database.query
+      .updateTable('users')
+      .set({ suspendedAt: server.clock.now() })
+      .where('id', '=', owner.id)
+      .execute();
+    expect(await readFilteredMap({ layerIds: layer.id })).toEqual({
+      pins: [],
+      listedIds: [],
+    });
+  });
+
   it('keeps the posts of one author', async () => {
     const post = await insertPost(server, followee);
     expect(await readFilteredMap({ authorId: followee.id })).toMatchObject(
