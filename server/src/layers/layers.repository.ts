@@ -1,12 +1,17 @@
 import { Injectable } from '@nestjs/common';
-import { type Insertable, sql, type Updateable } from 'kysely';
+import {
+  expressionBuilder,
+  type Insertable,
+  sql,
+  type Updateable,
+} from 'kysely';
 
 import { Database } from '../database/database.js';
 import { containsText } from '../database/expressions.js';
 import type { Layers } from '../database/tables.generated.js';
 import { isLayerVisible } from '../visibility/layer-visibility.js';
 import type { Boundary } from './boundaries/boundary.schemas.js';
-import { isInList } from './layer-lists.query.js';
+import { isInListPage } from './layer-lists.query.js';
 import {
   type LayerRow,
   selectViewerRole,
@@ -51,18 +56,23 @@ export class LayersRepository {
     const origin =
       lat === undefined || lng === undefined ? undefined : { lat, lng };
     const conditions = [
-      list !== 'all' && isInList(list, viewerId, origin),
       theme && sql<boolean>`fold_text(layers.theme) = fold_text(${theme})`,
       query &&
         sql<boolean>`(${containsText('layers.name', query)} OR ${containsText('layers.theme', query)})`,
       cursor &&
         sql<boolean>`(layers.follower_count, layers.id) < (${cursor[0]}, ${cursor[1]})`,
     ].filter(condition => typeof condition === 'object');
+    const condition = sql<boolean>`${expressionBuilder().and(conditions)}`;
+    const rowCount = limit + 1;
     return selectVisibleLayers(this.database.query, viewerId, origin)
-      .where(eb => eb.and(conditions))
+      .where(
+        list === 'all'
+          ? condition
+          : isInListPage(viewerId, { list, origin, condition, rowCount }),
+      )
       .orderBy('layers.followerCount', 'desc')
       .orderBy('layers.id', 'desc')
-      .limit(limit + 1)
+      .limit(rowCount)
       .execute();
   }
 

@@ -1,5 +1,6 @@
 import { type RawBuilder, sql } from 'kysely';
 
+import { isAnyUuid } from '../database/expressions.js';
 import { isPostVisible } from '../visibility/post-visibility.js';
 import { getKeyRanges, getParentGrid, type Grid } from './geohash-grid.js';
 import {
@@ -19,8 +20,8 @@ import type { MapView, PostCell } from './map-view.js';
 
 /** From this cell size, about 600 m, an area may hold fewer posts than a filter matches. */
 const MIN_NARROW_BIT_COUNT = 31;
-/** From this cell size, about 80 km, the view leaves out most areas of a Layer. */
-const MIN_REGIONAL_BIT_COUNT = 17;
+/** From this cell size, about 20 km, the view leaves out most posts of a Layer or of the followed places. */
+const MIN_REGIONAL_BIT_COUNT = 21;
 /** Few enough for the planner to weigh quickly against a filter's index. */
 const MAX_COARSE_CELL_COUNT = 8;
 
@@ -53,14 +54,14 @@ function joinKeyRanges(grid: Grid): RawBuilder<unknown> {
   `;
 }
 
-/** Lets the planner start from the geohash index when the area is narrower than the filters. */
-function isNearGrid(grid: Grid): Condition {
+/** A coarse test of a geohash key. It lets the planner start from an index on `keyColumn`. */
+function isNearGrid(keyColumn: string, grid: Grid): Condition {
   if (grid.prefixes.length > MAX_COARSE_CELL_COUNT) {
-    return isNearGrid(getParentGrid(grid));
+    return isNearGrid(keyColumn, getParentGrid(grid));
   }
   const rangeTests = getKeyRanges(grid).map(
     ({ firstKey, lastKey }) =>
-      sql`posts.geohash_key BETWEEN ${firstKey} AND ${lastKey}`,
+      sql`${sql.ref(keyColumn)} BETWEEN ${firstKey} AND ${lastKey}`,
   );
   return sql`(${sql.join(rangeTests, sql` OR `)})`;
 }
@@ -74,17 +75,25 @@ export function unionAll(
 /** Disjoint selections of the posts that pass the filters, without those in `view.regionIds`. */
 function listFilterSelections(view: MapView): RawBuilder<unknown>[] {
   const { filters, viewerId, grid, area, regionIds } = view;
-  const bounds =
-    grid.bitCount >= MIN_REGIONAL_BIT_COUNT ? area.bounds : undefined;
-  const conditions = listFilterConditions(filters, viewerId, bounds);
+  // Live streams are few, so their query starts from them.
+  const isNarrowed = !view.isLive && grid.bitCount >= MIN_REGIONAL_BIT_COUNT;
+  const conditions = listFilterConditions(
+    filters,
+    viewerId,
+    isNarrowed ? area.bounds : undefined,
+  );
+  const linkCondition = sql`
+    NOT ${isAnyUuid('placeFollows.placeId', regionIds)}
+    AND ${isNarrowed ? isNearGrid('postPlaces.postGeohashKey', grid) : sql`true`}
+  `;
   if (grid.bitCount >= MIN_NARROW_BIT_COUNT) {
-    conditions.push(isNearGrid(grid));
+    conditions.push(isNearGrid('posts.geohashKey', grid));
   }
   if (regionIds.length > 0) {
     conditions.push(sql`NOT ${isInRegions(view)}`);
   }
   const branches = filters.following
-    ? listFollowingBranches(viewerId, regionIds).map(branch => [
+    ? listFollowingBranches(viewerId, linkCondition).map(branch => [
         branch,
         ...conditions,
       ])

@@ -1,7 +1,8 @@
 import { type Expression, type RawBuilder, sql } from 'kysely';
 
 import { isAnyUuid } from '../database/expressions.js';
-import { type Bounds, overlapsBounds } from '../places/bounds.js';
+import { selectAreas } from '../layers/layer-areas.query.js';
+import type { Bounds } from '../places/bounds.js';
 import {
   isEventVisible,
   selectEventCutoff,
@@ -12,25 +13,18 @@ import type { MapFilters } from './map-request.schemas.js';
 
 export type Condition = RawBuilder<unknown>;
 
-/** Keeps the submissions whose area overlaps `bounds`, so that the others' posts are never read. */
-function joinAreasIn(bounds: Bounds): RawBuilder<unknown> {
-  return sql`JOIN layer_areas
-    ON (layer_areas.layer_id, layer_areas.area) = (layers.id, layer_submissions.post_area)
-    AND ${overlapsBounds('layerAreas.extent', bounds)}`;
-}
-
 function isInLayers(
   viewerId: string,
   isChosen: Expression<unknown>,
   bounds: Bounds | undefined,
 ): Condition {
+  const isNearBounds = bounds
+    ? sql`post_area = ANY(${selectAreas(bounds)})`
+    : sql`true`;
   return sql`posts.id IN (
-    SELECT layer_submissions.post_id
-    FROM layers JOIN layer_submissions ON layer_submissions.layer_id = layers.id
-    ${bounds ? joinAreasIn(bounds) : sql``}
-    WHERE ${isChosen}
-      AND ${isLayerVisible(viewerId)}
-      AND layer_submissions.state = 'approved'
+    SELECT post_id FROM layer_submissions
+    WHERE layer_id = ANY(ARRAY(SELECT id FROM layers WHERE ${isChosen} AND ${isLayerVisible(viewerId)}))
+      AND state = 'approved' AND ${isNearBounds}
   )`;
 }
 
@@ -63,15 +57,20 @@ export function listFilterConditions(
   ].filter(condition => typeof condition === 'object');
 }
 
-/** The Following filter as two disjoint conditions. Joined by OR, neither could use its index. */
+/**
+ * The Following filter as two disjoint conditions. Joined by OR, neither could use its index.
+ * `linkCondition` narrows the `post_places` rows that are read, and OFFSET 0 reads them by place.
+ */
 export function listFollowingBranches(
   viewerId: string,
-  excludedPlaceIds: string[] = [],
+  linkCondition: Condition = sql`true`,
 ): Condition[] {
   const isByFollowedUser = isFollowing(viewerId, 'posts.authorId');
   const isInFollowedPlace = sql`posts.id IN (
-    SELECT post_places.post_id FROM place_follows JOIN post_places USING (place_id)
-    WHERE place_follows.follower_id = ${viewerId} AND NOT ${isAnyUuid('placeFollows.placeId', excludedPlaceIds)}
+    SELECT post_id FROM place_follows, LATERAL (
+      SELECT post_id FROM post_places WHERE place_id = place_follows.place_id AND ${linkCondition} OFFSET 0
+    ) AS links
+    WHERE place_follows.follower_id = ${viewerId}
   )`;
   return [
     isByFollowedUser,

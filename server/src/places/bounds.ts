@@ -126,15 +126,3 @@ export function selectDistanceM(
     + ${Math.cos(originLat)} * cos(radians(${lat})) * cos(radians(${lng} - ${origin.lng}))
   )))))`;
 }
-
-/** Compares the bounding box of a geometry column, which a GiST index can serve. */
-export function overlapsBounds(
-  column: string,
-  bounds: Bounds,
-): RawBuilder<boolean> {
-  const boxTests = splitAtAntimeridian(bounds).map(
-    ({ west, south, east, north }) =>
-      sql`${sql.ref(column)} && ST_MakeEnvelope(${west}, ${south}, ${east}, ${north}, 4326)`,
-  );
-  return sql<boolean>`(${sql.join(boxTests, sql` OR `)})`;
-}

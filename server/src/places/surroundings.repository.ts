@@ -1,14 +1,15 @@
 import { Injectable } from '@nestjs/common';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { Coordinate } from '../common/common.schemas.js';
 import { Database } from '../database/database.js';
 import type { PlaceKind } from '../database/tables.generated.js';
 import {
+  type Bounds,
   getBoundsAround,
   isInBounds,
-  overlapsBounds,
   selectDistanceM,
+  splitAtAntimeridian,
 } from './bounds.js';
 import { HAS_POLYGON, selectVisiblePlaces, toPoint } from './place.query.js';
 
@@ -34,6 +35,14 @@ const NEARBY_PLACE_COLUMNS = sql`
   places.id, places.kind, places.name, places.search_name, places.context,
   places.search_context, places.country_code, places.radius_m
 `;
+
+function overlapsBounds(bounds: Bounds): RawBuilder<unknown> {
+  const boxTests = splitAtAntimeridian(bounds).map(
+    ({ west, south, east, north }) =>
+      sql`places.shape && ST_MakeEnvelope(${west}, ${south}, ${east}, ${north}, 4326)`,
+  );
+  return sql`(${sql.join(boxTests, sql` OR `)})`;
+}
 
 /** Finds the places at and around a coordinate. */
 @Injectable()
@@ -101,7 +110,7 @@ export class SurroundingsRepository {
       SELECT ${NEARBY_PLACE_COLUMNS}, distance_m
       FROM places, ST_Distance(shape::geography, ${point}::geography, false) AS distance_m
       WHERE import_key IS NOT NULL
-        AND ${overlapsBounds('places.shape', getBoundsAround(coordinate, maxDistanceM))}
+        AND ${overlapsBounds(getBoundsAround(coordinate, maxDistanceM))}
         AND distance_m <= ${maxDistanceM}
       ORDER BY distance_m, id
     `.execute(this.database.query);

@@ -6,6 +6,6 @@ import { isNotBlocked, type UserRef } from './relations.js';
 export function isLayerVisible(viewer: UserRef): RawBuilder<boolean> {
   return sql<boolean>`(
     ${isNotBlocked(viewer, 'layers.ownerId')}
-    AND (SELECT owners.suspended_at FROM users AS owners WHERE owners.id = layers.owner_id) IS NULL
+    AND (SELECT owners.suspended_at IS NULL FROM users AS owners WHERE owners.id = layers.owner_id)
   )`;
 }

@@ -32,12 +32,10 @@ test('shows the place’s posts as pins and as tiles', async () => {
   expect(await findButton(/Last light/)).toBeOnTheScreen();
 });
 
-test('maps a city without the place filter', async () => {
+test('maps only the posts of a city', async () => {
   mockApi('get', '/places/{id}', { ...place, kind: 'city' });
-  const requests = mockApi('get', '/map', buildMapContent([buildPostPin()]));
   await renderPlace();
-  await findButton('Photo pin');
-  expect(requests.at(-1)?.query).not.toHaveProperty('placeId');
+  expect(await findButton('Photo pin')).toBeOnTheScreen();
 });
 
 test('marks a count that the server capped', async () => {

@@ -56,8 +56,8 @@ const createTables = sql`
   );
   CREATE INDEX ON layer_submissions (layer_id, state, created_at, post_id);
   CREATE INDEX ON layer_submissions (layer_id, is_post_public, post_author_id)
-    WHERE state = 'approved';
-  CREATE INDEX ON layer_submissions (layer_id, post_area) WHERE state = 'approved';
+    INCLUDE (post_id) WHERE state = 'approved';
+  CREATE INDEX ON layer_submissions (layer_id, post_area) INCLUDE (post_id) WHERE state = 'approved';
   CREATE INDEX ON layer_submissions (post_id);
   CREATE INDEX ON layer_submissions (submitter_id);
   CREATE INDEX ON layer_submissions (decided_by);

@@ -59,7 +59,7 @@ const MAP_COLUMNS = sql`
     PRIMARY KEY (post_id, place_id)
   );
   CREATE INDEX ON post_places (place_id, post_created_at, post_id);
-  CREATE INDEX ON post_places (place_id, post_geohash_key);
+  CREATE INDEX ON post_places (place_id, post_geohash_key) INCLUDE (post_id);
 `;
 
 /** A region is a place that can hold too many posts to read one by one. */

@@ -15,9 +15,6 @@ import { radius, spacing } from '../../../styles/tokens';
 
 const MAP_HEIGHT = 240;
 
-/** Their maps are unfiltered, which the server answers from its aggregates instead of reading every post. */
-const LARGE_PLACE_KINDS: Place['kind'][] = ['city', 'state', 'country'];
-
 export function PlaceOverview({ place }: { place: Place }) {
   const { t } = useTranslation();
   const distance = useDistanceText(place);
@@ -38,7 +35,7 @@ export function PlaceOverview({ place }: { place: Place }) {
         </AppText>
       )}
       <PostsMap
-        filters={LARGE_PLACE_KINDS.includes(place.kind) ? {} : { placeId: id }}
+        filters={{ placeId: id }}
         bounds={place.bounds}
         style={styles.map}
       >
