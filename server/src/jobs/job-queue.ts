@@ -1,4 +1,4 @@
-import { setTimeout } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 
 import {
   Injectable,
@@ -35,11 +35,15 @@ export class JobQueue implements OnApplicationBootstrap, OnModuleDestroy {
   private readonly boss: PgBoss;
   private readonly workers = new Map<string, Worker>();
   private readonly logger = new Logger(JobQueue.name);
+  private readonly pendingQueries = new Set<Promise<unknown>>();
   private isStopping = false;
 
   constructor(private readonly database: Database) {
     this.boss = new PgBoss({
-      db: { executeSql: (text, values) => this.executeWithRetry(text, values) },
+      db: {
+        executeSql: (text, values) =>
+          this.trackQuery(this.executeWithRetry(text, values)),
+      },
     });
     this.boss.on('error', error => {
       this.logger.warn(`Job queue error: ${error.message}`);
@@ -68,9 +72,32 @@ export class JobQueue implements OnApplicationBootstrap, OnModuleDestroy {
     }
   }
 
+  /** pg-boss waits for running jobs, but not for the queries that fetch a job or record its outcome. */
   async onModuleDestroy(): Promise<void> {
     this.isStopping = true;
+    for (const name of this.workers.keys()) {
+      await this.boss.offWork(name);
+    }
+    await this.waitForPendingQueries();
     await this.boss.stop({ graceful: true, wait: true });
+    await this.waitForPendingQueries();
+  }
+
+  private async trackQuery<Result>(query: Promise<Result>): Promise<Result> {
+    this.pendingQueries.add(query);
+    try {
+      return await query;
+    } finally {
+      this.pendingQueries.delete(query);
+    }
+  }
+
+  private async waitForPendingQueries(): Promise<void> {
+    while (this.pendingQueries.size > 0) {
+      await Promise.allSettled(this.pendingQueries);
+      // Lets pg-boss act on the results, which can start further queries.
+      await setImmediate();
+    }
   }
 
   /**
