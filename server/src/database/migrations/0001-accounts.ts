@@ -20,9 +20,17 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       bio text NOT NULL DEFAULT '',
       is_editor boolean NOT NULL DEFAULT false,
       approves_followers boolean NOT NULL DEFAULT false,
+      -- Every word follows a space, so that a search can match the start of any word.
+      search_text text GENERATED ALWAYS AS (' ' || handle || ' ' || display_name) STORED,
+      -- Set by a suspension and by a deletion request.
       suspended_at timestamptz(3),
+      -- Set from the deletion request until the row is erased.
+      deletion_requested_at timestamptz(3),
       created_at timestamptz(3) NOT NULL
     );
+    CREATE INDEX ON users USING gin (fold_text(search_text) gin_trgm_ops);
+    CREATE INDEX ON users (handle COLLATE "C");
+    CREATE INDEX ON users (deletion_requested_at) WHERE deletion_requested_at IS NOT NULL;
 
     CREATE TABLE sessions (
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -2,16 +2,6 @@ import { type Kysely, sql } from 'kysely';
 
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
-    -- Set from the deletion request until the row is erased.
-    ALTER TABLE users ADD deletion_requested_at timestamptz(3);
-    CREATE INDEX ON users (deletion_requested_at) WHERE deletion_requested_at IS NOT NULL;
-
-    -- Every word follows a space, so that a search can match the start of any word.
-    ALTER TABLE users ADD search_text text
-      GENERATED ALWAYS AS (' ' || handle || ' ' || display_name) STORED;
-    CREATE INDEX ON users USING gin (fold_text(search_text) gin_trgm_ops);
-    CREATE INDEX ON users (handle COLLATE "C");
-
     CREATE TYPE follow_state AS ENUM ('pending', 'active');
 
     CREATE TABLE user_follows (
