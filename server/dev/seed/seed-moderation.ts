@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '../../src/common/clock.js';
 import { Database } from '../../src/database/database.js';
 import { PicksService } from '../../src/moderation/picks/picks.service.js';
-import { DecisionsService } from '../../src/moderation/queue/decisions.service.js';
+import { ReportDecisionsService } from '../../src/moderation/queue/report-decisions.service.js';
 import type { ReportTarget } from '../../src/moderation/report-target.js';
 import type { ReportReason } from '../../src/moderation/reports/reports.schemas.js';
 import { ReportsService } from '../../src/moderation/reports/reports.service.js';
@@ -70,7 +70,7 @@ export async function seedModeration(context: SeedContext): Promise<void> {
   const dismissedTarget = getPostTarget('Lemonade stand');
   await createReports(context, dismissedTarget, [['highflyer', 'spam']]);
   await app
-    .get(DecisionsService)
+    .get(ReportDecisionsService)
     .dismissReports(dismissedTarget, userIds.newsdesk);
 
   await seedOpenReports(context);

@@ -6,7 +6,7 @@ import {
   selectUserSummary,
   type UserSummaryRow,
 } from '../users/user-summary.query.js';
-import { isNotBlocked } from '../visibility/relations.js';
+import { isNotBlocked, selectBlockedUserIds } from '../visibility/relations.js';
 import type { RoomAccess } from './chat-access.repository.js';
 import { getRoomColumn, type RoomColumns } from './chat-room.js';
 import type { ChatRoom } from './chat.schemas.js';
@@ -142,14 +142,11 @@ export class ChatMessagesRepository {
 
   /** Lists the users who block `userId` or whom `userId` blocks. */
   async listBlockedUserIds(userId: string): Promise<string[]> {
-    const blocks = this.database.query.selectFrom('blocks');
-    const rows = await blocks
-      .select('blockedId as id')
-      .where('blockerId', '=', userId)
-      .unionAll(
-        blocks.select('blockerId as id').where('blockedId', '=', userId),
+    const { userIds } = await this.database.query
+      .selectNoFrom(
+        sql<string[]>`ARRAY(${selectBlockedUserIds(userId)})`.as('userIds'),
       )
-      .execute();
-    return rows.map(row => row.id);
+      .executeTakeFirstOrThrow();
+    return userIds;
   }
 }

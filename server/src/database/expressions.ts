@@ -1,5 +1,7 @@
 import { type Expression, sql } from 'kysely';
 
+import type { Coordinate } from '../common/common.schemas.js';
+
 /** `count(*)` as a number. node-postgres returns the native bigint as a string. */
 export const rowCount = sql<number>`count(*)::integer`;
 
@@ -22,4 +24,8 @@ export function containsText(
   // Escaped after folding, which can itself produce a wildcard from a full-width one.
   const escapedText = sql`regexp_replace(fold_text(${text}), '([\\\\%_])', '\\\\\\1', 'g')`;
   return sql<boolean>`fold_text(${sql.ref(column)}) LIKE '%' || ${escapedText} || '%'`;
+}
+
+export function toPoint({ lat, lng }: Coordinate): Expression<unknown> {
+  return sql`ST_Point(${lng}, ${lat}, 4326)`;
 }

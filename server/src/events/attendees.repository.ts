@@ -3,6 +3,7 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 
 import { type PageQuery, paginateByTime } from '../common/pagination.js';
 import { Database } from '../database/database.js';
+import { containsText } from '../database/expressions.js';
 import type { AttendanceState, DB } from '../database/tables.generated.js';
 import {
   selectUserSummary,
@@ -22,11 +23,9 @@ const JOIN_COLUMNS = {
 };
 
 function matchesName(searchText: string) {
-  const text = sql`lower(unaccent(${searchText.replace(/^@/, '')}))`;
+  const text = searchText.replace(/^@/, '');
   return sql<boolean>`EXISTS (
-    SELECT FROM users
-    WHERE users.id = attendances.user_id
-      AND (strpos(users.handle, ${text}) > 0 OR strpos(lower(unaccent(users.display_name)), ${text}) > 0)
+    SELECT FROM users WHERE users.id = attendances.user_id AND ${containsText('users.searchText', text)}
   )`;
 }
 

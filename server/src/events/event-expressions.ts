@@ -1,6 +1,7 @@
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Coordinate } from '../common/common.schemas.js';
+import { toPoint } from '../database/expressions.js';
 import type { EventState } from './event.schema.js';
 
 /** The one definition of an event's state at `time`. `table` names the row to read. */
@@ -24,13 +25,11 @@ export function isEventOpen(time: Date): RawBuilder<boolean> {
   return sql<boolean>`(events.cancelled_at IS NULL AND coalesce(events.end_at, 'infinity') > ${time})`;
 }
 
-/** The pin as an indexed geometry, for bounding boxes. */
-export const EVENT_POINT = sql`ST_Point(events.lng, events.lat, 4326)`;
+/** The pin, in the form that the index on `events` has. */
+const EVENT_GEOGRAPHY = sql`geography(ST_Point(events.lng, events.lat, 4326))`;
 
-const EVENT_GEOGRAPHY = sql`geography(${EVENT_POINT})`;
-
-function toGeography({ lat, lng }: Coordinate): RawBuilder<unknown> {
-  return sql`geography(ST_Point(${lng}, ${lat}, 4326))`;
+function toGeography(coordinate: Coordinate): RawBuilder<unknown> {
+  return sql`geography(${toPoint(coordinate)})`;
 }
 
 export function isEventWithin(

@@ -16,7 +16,7 @@ import {
   selectEventCutoff,
 } from '../visibility/event-visibility.js';
 import { isPostVisible } from '../visibility/post-visibility.js';
-import { isNotBlocked } from '../visibility/relations.js';
+import { isNotBlocked, selectBlockedUserIds } from '../visibility/relations.js';
 import { selectEventState } from './event-expressions.js';
 
 const ATTENDEE_PREVIEW_COUNT = 4;
@@ -44,10 +44,7 @@ function selectAttendeeCount(viewerId: string): RawBuilder<number> {
     WHERE attendances.event_id = events.id
       AND attendances.state = 'joined'
       AND attendances.joined_at <= ${selectEventCutoff(viewerId)}
-      AND attendances.user_id = ANY(ARRAY(
-        SELECT blocked_id FROM blocks WHERE blocker_id = ${viewerId}
-        UNION SELECT blocker_id FROM blocks WHERE blocked_id = ${viewerId}
-      ))
+      AND attendances.user_id = ANY(ARRAY(${selectBlockedUserIds(viewerId)}))
   )`;
 }
 

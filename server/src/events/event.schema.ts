@@ -13,7 +13,7 @@ export const eventStateSchema = z
   .meta({ id: 'EventState' });
 export type EventState = z.infer<typeof eventStateSchema>;
 
-export const attendanceStateSchema = z
+const attendanceStateSchema = z
   .enum(['joined', 'left', 'removed', 'banned'])
   .meta({ id: 'AttendanceState' });
 

@@ -1,6 +1,7 @@
 import { type InferResult, type Kysely, sql } from 'kysely';
 
 import type { Coordinate } from '../common/common.schemas.js';
+import { toPoint } from '../database/expressions.js';
 import type { DB, ModeratorRole } from '../database/tables.generated.js';
 import { selectUserSummary } from '../users/user-summary.query.js';
 import { isLayerVisible } from '../visibility/layer-visibility.js';
@@ -17,7 +18,7 @@ export function fromVisiblePosts(viewerId: string) {
     WHERE approved.layer_id = layers.id AND approved.state = 'approved' AND ${isPostVisible(viewerId)}`;
 }
 
-export function isFollowedBy(viewerId: string) {
+function isFollowedBy(viewerId: string) {
   return sql<boolean>`EXISTS (
     SELECT FROM layer_follows WHERE layer_id = layers.id AND follower_id = ${viewerId}
   )`;
@@ -32,13 +33,13 @@ export function selectViewerRole(viewerId: string) {
 }
 
 /** The edge is inside. `&&` compares bounding boxes before the point-in-polygon test. */
-export function isInsideBoundary({ lat, lng }: Coordinate) {
-  const point = sql`ST_Point(${lng}, ${lat}, 4326)`;
+export function isInsideBoundary(coordinate: Coordinate) {
+  const point = toPoint(coordinate);
   return sql<boolean>`(layers.boundary && ${point} AND ST_Covers(layers.boundary, ${point}))`;
 }
 
 function selectDistance(origin: Coordinate) {
-  const point = sql`ST_Point(${origin.lng}, ${origin.lat}, 4326)`;
+  const point = toPoint(origin);
   // The copies a turn away find the nearest edge across the antimeridian.
   const copies = sql`ST_Collect(ARRAY[${point}, ST_Translate(${point}, 360, 0), ST_Translate(${point}, -360, 0)])`;
   return sql<number | null>`CASE

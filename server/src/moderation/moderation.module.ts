@@ -13,7 +13,7 @@ import { ActionLogService } from './action-log/action-log.service.js';
 import { PicksController } from './picks/picks.controller.js';
 import { PicksRepository } from './picks/picks.repository.js';
 import { PicksService } from './picks/picks.service.js';
-import { DecisionsService } from './queue/decisions.service.js';
+import { ReportDecisionsService } from './queue/report-decisions.service.js';
 import { QueueController } from './queue/queue.controller.js';
 import { QueueRepository } from './queue/queue.repository.js';
 import { QueueService } from './queue/queue.service.js';
@@ -42,7 +42,7 @@ import { TargetsRepository } from './targets.repository.js';
   providers: [
     ActionLogRepository,
     ActionLogService,
-    DecisionsService,
+    ReportDecisionsService,
     PicksRepository,
     PicksService,
     QueueRepository,

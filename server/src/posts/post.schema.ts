@@ -11,7 +11,7 @@ import { LIMITS } from '../config/limits.js';
 import { mediaPropertiesSchema } from '../media/media.schemas.js';
 import { userSummarySchema } from '../users/users.schemas.js';
 
-export const postKindSchema = z
+const postKindSchema = z
   .enum(['photo', 'voice', 'video', 'live'])
   .meta({ id: 'PostKind' });
 

@@ -2,7 +2,7 @@ import type { EventCreation } from '../../../src/events/events.schemas.js';
 import type { TestHandle } from '../../test-logins.js';
 
 export const KITE_EVENT_ID = 'e0000000-0000-4000-8000-000000000001';
-export const KITE_EVENT_PIN = { lat: 37.7723, lng: -122.446 };
+const KITE_EVENT_PIN = { lat: 37.7723, lng: -122.446 };
 
 export interface SeededEvent {
   organizer: TestHandle;

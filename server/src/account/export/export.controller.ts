@@ -4,6 +4,7 @@ import type { Response } from 'express';
 
 import { Access } from '../../auth/access.decorator.js';
 import { CurrentSession, type Session } from '../../auth/session.js';
+import { ignoreClientDisconnect } from '../../common/client-disconnect.js';
 import { Responds } from '../../openapi/responds.decorator.js';
 import {
   type ExportLink,
@@ -13,14 +14,6 @@ import {
 } from './export.schemas.js';
 import { ExportService } from './export.service.js';
 import { writeZip } from './write-zip.js';
-
-function isClientDisconnect(error: unknown): boolean {
-  return (
-    error instanceof Error &&
-    'code' in error &&
-    error.code === 'ERR_STREAM_PREMATURE_CLOSE'
-  );
-}
 
 @Controller()
 export class ExportController {
@@ -43,12 +36,8 @@ export class ExportController {
     const userId = await this.exports.authorizeDownload(query);
     response.attachment('hereabouts-export.zip');
     response.setHeader('Cache-Control', 'no-store');
-    try {
-      await writeZip(this.exports.generateEntries(userId), response);
-    } catch (error) {
-      if (!isClientDisconnect(error)) {
-        throw error;
-      }
-    }
+    await writeZip(this.exports.generateEntries(userId), response).catch(
+      ignoreClientDisconnect,
+    );
   }
 }

@@ -5,7 +5,7 @@ import {
   Get,
   HttpStatus,
   Param,
-  Post as PostRoute,
+  Post as HttpPost,
   Query,
 } from '@nestjs/common';
 
@@ -68,7 +68,7 @@ export class SubmissionsController {
     return this.submissions.listSubmissionsOfPost(id, viewerId);
   }
 
-  @PostRoute('layers/:id/submissions')
+  @HttpPost('layers/:id/submissions')
   @Responds(submissionSchema, HttpStatus.CREATED)
   submitPost(
     @ViewerId() viewerId: string,
@@ -97,7 +97,7 @@ export class SubmissionsController {
     return this.decisions.listQueue(id, viewerId, query);
   }
 
-  @PostRoute('layers/:id/decisions')
+  @HttpPost('layers/:id/decisions')
   @Responds(decisionResultSchema)
   decideSubmissions(
     @ViewerId() viewerId: string,

@@ -9,7 +9,7 @@ import {
 import type { Ffmpeg } from '../../media/ffmpeg/ffmpeg.js';
 import type { FrameFormat } from './frame-format.js';
 
-export const REPLAY_TIMEOUT_MS = 10 * MINUTE_MS;
+const REPLAY_TIMEOUT_MS = 10 * MINUTE_MS;
 /** With `faststart`, the video's track header lies within these first bytes. */
 const HEADER_BYTE_COUNT = 512;
 /** From the box type to the matrix, in a version 0 track header (ISO 14496-12, 8.3.2). */

@@ -1,4 +1,4 @@
-export const WAVEFORM_PEAK_COUNT = 64;
+const WAVEFORM_PEAK_COUNT = 64;
 export const BYTES_PER_SAMPLE = 2;
 const MAX_PEAK = 100;
 /** About -36 dBFS. Keeps a silent recording's noise from being scaled to full height. */

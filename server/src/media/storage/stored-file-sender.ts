@@ -4,6 +4,7 @@ import { pipeline } from 'node:stream/promises';
 import { HttpStatus, Injectable } from '@nestjs/common';
 import type { Request, Response } from 'express';
 
+import { ignoreClientDisconnect } from '../../common/client-disconnect.js';
 import { ApiError } from '../../errors/api-error.js';
 import { type ByteRange, MediaStorage } from './media-storage.js';
 
@@ -54,12 +55,6 @@ function setContentHeaders(
     'Content-Length',
     range ? range.end - range.start + 1 : size,
   );
-}
-
-function ignoreClientDisconnect(error: unknown): void {
-  if ((error as NodeJS.ErrnoException).code !== 'ERR_STREAM_PREMATURE_CLOSE') {
-    throw error;
-  }
 }
 
 /** Serves a stored file over HTTP. The caller has checked that the viewer may see it. */

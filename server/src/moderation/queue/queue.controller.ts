@@ -8,7 +8,7 @@ import {
   RespondsNoContent,
 } from '../../openapi/responds.decorator.js';
 import { type ReportTarget, reportTargetSchema } from '../report-target.js';
-import { DecisionsService } from './decisions.service.js';
+import { ReportDecisionsService } from './report-decisions.service.js';
 import { type QueuePage, queuePageSchema } from './queue.schemas.js';
 import { QueueService } from './queue.service.js';
 
@@ -17,7 +17,7 @@ import { QueueService } from './queue.service.js';
 export class QueueController {
   constructor(
     private readonly queue: QueueService,
-    private readonly decisions: DecisionsService,
+    private readonly decisions: ReportDecisionsService,
   ) {}
 
   @Get('queue')

@@ -16,7 +16,7 @@ const REPORT_STATES_BY_DECISION = {
 } as const;
 
 @Injectable()
-export class DecisionsService {
+export class ReportDecisionsService {
   constructor(
     private readonly targets: TargetsRepository,
     private readonly reportsRepository: ReportsRepository,
