@@ -84,8 +84,9 @@ export class FakeLinks implements Links {
     return Promise.resolve();
   }
 
-  /** Opens a deep link in the running app. */
+  /** Opens a deep link. An app that has not started yet gets it as its launch link. */
   emitUrl(url: string): void {
+    this.initialUrl = url;
     this.urlListeners.emit(url);
   }
 }

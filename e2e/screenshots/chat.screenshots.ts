@@ -6,9 +6,12 @@ import {
   typeAndSend,
 } from '../support/chat';
 import { createEvent, joinEvent } from '../support/events';
-import { captureScreen, expect, test } from '../support/screenshots';
-
-const ELY = { lat: 39.2474, lng: -114.8886 };
+import {
+  captureScreen,
+  expect,
+  REMOTE_LOCATION,
+  test,
+} from '../support/screenshots';
 
 async function getKiteChatLink(attendee: Account): Promise<string> {
   const { data } = await attendee.api.get<{
@@ -21,7 +24,7 @@ async function getKiteChatLink(attendee: Account): Promise<string> {
 async function createChat(fields: object = {}) {
   const organizer = await createAccount();
   const attendee = await createAccount();
-  const event = await createEvent(organizer, ELY, fields);
+  const event = await createEvent(organizer, REMOTE_LOCATION, fields);
   await joinEvent(attendee, event);
   return { organizer, attendee, event, link: getChatLink(event) };
 }

@@ -2,9 +2,13 @@ import type { Page } from '@playwright/test';
 
 import { createAccount, postPhoto, signInAsTestLogin } from '../support/api';
 import { createEvent, getTimeInHours, joinEvent } from '../support/events';
-import { captureScreen, expect, test } from '../support/screenshots';
+import {
+  captureScreen,
+  EMPTY_LOCATION,
+  expect,
+  test,
+} from '../support/screenshots';
 
-const REMOTE_POSITION = { lat: 39.2474, lng: -114.8886 };
 const DISTANT_VENUE = { lat: 48.8584, lng: 2.2945 };
 
 const pressButton = (page: Page, name: string | RegExp) =>
@@ -135,7 +139,7 @@ test('event loading, error, offline and empty states', async ({
 }) => {
   const device = await openDevice({
     account: await createAccount(),
-    position: REMOTE_POSITION,
+    position: EMPTY_LOCATION,
   });
   const { page } = device;
   await openTab(page, 'Events');

@@ -2,9 +2,13 @@ import type { Page } from '@playwright/test';
 
 import { createAccount, postPhoto, signInAsTestLogin } from '../support/api';
 import { createLayer, submitPost, tapMap } from '../support/layers';
-import { captureScreen, expect, test } from '../support/screenshots';
+import {
+  captureScreen,
+  EMPTY_LOCATION,
+  expect,
+  test,
+} from '../support/screenshots';
 
-const REMOTE_POSITION = { lat: 39.2474, lng: -114.8886 };
 const DISTANT_POSITION = { lat: -41.29, lng: 174.78 };
 
 const pressButton = (page: Page, name: string | RegExp) =>
@@ -38,7 +42,7 @@ test('Layer lists', async ({ account, openDevice }) => {
 test('Layer list states', async ({ openDevice }) => {
   const device = await openDevice({
     account: await createAccount(),
-    position: REMOTE_POSITION,
+    position: EMPTY_LOCATION,
   });
   const { page } = device;
   await openTab(page, 'Layers');

@@ -7,11 +7,15 @@ import {
   getSheetHandle,
   typeSearch,
 } from '../support/map';
-import { captureScreen, expect, test } from '../support/screenshots';
+import {
+  captureScreen,
+  EMPTY_LOCATION,
+  expect,
+  test,
+} from '../support/screenshots';
 import { signUp } from '../support/signIn';
 import { offsetLocation } from '../support/testLocations';
 
-const ELY = { lat: 39.2474, lng: -114.8886 };
 const TONOPAH = { lat: 38.0672, lng: -117.2301 };
 
 async function waitForPins(page: Page): Promise<void> {
@@ -84,7 +88,7 @@ test('a cluster’s list', async ({ openDevice }) => {
 });
 
 test('empty views', async ({ account, location, openDevice }) => {
-  const device = await openDevice({ account, position: ELY });
+  const device = await openDevice({ account, position: EMPTY_LOCATION });
   const { page } = device;
   await captureText(page, EMPTY_MAP_TITLE, 'empty');
   await getChip(page, 'Following').click();

@@ -9,9 +9,12 @@ import {
   getProfileLink,
   openProfileTab,
 } from '../support/people';
-import { captureScreen, expect, test } from '../support/screenshots';
-
-const ELY = { lat: 39.2474, lng: -114.8886 };
+import {
+  captureScreen,
+  expect,
+  REMOTE_LOCATION,
+  test,
+} from '../support/screenshots';
 
 function getFirstPost(page: Page) {
   return page.getByRole('button', { name: /^Photo by/ }).first();
@@ -133,7 +136,7 @@ test('long text and blocks', async ({ openDevice }) => {
     approvesFollowers: true,
     bio: 'Walking every street of every city I visit, alphabetically. Currently stuck on the letter B, and in no hurry. Ask me about benches and drinking fountains.',
   });
-  await postPhoto(other, ELY);
+  await postPhoto(other, REMOTE_LOCATION);
   await followUser(account, other);
   const device = await openDevice({ account, link: getProfileLink(other) });
   const { page } = device;
