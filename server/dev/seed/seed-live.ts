@@ -51,7 +51,7 @@ const SEEDED_STREAMS: SeededStream[] = [
     caption: 'The big one is finally up',
     spot: SPOTS.panhandle,
     eventId: KITE_EVENT_ID,
-    ageMinutes: 25,
+    ageMinutes: 115,
     messages: [
       ['earlybird', 'I can see it from Oak Street'],
       ['figtree', 'How much line is that?'],
