@@ -5,6 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import { useTheme } from '../../styles/theme';
 import { sizes } from '../../styles/tokens';
@@ -19,7 +20,7 @@ const fallbackTones = [
 ];
 
 export interface AvatarUser {
-  handle: string | null;
+  displayName: string;
   avatarUrl: string | null;
 }
 
@@ -29,12 +30,13 @@ interface AvatarProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Decorative. The handle's initial shows until the photo loads, or in its place. */
+/** Decorative. The name's initial shows until the photo loads, or in its place. */
 export function Avatar({ user, size = sizes.iconTile, style }: AvatarProps) {
   const { colors } = useTheme();
-  const handle = user.handle ?? '';
+  const [initial = ''] = splitGraphemes(user.displayName);
   const { fill, content } =
-    fallbackTones[handle.length % fallbackTones.length] ?? tones.action;
+    fallbackTones[user.displayName.length % fallbackTones.length] ??
+    tones.action;
   const frame = {
     width: size,
     height: size,
@@ -50,7 +52,7 @@ export function Avatar({ user, size = sizes.iconTile, style }: AvatarProps) {
         allowFontScaling={false}
         style={{ fontSize: size * 0.4, lineHeight: size * 0.52 }}
       >
-        {handle.charAt(0).toUpperCase()}
+        {initial.toUpperCase()}
       </AppText>
       {user.avatarUrl !== null && (
         <Image

@@ -77,6 +77,8 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
     marginBottom: spacing.xxxl,
     padding: 20,
     paddingTop: spacing.xl,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radius.sheet,
     backgroundColor: colors.elevated,
   },

@@ -6,7 +6,7 @@ import { ListRow, type ListRowProps } from './ListRow';
 
 interface UserRowProps extends Pick<
   ListRowProps,
-  'onPress' | 'trailing' | 'style'
+  'onPress' | 'trailing' | 'numberOfLines' | 'style'
 > {
   user: { handle: string; displayName: string; avatarUrl: string | null };
   /** Follows the handle, such as a role or a time. */

@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { MapPadding } from '../../platform/types/map';
 import { createThemedStyles } from '../../styles/theme';
+import { COMPACT_MAX_FONT_SCALE } from '../../styles/tokens';
 import type { Coordinate } from '../../utils/geoTypes';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
@@ -60,11 +61,22 @@ export function MiniMap({
         {Boolean(title ?? detail) && (
           <View style={styles.card}>
             {Boolean(title) && (
-              <AppText variant="chip" numberOfLines={2}>
+              <AppText
+                variant="chip"
+                numberOfLines={2}
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              >
                 {title}
               </AppText>
             )}
-            {Boolean(detail) && <AppText variant="metadata">{detail}</AppText>}
+            {Boolean(detail) && (
+              <AppText
+                variant="metadata"
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              >
+                {detail}
+              </AppText>
+            )}
           </View>
         )}
       </Touchable>

@@ -152,7 +152,7 @@ export const layers = {
       title: 'Add automatically',
       description: 'Posts appear at once, and can be removed',
     },
-    invalid: 'Check the fields marked in red.',
+    invalid: 'Check the highlighted fields.',
     create: 'Create Layer',
     save: 'Save changes',
     created: 'Your Layer is ready.',

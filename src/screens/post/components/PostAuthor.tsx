@@ -11,6 +11,7 @@ export function PostAuthor({ post }: { post: Post }) {
   return (
     <UserRow
       user={post.author}
+      numberOfLines={2}
       detail={joinMetadata(
         formatTimeAgo(post.createdAt),
         post.editedAt && t('posts.edited'),

@@ -26,5 +26,6 @@ export function PostFooter({ post }: { post: Post }) {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, flexBasis: 130 },
+  // Both fit one row at 320 points, and stack under large text.
+  action: { flexGrow: 1, minWidth: '42%', paddingHorizontal: spacing.md },
 });
