@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
+import { SECOND_MS } from '../common/clock.js';
 import {
   createQueryNumberSchema,
   idSchema,
   timestampSchema,
 } from '../common/common.schemas.js';
-import { SECOND_MS } from '../common/clock.js';
 import { LIMITS } from '../config/limits.js';
 import { postCreationSchema } from '../publishing/publishing.schemas.js';
 

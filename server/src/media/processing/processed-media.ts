@@ -1,5 +1,5 @@
-import { ApiError } from '../../errors/api-error.js';
 import type { MediaKind } from '../../database/tables.generated.js';
+import { ApiError } from '../../errors/api-error.js';
 
 /** The files to store for an upload, and the columns that describe them. */
 export interface ProcessedMedia {

@@ -8,9 +8,9 @@ import {
   RespondsNoContent,
 } from '../../openapi/responds.decorator.js';
 import { type ReportTarget, reportTargetSchema } from '../report-target.js';
-import { ReportDecisionsService } from './report-decisions.service.js';
 import { type QueuePage, queuePageSchema } from './queue.schemas.js';
 import { QueueService } from './queue.service.js';
+import { ReportDecisionsService } from './report-decisions.service.js';
 
 @Controller('moderation')
 @Access('editor')
