@@ -6,6 +6,7 @@ import {
   joinChat,
   sendText,
 } from '../factories/chat.js';
+import { postCodeRequest } from '../factories/email-codes.js';
 import {
   decodeMarkers,
   fetchStream,
@@ -18,7 +19,6 @@ import {
 import { listItemIds } from '../factories/people.js';
 import { buildPostCreation } from '../factories/posts.js';
 import { createTestUser } from '../factories/users.js';
-import { postCodeRequest } from '../factories/email-codes.js';
 import {
   listJobStates,
   runStorageOutage,

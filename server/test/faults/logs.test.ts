@@ -4,12 +4,12 @@ import type { AddressInfo } from 'node:net';
 import { SMTPServer } from 'smtp-server';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
+import { getLatestCode, postCodeRequest } from '../factories/email-codes.js';
 import { getResponseStatus } from '../factories/media.js';
 import { publishPost, SAN_FRANCISCO } from '../factories/posts.js';
 import { connectSocket } from '../factories/sockets.js';
 import { createTestUser } from '../factories/users.js';
 import { createTestDeployment } from '../test-deployment.js';
-import { getLatestCode, postCodeRequest } from '../factories/email-codes.js';
 import { runStorageOutage } from './inject-faults.js';
 
 const { server, primary, databaseProxy, smtpProxy } =

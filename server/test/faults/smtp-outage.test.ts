@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
+import { getLatestCode, postCodeRequest } from '../factories/email-codes.js';
 import { createTestUser } from '../factories/users.js';
 import { createTestDeployment } from '../test-deployment.js';
-import { getLatestCode, postCodeRequest } from '../factories/email-codes.js';
 
 const { server, primary, smtpProxy } = await createTestDeployment();
 await primary.start();
