@@ -123,6 +123,20 @@ describe('nearby Layers', () => {
     expect(await listNearbyIds(40, 40)).toEqual([layer.id]);
   });
 
+  it('fill a page past a more followed Layer without a visible post', async () => {
+    const position = { lat: 45, lng: 45 };
+    const hidden = await createLayerWithPost({
+      ...position,
+      visibility: 'private',
+    });
+    const { layer } = await createLayerWithPost(position);
+    const viewer = await createTestUser(server);
+    await viewer.api.put(`/layers/${hidden.layer.id}/follow`).expect(204);
+    expect(
+      await listLayerIds(viewer, { list: 'nearby', ...position, limit: 1 }),
+    ).toEqual([layer.id]);
+  });
+
   it('do not reveal where a private post is', async () => {
     await createLayerWithPost({ lat: 50, lng: 50, visibility: 'private' });
     expect(await listNearbyIds(50, 50)).toEqual([]);

@@ -1,4 +1,4 @@
-import { type InferResult, type Kysely, type RawBuilder, sql } from 'kysely';
+import { type InferResult, type Kysely, sql } from 'kysely';
 
 import type { DB } from '../database/tables.generated.js';
 import { isPostVisible } from '../visibility/post-visibility.js';
@@ -54,8 +54,4 @@ export function toPlaceSummary(row: PlaceRow): PlaceSummary {
     ? { west, south, east, north }
     : getBoundsAround(row, Math.max(row.radiusM, MIN_VIEW_RADIUS_M));
   return { id, kind, name, context, lat, lng, bounds };
-}
-
-export function toPoint(lat: unknown, lng: unknown): RawBuilder<unknown> {
-  return sql`ST_Point(${lng}, ${lat}, 4326)`;
 }

@@ -50,10 +50,8 @@ export class PostPlacesRepository {
   }
 
   /** Until the transaction ends, no other one can create a place with this name. */
-  async lockName(searchName: string): Promise<void> {
-    await sql`SELECT pg_advisory_xact_lock(hashtext('place_names'), hashtext(${searchName}))`.execute(
-      this.database.query,
-    );
+  lockName(searchName: string): Promise<void> {
+    return this.database.lockKey(`place-name:${searchName}`);
   }
 
   /** Locks the place that it finds against deletion. */

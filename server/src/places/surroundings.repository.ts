@@ -3,6 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 
 import type { Coordinate } from '../common/common.schemas.js';
 import { Database } from '../database/database.js';
+import { toPoint } from '../database/expressions.js';
 import type { PlaceKind } from '../database/tables.generated.js';
 import {
   type Bounds,
@@ -11,7 +12,7 @@ import {
   selectDistanceM,
   splitAtAntimeridian,
 } from './bounds.js';
-import { HAS_POLYGON, selectVisiblePlaces, toPoint } from './place.query.js';
+import { HAS_POLYGON, selectVisiblePlaces } from './place.query.js';
 
 /** No city is named from farther away, and none has a larger radius. */
 export const MAX_CITY_DISTANCE_M = 30_000;
@@ -50,8 +51,8 @@ export class SurroundingsRepository {
   constructor(private readonly database: Database) {}
 
   /** Returns the state and its country, or nothing at sea. */
-  async listRegions({ lat, lng }: Coordinate): Promise<NearbyPlace[]> {
-    const point = toPoint(lat, lng);
+  async listRegions(coordinate: Coordinate): Promise<NearbyPlace[]> {
+    const point = toPoint(coordinate);
     const { rows } = await sql<NearbyPlace>`
       WITH nearest_state AS (
         SELECT id, country_code FROM places
@@ -105,7 +106,7 @@ export class SurroundingsRepository {
     coordinate: Coordinate,
     maxDistanceM: number,
   ): Promise<NearbyPlace[]> {
-    const point = toPoint(coordinate.lat, coordinate.lng);
+    const point = toPoint(coordinate);
     const { rows } = await sql<NearbyPlace>`
       SELECT ${NEARBY_PLACE_COLUMNS}, distance_m
       FROM places, ST_Distance(shape::geography, ${point}::geography, false) AS distance_m
