@@ -1,4 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanupAsync } from '@testing-library/react-native/pure';
+import failOnConsole from 'jest-fail-on-console';
 import { setUpTests } from 'react-native-reanimated';
 
 // The app imports these libraries directly, so each is replaced by the mock that it ships.
@@ -17,3 +19,11 @@ jest.mock(
 setUpTests();
 
 beforeEach(() => AsyncStorage.clear());
+
+// Testing Library's own cleanup yields to the event loop first, where a pending query notification
+// or animation frame would update the tree outside `act`. This hook runs earlier and unmounts first.
+// Wrapping those timers in `act` is no remedy: one that fires while an asynchronous `act` is
+// finishing clears React's act queue, and the updates that follow warn.
+afterEach(cleanupAsync);
+
+failOnConsole();

@@ -1,10 +1,9 @@
 import {
   focusManager,
-  notifyManager,
   onlineManager,
   timeoutManager,
 } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { configure } from '@testing-library/react-native';
 import { Animated } from 'react-native';
 
 import { useConfirmationStore } from '../src/components/common/confirmAction';
@@ -16,11 +15,6 @@ import { usePendingLinkStore } from '../src/navigation/pendingLink';
 // Generous, so that a busy machine cannot fail a correct test.
 configure({ asyncUtilTimeout: 15_000 });
 
-// A query can settle between two steps of a test. React warns about such an update outside `act`.
-notifyManager.setNotifyFunction(notify => {
-  act(notify);
-});
-
 /** Ends an animation at once, so that no frame of a sheet or dialog renders after its test. */
 const finishAnimation: typeof Animated.timing = (value, { toValue }) => ({
   start: onEnd => {
@@ -30,11 +24,6 @@ const finishAnimation: typeof Animated.timing = (value, { toValue }) => ({
   stop: () => {},
   reset: () => {},
 });
-
-// FlashList sets state in an animation frame, which may fall between two awaits of a test.
-const requestFrame = globalThis.requestAnimationFrame;
-globalThis.requestAnimationFrame = callback =>
-  requestFrame(time => act(() => callback(time)));
 
 // A query's garbage-collection timer outlives its test, and would keep Jest from exiting.
 const queryTimers = new Set<ReturnType<typeof setTimeout>>();

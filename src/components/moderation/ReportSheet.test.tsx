@@ -34,9 +34,9 @@ test('a report needs a reason', async () => {
 
 test('a report carries its target, reason and note', async () => {
   const requests = mockApi('post', '/reports');
-  await fillReport(' Keeps naming my street ');
+  const user = await fillReport(' Keeps naming my street ');
 
-  fireEvent.press(getSendButton());
+  await user.press(getSendButton());
 
   await screen.findByText(/Our editors will take a look/);
   expect(requests.map(({ body }) => body)).toEqual([

@@ -60,9 +60,7 @@ async function openChat(options: Parameters<typeof mockChat>[0] = {}) {
   }
   async function pressButtons(...names: (string | RegExp)[]) {
     for (const name of names) {
-      const button = await findButton(name);
-      // A menu acts after it has closed, and `act` covers those later updates too.
-      await act(async () => fireEvent.press(button));
+      await result.user.press(await findButton(name));
     }
   }
   const listPayloads = (name: string) =>

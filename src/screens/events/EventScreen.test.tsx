@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPage, buildPost } from '../../../test/builders';
 import { buildEvent } from '../../../test/eventBuilders';
@@ -169,7 +169,7 @@ it('reports the event from its menu', async () => {
   await user.press(getButton('More options'));
   await user.press(await findButton('Report event'));
   await user.press(await screen.findByRole('radio', { name: /^Spam/ }));
-  fireEvent.press(getButton('Send report'));
+  await user.press(getButton('Send report'));
   await screen.findByText('Thanks. Our editors will take a look.');
   expect(requests[0]?.body).toMatchObject({
     targetType: 'event',

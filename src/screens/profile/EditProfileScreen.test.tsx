@@ -20,10 +20,6 @@ async function renderEditor(account = currentUser) {
   return { ...rendered, pressButton };
 }
 
-function chooseMenuAction(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 function fillField(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }
@@ -82,7 +78,7 @@ test('a photo from the library becomes the avatar', async () => {
   const { pressButton } = await renderEditor();
 
   await pressButton('Add a photo');
-  chooseMenuAction('Choose from library');
+  await pressButton('Choose from library');
 
   await screen.findByText('Photo updated');
   expect(requests[0]?.body).toEqual({ mediaId: 'media-1' });
@@ -93,7 +89,7 @@ test('a failed upload leaves no file on the phone', async () => {
   const { pressButton, platform } = await renderEditor();
 
   await pressButton('Add a photo');
-  chooseMenuAction('Take a photo');
+  await pressButton('Take a photo');
 
   await screen.findByText(/can’t reach Hereabouts/);
   expect(platform.fileSystem.filePaths).toEqual([]);
@@ -104,7 +100,7 @@ test('a denied camera leads to Settings', async () => {
   platform.permissions.setStatus('camera', 'blocked');
 
   await pressButton('Add a photo');
-  chooseMenuAction('Take a photo');
+  await pressButton('Take a photo');
   await answerDialog('Camera access is off', 'Open Settings');
 
   await waitFor(() => expect(platform.permissions.openSettingsCount).toBe(1));
@@ -115,7 +111,7 @@ test('the avatar can be removed', async () => {
   const { pressButton } = await renderEditor(userWithAvatar);
 
   await pressButton('Change photo');
-  chooseMenuAction('Remove photo');
+  await pressButton('Remove photo');
 
   expect(
     await screen.findByRole('button', { name: 'Add a photo' }),

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { answerDialog } from '../../../test/answerDialog';
 import { buildCurrentUser, buildPage, buildPost } from '../../../test/builders';
@@ -136,7 +136,7 @@ test('an unavailable profile can still be reported', async () => {
   await user.press(await findButton('More options'));
   await user.press(await findButton('Report @ana'));
   await user.press(await screen.findByRole('radio', { name: /^Spam/ }));
-  fireEvent.press(await findButton('Send report'));
+  await user.press(await findButton('Send report'));
 
   await screen.findByText(/Our editors will take a look/);
   expect(requests[0]?.body).toMatchObject({
