@@ -24,6 +24,7 @@ export type EventPostCategory = 'posts' | 'streams';
 export const eventKeys = {
   all: ['events'] as const,
   lists: ['events', 'list'] as const,
+  reminders: ['events', 'reminders'] as const,
   /** Also the prefix of the event's posts, attendees and moderation lists. */
   detail: (eventId: string) => ['events', 'detail', eventId] as const,
 };
@@ -70,6 +71,16 @@ export function useJoinedEvents(period: 'current' | 'past') {
     queryKey: [...eventKeys.lists, period],
     fetchPage: ({ cursor, signal }) =>
       api.get('/events/joined', { query: { period, cursor }, signal }),
+  });
+}
+
+/** The first `limit` joined events that have not ended, earliest first. */
+export function useRemindedEvents(limit: number) {
+  return useQuery({
+    queryKey: eventKeys.reminders,
+    queryFn: ({ signal }) =>
+      api.get('/events/joined', { query: { limit }, signal }),
+    select: ({ items }) => items,
   });
 }
 
@@ -141,6 +152,7 @@ function cacheEvent(queryClient: QueryClient, event: EventDetails): void {
   patchCachedEntity(queryClient, event.id, event);
   queryClient.setQueryData(eventKeys.detail(event.id), event);
   void queryClient.invalidateQueries({ queryKey: eventKeys.lists });
+  void queryClient.invalidateQueries({ queryKey: eventKeys.reminders });
   void queryClient.invalidateQueries({ queryKey: mapKeys.all });
 }
 

@@ -8,6 +8,7 @@ import {
 import { api } from './client';
 import {
   findCachedEntity,
+  matchEntityQueries,
   patchCachedEntity,
   removeCachedEntity,
 } from './entityCache';
@@ -23,19 +24,18 @@ export const postKeys = {
   saved: ['posts', 'list', 'saved'] as const,
 };
 
-/** The queries that list, count or show covers of posts. */
-const POST_LIST_KEYS = [
+/** The queries that list, count or show covers of posts, other than profiles. */
+export const POST_LIST_KEYS = [
   postKeys.lists,
   ['map'],
   ['places'],
-  ['users'],
   ['layers'],
   ['events'],
 ];
 
 /** Call it after a post was created, deleted or given another audience. */
 export function invalidatePostLists(queryClient: QueryClient): void {
-  for (const queryKey of POST_LIST_KEYS) {
+  for (const queryKey of [...POST_LIST_KEYS, ['users']]) {
     void queryClient.invalidateQueries({ queryKey });
   }
 }
@@ -97,6 +97,8 @@ export function useDeletePost(postId: string) {
     mutationFn: () => api.delete('/posts/{id}', { path: { id: postId } }),
     onSuccess: () => {
       removeCachedEntity(queryClient, postId);
+      // The post or its replay can also be open further down the stack.
+      void queryClient.invalidateQueries(matchEntityQueries(postId));
       invalidatePostLists(queryClient);
     },
   });

@@ -7,8 +7,7 @@ import {
 
 import { api } from './client';
 import { patchCachedEntity, removeCachedEntity } from './entityCache';
-import { mapKeys } from './mapApi';
-import { postKeys } from './postsApi';
+import { POST_LIST_KEYS } from './postsApi';
 import type { Schemas } from './types';
 import { useOptimisticToggle } from './useOptimisticToggle';
 import { usePagedQuery } from './usePagedQuery';
@@ -117,7 +116,8 @@ export function useFollowToggle(person: FollowTarget): () => void {
     getPatch: isOn => getFollowPatch(person, isOn),
     sendRequest: isOn =>
       isOn ? followUser() : api.delete('/users/{id}/follow', { path }),
-    invalidates: [userKeys.profiles, postKeys.lists, mapKeys.all, ['events']],
+    // Following decides which followers posts are visible.
+    invalidates: [userKeys.profiles, ...POST_LIST_KEYS],
   });
 }
 

@@ -2,8 +2,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
 import { buildPage, createId } from '../../test/builders';
+import { buildEvent } from '../../test/eventBuilders';
 import { mockApi } from '../../test/mockApi';
 import { renderComponent } from '../../test/render';
+import { useEventMutation } from '../api/eventsApi';
 import { notificationKeys } from '../api/notificationsApi';
 import { SessionContext } from '../auth/SessionContext';
 import { Button } from '../components/common/Button';
@@ -28,6 +30,13 @@ function JoinButton() {
   return <Button label="Join" onPress={useEnableEventNotifications()} />;
 }
 
+function CancelButton() {
+  const { mutate } = useEventMutation(async () =>
+    buildEvent({ state: 'cancelled' }),
+  );
+  return <Button label="Cancel event" onPress={() => mutate()} />;
+}
+
 async function renderReminders(events: object[]) {
   mockApi('get', '/notifications/preferences', { mutedTypes: [] });
   mockApi('get', '/events/joined', buildPage(events));
@@ -35,6 +44,7 @@ async function renderReminders(events: object[]) {
     <>
       <EventReminders />
       <JoinButton />
+      <CancelButton />
     </>,
   );
   const { scheduledMessages } = result.platform.pushService;
@@ -62,6 +72,15 @@ it('cancels the reminder of an event that the user has left', async () => {
   ]);
   mockApi('get', '/events/joined', buildPage([]));
   await act(() => queryClient.invalidateQueries({ queryKey: ['events'] }));
+  await waitFor(() => expect(scheduledMessages.size).toBe(0));
+});
+
+it('cancels the reminder of an event that its organizer has cancelled', async () => {
+  const { scheduledMessages, user } = await renderReminders([
+    buildEventStartingIn(90),
+  ]);
+  mockApi('get', '/events/joined', buildPage([]));
+  await user.press(screen.getByRole('button', { name: 'Cancel event' }));
   await waitFor(() => expect(scheduledMessages.size).toBe(0));
 });
 

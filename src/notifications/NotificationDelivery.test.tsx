@@ -4,7 +4,10 @@ import { buildPage } from '../../test/builders';
 import { buildNotification } from '../../test/chatBuilders';
 import { mockApi, mockApiError } from '../../test/mockApi';
 import { renderComponent } from '../../test/render';
+import { eventKeys } from '../api/eventsApi';
+import { layerKeys } from '../api/layersApi';
 import type { Notification } from '../api/notificationsApi';
+import { postKeys } from '../api/postsApi';
 import { NotificationDelivery } from './NotificationDelivery';
 
 const RECEIPT_ROUTE = '/installation/displayed-notifications';
@@ -27,13 +30,21 @@ async function renderDelivery(missedNotifications: Notification[]) {
     '/installation/undisplayed-notifications',
     () => buildPage(undisplayed),
   );
-  const { platform, realtime } = await renderComponent(
+  const { platform, queryClient, realtime } = await renderComponent(
     <NotificationDelivery />,
   );
   await waitFor(() => expect(fetches).toHaveLength(1));
-  const announce = () => act(() => realtime.receive('notifications:changed'));
+  const announceChange = () =>
+    act(() => realtime.receive('notifications:changed'));
   const { shownMessages } = platform.pushService;
-  return { announce, fetches, realtime, registrations, shownMessages };
+  return {
+    announceChange,
+    fetches,
+    queryClient,
+    realtime,
+    registrations,
+    shownMessages,
+  };
 }
 
 beforeEach(() => {
@@ -48,10 +59,10 @@ it("registers the installation's token", async () => {
 });
 
 it('shows an announced notification with the link to its target', async () => {
-  const { announce, shownMessages } = await renderDelivery([]);
+  const { announceChange, shownMessages } = await renderDelivery([]);
   const event = { id: 'event-id', title: 'Kites & <cake>' };
   undisplayed = [buildNotification({ type: 'event_cancelled', event })];
-  announce();
+  announceChange();
   await waitFor(() =>
     expect(shownMessages).toMatchObject([
       {
@@ -72,22 +83,22 @@ it('shows what it missed when the socket reconnects', async () => {
 });
 
 it('shows a notification once when two announcements overlap', async () => {
-  const { announce, fetches, shownMessages } = await renderDelivery([]);
+  const { announceChange, fetches, shownMessages } = await renderDelivery([]);
   undisplayed = [buildNotification()];
-  announce();
-  announce();
+  announceChange();
+  announceChange();
   await waitFor(() => expect(fetches).toHaveLength(3));
   expect(shownMessages).toHaveLength(1);
 });
 
 it('does not show a notification again after its receipt failed', async () => {
   const failedReceipts = mockApiError('post', RECEIPT_ROUTE, 'network');
-  const { announce, fetches, shownMessages } = await renderDelivery([
+  const { announceChange, fetches, shownMessages } = await renderDelivery([
     buildNotification(),
   ]);
   await waitFor(() => expect(failedReceipts).toHaveLength(1));
   acceptReceipts();
-  announce();
+  announceChange();
   await waitFor(() => expect(fetches).toHaveLength(2));
   expect(shownMessages).toHaveLength(1);
 });
@@ -102,5 +113,19 @@ it('shows a large backlog as one summary', async () => {
         url: 'hereabouts://notifications',
       },
     ]),
+  );
+});
+
+it.each([
+  ['follow_accepted', postKeys.byAuthor('user-1')],
+  ['content_removed', layerKeys.lists],
+  ['content_removed', eventKeys.lists],
+])('a %s notification invalidates %j', async (type, queryKey) => {
+  const { announceChange, queryClient } = await renderDelivery([]);
+  queryClient.setQueryData(queryKey, []);
+  undisplayed = [buildNotification({ type })];
+  announceChange();
+  await waitFor(() =>
+    expect(queryClient.getQueryState(queryKey).isInvalidated).toBe(true),
   );
 });

@@ -1,8 +1,13 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { ApiError } from '../api/ApiError';
-import { notificationKeys, type Notification } from '../api/notificationsApi';
+import {
+  notificationKeys,
+  type Notification,
+  type NotificationType,
+} from '../api/notificationsApi';
+import { invalidatePostLists } from '../api/postsApi';
 import { useIsForeground } from '../hooks/useIsForeground';
 import { usePlatform } from '../platform/PlatformContext';
 import {
@@ -11,6 +16,12 @@ import {
 } from '../realtime/useRealtime';
 import { logError } from '../utils/logError';
 import { NotificationDisplay } from './NotificationDisplay';
+
+/** These change what the user may see, in any list. */
+const VISIBILITY_TYPES: NotificationType[] = [
+  'follow_accepted',
+  'content_removed',
+];
 
 /** The first element of the query keys that a notification makes out of date. */
 function getAffectedResource({ type, event, layer }: Notification): string {
@@ -21,6 +32,18 @@ function getAffectedResource({ type, event, layer }: Notification): string {
     return 'events';
   }
   return type.startsWith('follow') ? 'users' : 'posts';
+}
+
+function invalidateAffectedQueries(
+  queryClient: QueryClient,
+  notifications: Notification[],
+): void {
+  for (const resource of new Set(notifications.map(getAffectedResource))) {
+    void queryClient.invalidateQueries({ queryKey: [resource] });
+  }
+  if (notifications.some(({ type }) => VISIBILITY_TYPES.includes(type))) {
+    invalidatePostLists(queryClient);
+  }
 }
 
 /** Displays new notifications: as they arrive, and after the socket or the app was away. */
@@ -35,9 +58,7 @@ export function NotificationDelivery() {
     void queryClient.invalidateQueries({ queryKey: notificationKeys.inbox });
     try {
       const notifications = await display.showNewNotifications();
-      for (const resource of new Set(notifications.map(getAffectedResource))) {
-        void queryClient.invalidateQueries({ queryKey: [resource] });
-      }
+      invalidateAffectedQueries(queryClient, notifications);
     } catch (error) {
       // A failed request is repeated by the next sync.
       if (!(error instanceof ApiError)) {

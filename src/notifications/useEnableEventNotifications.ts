@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQueryClient } from '@tanstack/react-query';
 
+import { eventKeys } from '../api/eventsApi';
 import { usePlatform } from '../platform/PlatformContext';
 import { logError } from '../utils/logError';
-import { remindedEventsKey } from './EventReminders';
 
 const PERMISSION_REQUESTED_KEY = 'notifications.wasPermissionRequested';
 
@@ -20,7 +20,7 @@ export function useEnableEventNotifications(): () => void {
       await pushService.requestPermission();
       await AsyncStorage.setItem(PERMISSION_REQUESTED_KEY, 'true');
     }
-    await queryClient.invalidateQueries({ queryKey: remindedEventsKey });
+    await queryClient.invalidateQueries({ queryKey: eventKeys.reminders });
   }
 
   return () => void enableNotifications().catch(logError);

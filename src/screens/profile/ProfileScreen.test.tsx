@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { StackActions } from '@react-navigation/native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildCurrentUser, buildPage, buildPost } from '../../../test/builders';
 import { mockApi, mockApiError } from '../../../test/mockApi';
@@ -93,4 +94,16 @@ test('the bio and drafts stay in reach when the server is not', async () => {
 
   expect(screen.getByText(currentUser.bio)).toBeOnTheScreen();
   expect(await findButton('Drafts')).toBeEnabled();
+});
+
+test('the posts reload when the tab returns to view', async () => {
+  const { navigationRef } = await renderProfile();
+  await findButton(/Last light/);
+  act(() => navigationRef.dispatch(StackActions.push('LocationPrompt')));
+  const replay = buildPost({ caption: 'Kites' });
+  mockApi('get', '/users/{id}/posts', buildPage([replay]));
+
+  act(() => navigationRef.goBack());
+
+  expect(await findButton(/Kites/)).toBeOnTheScreen();
 });

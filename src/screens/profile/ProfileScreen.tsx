@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { postKeys } from '../../api/postsApi';
 import { useProfile } from '../../api/usersApi';
 import { useCurrentUser } from '../../auth/useCurrentUser';
 import { IconButton } from '../../components/common/IconButton';
@@ -17,16 +19,21 @@ import { ProfileSummary } from './components/ProfileSummary';
 export function ProfileScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const queryClient = useQueryClient();
   const currentUser = useCurrentUser();
   const { data: profile, refetch } = useProfile(currentUser.id);
   const isActive = useIsScreenActive();
 
-  // The tab stays mounted while other people follow and unfollow.
+  // The tab stays mounted while people follow, replays finish and editors remove posts.
   useEffect(() => {
     if (isActive) {
       void refetch({ cancelRefetch: false });
+      void queryClient.invalidateQueries(
+        { queryKey: postKeys.lists },
+        { cancelRefetch: false },
+      );
     }
-  }, [isActive, refetch]);
+  }, [isActive, queryClient, refetch]);
 
   return (
     <Screen
