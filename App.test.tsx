@@ -13,8 +13,11 @@ import { Text } from 'react-native';
 
 import App from './App';
 import { createFakePlatform } from './dev/fakes/createFakePlatform';
+import { api } from './src/api/client';
 import { useSession } from './src/auth/SessionContext';
 import { Button } from './src/components/common/Button';
+import { confirmAction } from './src/components/common/confirmAction';
+import { showToast } from './src/components/common/toast';
 import { areas } from './src/navigation/areas';
 import type { RootScreenProps } from './src/navigation/routes';
 import { Stack } from './src/navigation/Stack';
@@ -91,6 +94,11 @@ async function signUp() {
   await user.press(screen.getByRole('button', { name: 'Continue' }));
 }
 
+async function expireSession() {
+  mockApiError('get', '/me', 'unauthenticated', 401);
+  await act(() => api.get('/me').catch(() => {}));
+}
+
 async function waitForStoredCache() {
   await waitFor(async () =>
     expect(await AsyncStorage.getItem('queryCache')).toContain('figtree'),
@@ -156,6 +164,35 @@ describe('session', () => {
     mockApiError('get', '/me', 'unauthenticated', 401);
     render(<App platform={platform} />);
     expect(await screen.findByText('You’ve been signed out')).toBeOnTheScreen();
+  });
+
+  it('closes an open dialog when the session expires', async () => {
+    render(<App platform={createSignedInPlatform()} />);
+    await findMapTab();
+    act(() => {
+      void confirmAction({ title: 'Delete post?', confirmLabel: 'Delete' });
+    });
+    await screen.findByText('Delete post?');
+    await expireSession();
+    await waitFor(() => expect(screen.queryByText('Delete post?')).toBeNull());
+  });
+
+  it('hides the toast of an expired session', async () => {
+    render(<App platform={createSignedInPlatform()} />);
+    await findMapTab();
+    act(() => showToast('Blocked @ana'));
+    await expireSession();
+    expect(screen.queryByText('Blocked @ana')).toBeNull();
+  });
+
+  it('removes the displayed notifications of an expired session', async () => {
+    const platform = createSignedInPlatform();
+    const { pushService } = platform;
+    render(<App platform={platform} />);
+    await findMapTab();
+    await pushService.show({ id: '1', title: '@ana', body: 'Hi', url: '' });
+    await expireSession();
+    expect(pushService.shownMessages).toEqual([]);
   });
 
   it('revokes the session at sign-out', async () => {

@@ -33,6 +33,11 @@ export class FakePushService implements PushService {
     return Promise.resolve();
   }
 
+  dismissShown(): Promise<void> {
+    this.shownMessages.length = 0;
+    return Promise.resolve();
+  }
+
   schedule(message: PushMessage, showAt: Date): Promise<void> {
     if (showAt.getTime() <= Date.now()) {
       return Promise.reject(

@@ -5,6 +5,8 @@ import { setApiUrl, setCredentials } from '../api/axiosInstance';
 import { erasePersistedQueries } from '../api/queryPersistence';
 import type { CurrentUser, SignInResult } from '../api/types';
 import { watchConnectivity } from '../api/watchConnectivity';
+import { answerConfirmation } from '../components/common/confirmAction';
+import { hideToast } from '../components/common/toast';
 import { usePlatform } from '../platform/PlatformContext';
 import type { PlatformServices } from '../platform/PlatformServices';
 import { logError } from '../utils/logError';
@@ -25,6 +27,9 @@ function createSessionActions(
   function endSession({ hasExpired }: { hasExpired: boolean }) {
     setCredentials(null);
     setState({ status: 'signedOut', hasExpired });
+    // The overlays are mounted above the account's screens, and would stay over Sign-in.
+    answerConfirmation(false);
+    hideToast();
     Promise.all([tokenStorage.deleteToken(), erasePersistedQueries()]).catch(
       logError,
     );

@@ -1,7 +1,7 @@
 import { AccountQueryProvider } from '../api/AccountQueryProvider';
 import { useSession } from '../auth/SessionContext';
 import { CrashBoundary } from '../components/layout/CrashBoundary';
-import { useClearRemindersAtSignOut } from '../notifications/useClearRemindersAtSignOut';
+import { useClearNotificationsAtSignOut } from '../notifications/useClearNotificationsAtSignOut';
 import { CodeEntryScreen } from '../screens/auth/CodeEntryScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SplashScreen } from '../screens/auth/SplashScreen';
@@ -13,7 +13,7 @@ import { Stack } from './Stack';
 export function RootNavigator() {
   const { state } = useSession();
   useIncomingLinks();
-  useClearRemindersAtSignOut();
+  useClearNotificationsAtSignOut();
 
   if (state.status === 'restoring') {
     return <SplashScreen />;

@@ -11,7 +11,7 @@ import { SessionContext } from '../auth/SessionContext';
 import { Button } from '../components/common/Button';
 import { EventReminders } from './EventReminders';
 import { syncReminders } from './reminders';
-import { useClearRemindersAtSignOut } from './useClearRemindersAtSignOut';
+import { useClearNotificationsAtSignOut } from './useClearNotificationsAtSignOut';
 import { useEnableEventNotifications } from './useEnableEventNotifications';
 
 const MINUTE_MS = 60_000;
@@ -106,7 +106,7 @@ it('asks for permission at the first join only', async () => {
 
 it('clears the reminders at sign-out', async () => {
   function SignedOutApp() {
-    useClearRemindersAtSignOut();
+    useClearNotificationsAtSignOut();
     return null;
   }
   const platform = createFakePlatform();

@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { createThemedStyles } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { useConfirmationStore } from './confirmAction';
+import { answerConfirmation, useConfirmationStore } from './confirmAction';
 import { ModalFrame } from './ModalFrame';
 
 /** Draws the pending `confirmAction` request. */
@@ -13,7 +12,6 @@ export function ConfirmationDialog() {
   const { t } = useTranslation();
   const styles = useStyles();
   const confirmation = useConfirmationStore(state => state.confirmation);
-  const [isConfirmed, setIsConfirmed] = useState<boolean | null>(null);
 
   if (!confirmation) {
     return null;
@@ -21,15 +19,14 @@ export function ConfirmationDialog() {
 
   const resolveConfirmation = () => {
     useConfirmationStore.setState({ confirmation: null });
-    setIsConfirmed(null);
-    confirmation.resolve(isConfirmed === true);
+    confirmation.resolve(confirmation.isConfirmed === true);
   };
 
   return (
     <ModalFrame
       position="center"
-      isVisible={isConfirmed === null}
-      onClose={() => setIsConfirmed(answer => answer ?? false)}
+      isVisible={confirmation.isConfirmed === null}
+      onClose={() => answerConfirmation(false)}
       onHidden={resolveConfirmation}
     >
       <View
@@ -54,12 +51,12 @@ export function ConfirmationDialog() {
           <Button
             label={confirmation.confirmLabel}
             variant={confirmation.isDestructive ? 'danger' : 'filled'}
-            onPress={() => setIsConfirmed(true)}
+            onPress={() => answerConfirmation(true)}
           />
           <Button
             label={confirmation.cancelLabel ?? t('common.cancel')}
             variant="soft"
-            onPress={() => setIsConfirmed(false)}
+            onPress={() => answerConfirmation(false)}
           />
         </View>
       </View>

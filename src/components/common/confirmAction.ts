@@ -9,6 +9,8 @@ export interface ConfirmationOptions {
 }
 
 interface Confirmation extends ConfirmationOptions {
+  /** Null until the dialog is answered. */
+  isConfirmed: boolean | null;
   resolve: (isConfirmed: boolean) => void;
 }
 
@@ -24,6 +26,18 @@ export function confirmAction(options: ConfirmationOptions): Promise<boolean> {
     return Promise.resolve(false);
   }
   return new Promise(resolve => {
-    useConfirmationStore.setState({ confirmation: { ...options, resolve } });
+    useConfirmationStore.setState({
+      confirmation: { ...options, isConfirmed: null, resolve },
+    });
   });
+}
+
+/** Starts to close the open dialog, if there is one. The first answer wins. */
+export function answerConfirmation(isConfirmed: boolean): void {
+  const { confirmation } = useConfirmationStore.getState();
+  if (confirmation?.isConfirmed === null) {
+    useConfirmationStore.setState({
+      confirmation: { ...confirmation, isConfirmed },
+    });
+  }
 }

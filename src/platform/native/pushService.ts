@@ -92,6 +92,7 @@ export function createPushService(): NativePushService {
 
   return {
     registerToken: readOrCreateToken,
+    dismissShown: () => notifee.cancelDisplayedNotifications(),
     listScheduledIds: () => notifee.getTriggerNotificationIds(),
     cancelScheduled: id => notifee.cancelTriggerNotification(id),
 

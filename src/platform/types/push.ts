@@ -14,6 +14,8 @@ export interface PushService {
   /** Prepares this installation for display and resolves to its stable token. */
   registerToken(): Promise<string>;
   show(message: PushMessage): Promise<void>;
+  /** Removes every shown message from the system's notification list. */
+  dismissShown(): Promise<void>;
   /** Rejects unless `showAt` is in the future. */
   schedule(message: PushMessage, showAt: Date): Promise<void>;
   listScheduledIds(): Promise<string[]>;

@@ -6,11 +6,12 @@ import { logError } from '../utils/logError';
 import { syncReminders } from './reminders';
 
 /** Call it above the signed-in screens: they also unmount when the app closes, and reminders must stay then. */
-export function useClearRemindersAtSignOut(): void {
+export function useClearNotificationsAtSignOut(): void {
   const { pushService } = usePlatform();
   const isSignedOut = useSession().state.status === 'signedOut';
   useEffect(() => {
     if (isSignedOut) {
+      pushService.dismissShown().catch(logError);
       syncReminders(pushService, []).catch(logError);
     }
   }, [isSignedOut, pushService]);
