@@ -9,8 +9,7 @@ import {
 } from '../api/chatApi';
 import type { UserSummary } from '../api/types';
 import type { MenuAction } from '../components/common/ActionMenu';
-import { confirmAction } from '../components/common/confirmAction';
-import { showErrorToast, showToast } from '../components/common/toast';
+import { runConfirmedRequest } from '../components/common/runConfirmedRequest';
 import { useRealtimeEmit } from '../realtime/useRealtime';
 
 /** Each action asks first and reports its result. Deleted messages leave through the socket. */
@@ -25,22 +24,17 @@ export function useMessageDeletion(room: ChatRoom) {
     { handle }: UserSummary,
     sendRequest: () => Promise<unknown>,
   ) {
-    const isConfirmed = await confirmAction({
+    const isDeleted = await runConfirmedRequest({
       title: t(`chat.deletion.${name}.title`, { handle }),
       message: t(`chat.deletion.${name}.message`),
       confirmLabel: t(`chat.deletion.${name}.confirm`),
       isDestructive: true,
+      sendRequest,
+      successMessage: t(`chat.deletion.${name}.done`, { handle }),
     });
-    if (!isConfirmed) {
-      return;
-    }
-    try {
-      await sendRequest();
-      showToast(t(`chat.deletion.${name}.done`, { handle }));
+    if (isDeleted) {
       // A replay does not listen to the socket.
       void queryClient.invalidateQueries({ queryKey: chatKeys.replay(room) });
-    } catch (error) {
-      showErrorToast(error);
     }
   }
 

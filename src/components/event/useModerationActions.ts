@@ -12,8 +12,7 @@ import {
 import { eventKeys } from '../../api/eventsApi';
 import type { Post, UserSummary } from '../../api/types';
 import type { MenuAction } from '../common/ActionMenu';
-import { confirmAction } from '../common/confirmAction';
-import { showErrorToast, showToast } from '../common/toast';
+import { runConfirmedRequest } from '../common/runConfirmedRequest';
 
 const actions = {
   removePost: { icon: 'trash-outline', sendRequest: removeEventPost },
@@ -32,7 +31,6 @@ type Attendee = Pick<UserSummary, 'id' | 'handle'>;
 interface ActionRequest {
   name: ActionName;
   targetId: string;
-  successMessage: string;
 }
 
 /** Returns a builder of the organizer's actions against an attendee, or against their post. Each asks first. */
@@ -43,21 +41,20 @@ export function useModerationActions(eventId: string) {
     roomType: 'event',
     roomId: eventId,
   });
-  const { mutate } = useMutation({
+  const { mutateAsync } = useMutation({
     mutationFn: async ({ name, targetId }: ActionRequest) => {
       await actions[name].sendRequest(eventId, targetId);
       if (name === 'banAndDelete') {
         await messageDeletion.mutateAsync(targetId);
       }
     },
-    onSuccess: (_, { name, targetId, successMessage }) => {
-      showToast(successMessage);
+    onSuccess: (_, { name, targetId }) => {
       if (name === 'removePost') {
         patchCachedEntity<Post>(queryClient, targetId, { eventId: null });
       }
     },
-    onError: showErrorToast,
-    onSettled: () => queryClient.invalidateQueries({ queryKey: eventKeys.all }),
+    onSettled: () =>
+      void queryClient.invalidateQueries({ queryKey: eventKeys.all }),
   });
 
   /** `targetId` is the post's id for `removePost`. */
@@ -72,18 +69,15 @@ export function useModerationActions(eventId: string) {
     });
     const isDestructive = name !== 'unban';
 
-    async function runAction() {
-      const {
-        title,
-        message,
-        confirm: confirmLabel,
-        done: successMessage,
-      } = text;
-      if (
-        await confirmAction({ title, message, confirmLabel, isDestructive })
-      ) {
-        mutate({ name, targetId, successMessage });
-      }
+    function runAction() {
+      return runConfirmedRequest({
+        title: text.title,
+        message: text.message,
+        confirmLabel: text.confirm,
+        isDestructive,
+        sendRequest: () => mutateAsync({ name, targetId }),
+        successMessage: text.done,
+      });
     }
 
     return {

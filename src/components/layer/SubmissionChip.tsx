@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useWithdrawPost, type LayerSubmission } from '../../api/layersApi';
 import { ActionMenu } from '../common/ActionMenu';
 import { Badge } from '../common/Badge';
-import { runConfirmedAction } from './runConfirmedAction';
+import { runLayerAction } from './runLayerAction';
 
 /** Opens the Layer. For someone who may withdraw the post, it opens a menu with both. */
 export function SubmissionChip({
@@ -47,7 +47,7 @@ export function SubmissionChip({
               : undefined,
             isDestructive: true,
             onPress: () =>
-              void runConfirmedAction('withdraw', name, () =>
+              void runLayerAction('withdraw', name, () =>
                 withdrawal.mutateAsync(layerId),
               ),
           },

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useBlockUser, useUnblockUser } from '../../api/blocksApi';
 import type { UserSummary } from '../../api/types';
 import type { MenuAction } from '../common/ActionMenu';
-import { confirmAction } from '../common/confirmAction';
-import { showErrorToast, showToast } from '../common/toast';
+import { runConfirmedRequest } from '../common/runConfirmedRequest';
 
 type BlockTarget = Pick<UserSummary, 'id' | 'handle'>;
 
@@ -22,15 +21,15 @@ export function useBlockActions() {
     { id, handle }: BlockTarget,
     onSuccess?: () => void,
   ) {
-    const isConfirmed = await confirmAction({
+    const hasSucceeded = await runConfirmedRequest({
       title: t(`profile.${change}.title`, { handle }),
       message: t(`profile.${change}.message`),
       confirmLabel: t(`profile.${change}.confirm`),
       isDestructive: change === 'block',
+      sendRequest: () => requests[change](id),
+      successMessage: t(`profile.${change}.done`, { handle }),
     });
-    if (isConfirmed) {
-      await requests[change](id);
-      showToast(t(`profile.${change}.done`, { handle }));
+    if (hasSucceeded) {
       onSuccess?.();
     }
   }
@@ -43,13 +42,12 @@ export function useBlockActions() {
       label: t('profile.block.action', { handle: user.handle }),
       icon: 'ban-outline',
       isDestructive: true,
-      onPress: () =>
-        void confirmChange('block', user, onBlocked).catch(showErrorToast),
+      onPress: () => void confirmChange('block', user, onBlocked),
     }),
     buildUnblockAction: (user: BlockTarget): MenuAction => ({
       label: t('profile.unblock.action', { handle: user.handle }),
       icon: 'lock-open-outline',
-      onPress: () => void confirmChange('unblock', user).catch(showErrorToast),
+      onPress: () => void confirmChange('unblock', user),
     }),
   };
 }

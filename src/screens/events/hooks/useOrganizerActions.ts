@@ -6,9 +6,8 @@ import {
 } from '../../../api/eventModerationApi';
 import { useEventMutation, type EventDetails } from '../../../api/eventsApi';
 import type { MenuAction } from '../../../components/common/ActionMenu';
-import { confirmAction } from '../../../components/common/confirmAction';
 import type { IconName } from '../../../components/common/Icon';
-import { showErrorToast, showToast } from '../../../components/common/toast';
+import { runConfirmedRequest } from '../../../components/common/runConfirmedRequest';
 
 const actionIcons: Record<OrganizerAction, IconName> = {
   resetInvite: 'link-outline',
@@ -19,27 +18,23 @@ const actionIcons: Record<OrganizerAction, IconName> = {
 /** The irreversible actions that the viewer can take on the event now. Each asks first. */
 export function useOrganizerActions(event: EventDetails): MenuAction[] {
   const { t } = useTranslation();
-  const { mutate } = useEventMutation((action: OrganizerAction) =>
+  const { mutateAsync } = useEventMutation((action: OrganizerAction) =>
     sendOrganizerAction(event.id, action),
   );
 
-  async function runAction(action: OrganizerAction) {
+  function runAction(action: OrganizerAction) {
     const text = t(`events.organizerActions.${action}`, {
       returnObjects: true,
     });
-    const isConfirmed = await confirmAction({
+    return runConfirmedRequest({
       title: text.title,
       message: text.message,
       confirmLabel: text.label,
       cancelLabel: text.dismiss,
       isDestructive: true,
+      sendRequest: () => mutateAsync(action),
+      successMessage: text.done,
     });
-    if (isConfirmed) {
-      mutate(action, {
-        onSuccess: () => showToast(text.done),
-        onError: showErrorToast,
-      });
-    }
   }
 
   const actions = [

@@ -8,7 +8,7 @@ import {
 import { useDeleteLayer, type Layer } from '../../../api/layersApi';
 import { useCurrentUser } from '../../../auth/useCurrentUser';
 import type { MenuAction } from '../../../components/common/ActionMenu';
-import { runConfirmedAction } from '../../../components/layer/runConfirmedAction';
+import { runLayerAction } from '../../../components/layer/runLayerAction';
 
 /** What the viewer's role lets them do to the Layer itself: edit and delete it, or leave it. */
 export function useLayerActions({ id, name, viewerRole }: Layer): MenuAction[] {
@@ -40,7 +40,7 @@ export function useLayerActions({ id, name, viewerRole }: Layer): MenuAction[] {
           icon: 'trash-outline',
           label: t('layers.actions.delete.label'),
           isDestructive: true,
-          onPress: () => void runConfirmedAction('delete', name, deleteLayer),
+          onPress: () => void runLayerAction('delete', name, deleteLayer),
         },
       ];
     case 'co':
@@ -49,7 +49,7 @@ export function useLayerActions({ id, name, viewerRole }: Layer): MenuAction[] {
           icon: 'exit-outline',
           label: t('layers.actions.leave.label'),
           isDestructive: true,
-          onPress: () => void runConfirmedAction('leave', name, leaveLayer),
+          onPress: () => void runLayerAction('leave', name, leaveLayer),
         },
       ];
     case null:

@@ -6,7 +6,7 @@ import {
 } from '../../../api/moderationApi';
 import { Button } from '../../../components/common/Button';
 import { ButtonPair } from '../../../components/common/ButtonPair';
-import { confirmAction } from '../../../components/common/confirmAction';
+import { runConfirmedRequest } from '../../../components/common/runConfirmedRequest';
 import { showErrorToast, showToast } from '../../../components/common/toast';
 
 export function DecisionButtons(target: ReportTarget) {
@@ -20,17 +20,15 @@ export function DecisionButtons(target: ReportTarget) {
     showToast(t('moderation.queue.dismissed'));
   }
 
-  async function confirmRemoval() {
-    const isConfirmed = await confirmAction({
+  function confirmRemoval() {
+    return runConfirmedRequest({
       title: t(`moderation.removal.title.${target.targetType}`),
       message: t(`moderation.removal.${removalKind}.message`),
       confirmLabel: t(`moderation.removal.${removalKind}.confirm`),
       isDestructive: true,
+      sendRequest: () => decide({ ...target, decision: 'remove' }),
+      successMessage: t(`moderation.removal.${removalKind}.done`),
     });
-    if (isConfirmed) {
-      await decide({ ...target, decision: 'remove' });
-      showToast(t(`moderation.removal.${removalKind}.done`));
-    }
   }
 
   return (
@@ -49,7 +47,7 @@ export function DecisionButtons(target: ReportTarget) {
         label={t('common.remove')}
         isLoading={pendingDecision === 'remove'}
         isDisabled={pendingDecision === 'dismiss'}
-        onPress={() => void confirmRemoval().catch(showErrorToast)}
+        onPress={() => void confirmRemoval()}
       />
     </ButtonPair>
   );

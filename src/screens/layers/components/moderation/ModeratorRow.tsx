@@ -11,7 +11,7 @@ import type { Layer } from '../../../../api/layersApi';
 import { ActionMenu } from '../../../../components/common/ActionMenu';
 import { IconButton } from '../../../../components/common/IconButton';
 import { UserRow } from '../../../../components/common/UserRow';
-import { runConfirmedAction } from '../../../../components/layer/runConfirmedAction';
+import { runLayerAction } from '../../../../components/layer/runLayerAction';
 
 interface ModeratorRowProps {
   layer: Layer;
@@ -57,14 +57,14 @@ export function ModeratorRow({
             icon: 'key-outline',
             label: t('layers.actions.transfer.label'),
             onPress: () =>
-              void runConfirmedAction('transfer', name, transfer.mutateAsync),
+              void runLayerAction('transfer', name, transfer.mutateAsync),
           },
           {
             icon: 'person-remove-outline',
             label: t(`layers.actions.${removalAction}.label`),
             isDestructive: true,
             onPress: () =>
-              void runConfirmedAction(removalAction, name, removal.mutateAsync),
+              void runLayerAction(removalAction, name, removal.mutateAsync),
           },
         ]}
       />
