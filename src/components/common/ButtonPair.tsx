@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles/tokens';
 
-/** Gives two buttons equal widths, and stacks them when large text leaves no room. */
+/** Gives two buttons equal widths, and stacks them when large text leaves no room. The first is optional. */
 export function ButtonPair({
   children: [first, second],
 }: {
-  children: [ReactElement, ReactElement];
+  children: [ReactElement | false, ReactElement];
 }) {
   return (
     <View style={styles.pair}>
-      <View style={styles.button}>{first}</View>
+      {first && <View style={styles.button}>{first}</View>}
       <View style={styles.button}>{second}</View>
     </View>
   );

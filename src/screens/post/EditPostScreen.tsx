@@ -19,7 +19,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { RootScreenProps } from '../../navigation/routes';
 import { spacing } from '../../styles/tokens';
 import { countGraphemes } from '../../utils/text';
-import { VisibilityOptions } from './components/VisibilityOptions';
+import { VisibilityField } from './components/VisibilityField';
 
 export function EditPostScreen({ route }: RootScreenProps<'EditPost'>) {
   const query = usePost(route.params.postId);
@@ -87,7 +87,7 @@ function EditPostForm({ post }: { post: Post }) {
         maxGraphemes={LIMITS.maxCaptionLength}
         onChangeText={text => setChanges({ ...changes, caption: text })}
       />
-      <VisibilityOptions
+      <VisibilityField
         coordinate={post}
         value={visibility}
         onChange={value => setChanges({ ...changes, visibility: value })}

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/common/Button';
+import { ButtonPair } from '../../../components/common/ButtonPair';
 import { ListRow } from '../../../components/common/ListRow';
 import { Sheet } from '../../../components/common/Sheet';
 import type { DestinationType } from '../../../drafts/draft';
 import type { Destination } from '../../../drafts/draftSchema';
 import { useDraftServices, useDraftValue } from '../../../drafts/useDrafts';
-import { spacing } from '../../../styles/tokens';
 import { joinMetadata } from '../../../utils/text';
 import { DestinationList } from './DestinationList';
 import { EventNameLoader, LayerNameLoader } from './destinationNameLoaders';
@@ -55,21 +54,16 @@ export function DestinationRow({ draftId, isLocked }: FieldProps) {
         isVisible={isChoosing}
         onClose={closeSheet}
         footer={
-          <View style={styles.buttons}>
+          <ButtonPair>
             {names !== '' && (
               <Button
                 variant="soft"
                 label={t('common.clear')}
                 onPress={clearDestinations}
-                style={styles.button}
               />
             )}
-            <Button
-              label={t('common.done')}
-              onPress={closeSheet}
-              style={styles.button}
-            />
-          </View>
+            <Button label={t('common.done')} onPress={closeSheet} />
+          </ButtonPair>
         }
       >
         <DestinationList draftId={draftId} onChoose={choose} />
@@ -83,8 +77,3 @@ export function DestinationRow({ draftId, isLocked }: FieldProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
-});

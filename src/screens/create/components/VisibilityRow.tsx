@@ -6,10 +6,8 @@ import { findPrivacyZone, usePrivacyZones } from '../../../api/privacyZonesApi';
 import type { Visibility } from '../../../api/types';
 import { Banner } from '../../../components/common/Banner';
 import { ListRow } from '../../../components/common/ListRow';
-import {
-  visibilityIcons,
-  VisibilitySheet,
-} from '../../../components/common/VisibilitySheet';
+import { visibilityIcons } from '../../../components/common/VisibilityOptions';
+import { VisibilitySheet } from '../../../components/common/VisibilitySheet';
 import { confirmZoneVisibility } from '../../../components/post/confirmZoneVisibility';
 import { useVisibilityDescriptions } from '../../../components/post/useVisibilityDescriptions';
 import { useDraftServices, useDraftValue } from '../../../drafts/useDrafts';

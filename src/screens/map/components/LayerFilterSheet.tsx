@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useLayers } from '../../../api/layersApi';
 import { Button } from '../../../components/common/Button';
+import { ButtonPair } from '../../../components/common/ButtonPair';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { OptionRow } from '../../../components/common/OptionRow';
 import { PagedList } from '../../../components/common/PagedList';
@@ -11,9 +11,8 @@ import {
   Sheet,
   type SheetControlProps,
 } from '../../../components/common/Sheet';
+import { formatPostCount } from '../../../components/layer/layerText';
 import { LayerThumbnail } from '../../../components/layer/LayerThumbnail';
-import { spacing } from '../../../styles/tokens';
-import { formatCount } from '../../../utils/formatCount';
 import { hasLayerFilter, type LayerFilter } from '../chipFilters';
 
 interface LayerFilterSheetProps extends SheetControlProps {
@@ -32,22 +31,20 @@ export function LayerFilterSheet(props: LayerFilterSheetProps) {
       isVisible={isVisible}
       onClose={onClose}
       footer={
-        <View style={styles.footer}>
+        <ButtonPair>
           {hasLayerFilter(value) && (
             <Button
               variant="soft"
               label={t('common.clear')}
               onPress={() => onChange([])}
-              style={styles.button}
             />
           )}
           <Button
             variant={hasLayerFilter(value) ? 'filled' : 'soft'}
             label={t('common.done')}
             onPress={onClose}
-            style={styles.button}
           />
-        </View>
+        </ButtonPair>
       }
     >
       <LayerOptions {...props} />
@@ -96,10 +93,7 @@ function LayerOptions({ value, onChange, onClose }: LayerFilterSheetProps) {
           role="checkbox"
           leading={<LayerThumbnail layer={layer} />}
           title={layer.name}
-          description={t('layers.postCount', {
-            count: layer.postCount,
-            value: formatCount(layer.postCount),
-          })}
+          description={formatPostCount(layer.postCount)}
           numberOfLines={1}
           isSelected={chosenIds.includes(layer.id)}
           onPress={() => toggleLayer(layer.id)}
@@ -116,8 +110,3 @@ function LayerOptions({ value, onChange, onClose }: LayerFilterSheetProps) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
-});

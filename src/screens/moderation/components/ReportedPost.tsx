@@ -5,7 +5,7 @@ import type { Post } from '../../../api/types';
 import { AppText } from '../../../components/common/AppText';
 import { Badge } from '../../../components/common/Badge';
 import { Button } from '../../../components/common/Button';
-import { visibilityIcons } from '../../../components/common/VisibilitySheet';
+import { visibilityIcons } from '../../../components/common/VisibilityOptions';
 import { ReviewMedia } from '../../../components/post/ReviewMedia';
 import { useOpenPost } from '../../../components/post/useOpenPost';
 import { spacing } from '../../../styles/tokens';

@@ -6,7 +6,7 @@ import type { Post } from '../../../api/types';
 import { Badge } from '../../../components/common/Badge';
 import { Banner } from '../../../components/common/Banner';
 import { Sheet } from '../../../components/common/Sheet';
-import { visibilityIcons } from '../../../components/common/VisibilitySheet';
+import { visibilityIcons } from '../../../components/common/VisibilityOptions';
 import { EventChip } from '../../../components/event/EventChip';
 import { PostLayerChips } from '../../../components/layer/PostLayerChips';
 import { usePlatform } from '../../../platform/PlatformContext';

@@ -6,19 +6,17 @@ import type { Post } from '../../../api/types';
 import { useCurrentUser } from '../../../auth/useCurrentUser';
 import { ActionMenu } from '../../../components/common/ActionMenu';
 import { IconButton } from '../../../components/common/IconButton';
-import { showErrorToast } from '../../../components/common/toast';
 import { ReportSheet } from '../../../components/moderation/ReportSheet';
 import { usePickAction } from '../../../components/moderation/usePickAction';
 import { useBlockActions } from '../../../components/people/useBlockActions';
 import { getPostTitle } from '../../../components/post/postText';
+import { useOpenDirections } from '../../../hooks/useOpenDirections';
 import { useShareLink } from '../../../navigation/useShareLink';
-import { usePlatform } from '../../../platform/PlatformContext';
 import { useConfirmedDeletion } from '../hooks/useConfirmedDeletion';
 
 export function PostHeaderActions({ post }: { post: Post }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { links } = usePlatform();
   const shareLink = useShareLink();
   const confirmDeletion = useConfirmedDeletion(post.id);
   const pickAction = usePickAction(post);
@@ -26,14 +24,9 @@ export function PostHeaderActions({ post }: { post: Post }) {
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const [isReporting, setIsReporting] = useState(false);
   const isAuthor = useCurrentUser().id === post.author.id;
-  const { id: postId, lat, lng, placeId, placeName } = post;
+  const { id: postId, placeId, placeName } = post;
   const title = getPostTitle(post);
-
-  function openDirections() {
-    links
-      .openDirections({ lat, lng, name: placeName ?? title })
-      .catch(showErrorToast);
-  }
+  const openDirections = useOpenDirections(post, placeName ?? title);
 
   return (
     <>

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { EventDetails } from '../../../../api/eventsApi';
 import { AppText } from '../../../../components/common/AppText';
-import { showErrorToast } from '../../../../components/common/toast';
 import { LIMITS } from '../../../../config/limits';
+import { useOpenDirections } from '../../../../hooks/useOpenDirections';
 import { useOpenCreate } from '../../../../navigation/useOpenCreate';
 import { useShareLink } from '../../../../navigation/useShareLink';
 import { usePlatform } from '../../../../platform/PlatformContext';
@@ -26,10 +26,11 @@ interface EventActionsProps {
 export function EventActions({ event, restriction }: EventActionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { deviceInfo, links } = usePlatform();
+  const { deviceInfo } = usePlatform();
+  const openDirections = useOpenDirections(event, event.placeName);
   const openCreate = useOpenCreate();
   const shareLink = useShareLink();
-  const { id: eventId, lat, lng, title } = event;
+  const { id: eventId, title } = event;
   const sharePath = getSharePath(event);
   const isOpen = isEventOpen(event);
   // The state badge and the ban notice explain the other restrictions.
@@ -37,12 +38,6 @@ export function EventActions({ event, restriction }: EventActionsProps) {
     restriction !== null &&
     restriction !== 'closed' &&
     restriction !== 'banned';
-
-  function openDirections() {
-    links
-      .openDirections({ lat, lng, name: event.placeName })
-      .catch(showErrorToast);
-  }
 
   return (
     <View style={styles.actions}>

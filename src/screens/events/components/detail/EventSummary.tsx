@@ -8,7 +8,7 @@ import { Badge } from '../../../../components/common/Badge';
 import { Button } from '../../../../components/common/Button';
 import { ListRow } from '../../../../components/common/ListRow';
 import { Touchable } from '../../../../components/common/Touchable';
-import { visibilityIcons } from '../../../../components/common/VisibilitySheet';
+import { visibilityIcons } from '../../../../components/common/VisibilityOptions';
 import { EventStateBadge } from '../../../../components/event/EventStateBadge';
 import {
   formatCountdown,

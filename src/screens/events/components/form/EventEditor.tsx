@@ -6,10 +6,8 @@ import { Button } from '../../../../components/common/Button';
 import { ErrorBanner } from '../../../../components/common/ErrorBanner';
 import { ListRow } from '../../../../components/common/ListRow';
 import { TextField } from '../../../../components/common/TextField';
-import {
-  visibilityIcons,
-  VisibilitySheet,
-} from '../../../../components/common/VisibilitySheet';
+import { visibilityIcons } from '../../../../components/common/VisibilityOptions';
+import { VisibilitySheet } from '../../../../components/common/VisibilitySheet';
 import { FormScreen } from '../../../../components/layout/FormScreen';
 import { LIMITS } from '../../../../config/limits';
 import { useEventForm } from '../../hooks/useEventForm';

@@ -8,7 +8,7 @@ import { Badge } from '../../../../components/common/Badge';
 import { Icon } from '../../../../components/common/Icon';
 import { RemoteImage } from '../../../../components/common/RemoteImage';
 import { Touchable } from '../../../../components/common/Touchable';
-import { visibilityIcons } from '../../../../components/common/VisibilitySheet';
+import { visibilityIcons } from '../../../../components/common/VisibilityOptions';
 import { EventStateBadge } from '../../../../components/event/EventStateBadge';
 import { formatSchedule } from '../../../../components/event/eventTime';
 import { useDistanceText } from '../../../../location/position';

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useLayerPosts, type Layer } from '../../../../api/layersApi';
 import { Button } from '../../../../components/common/Button';
+import { ButtonPair } from '../../../../components/common/ButtonPair';
 import { EmptyState } from '../../../../components/common/EmptyState';
 import { OfflineBar } from '../../../../components/common/OfflineBar';
 import { Header } from '../../../../components/layout/Header';
@@ -11,7 +12,6 @@ import { Screen } from '../../../../components/layout/Screen';
 import { PostsMap } from '../../../../components/map/PostsMap';
 import { PostGrid } from '../../../../components/post/PostGrid';
 import { useOpenCreate } from '../../../../navigation/useOpenCreate';
-import { spacing } from '../../../../styles/tokens';
 import { convertBboxToBounds } from '../../boundary';
 import { RegionShape } from '../boundary/RegionShape';
 import { LayerHeaderActions } from './LayerHeaderActions';
@@ -37,7 +37,7 @@ export function LayerView({ layer, onRefresh }: LayerViewProps) {
     />
   );
   const footer = (
-    <View style={styles.actions}>
+    <ButtonPair>
       <Button
         variant="soft"
         icon={isMapVisible ? 'grid-outline' : 'map-outline'}
@@ -45,15 +45,13 @@ export function LayerView({ layer, onRefresh }: LayerViewProps) {
           isMapVisible ? 'layers.detail.showList' : 'layers.detail.showMap',
         )}
         onPress={() => setIsMapVisible(!isMapVisible)}
-        style={styles.action}
       />
       <Button
         icon="add"
         label={t('layers.detail.post')}
         onPress={() => openCreate({ layerId: layer.id })}
-        style={styles.action}
       />
-    </View>
+    </ButtonPair>
   );
 
   return (
@@ -95,6 +93,4 @@ export function LayerView({ layer, onRefresh }: LayerViewProps) {
 
 const styles = StyleSheet.create({
   map: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
 });

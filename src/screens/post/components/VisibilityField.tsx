@@ -3,31 +3,27 @@ import { View } from 'react-native';
 
 import { findPrivacyZone, usePrivacyZones } from '../../../api/privacyZonesApi';
 import type { Visibility } from '../../../api/types';
-import { OptionRow } from '../../../components/common/OptionRow';
 import { SectionHeader } from '../../../components/common/SectionHeader';
-import { visibilityIcons } from '../../../components/common/VisibilitySheet';
+import { VisibilityOptions } from '../../../components/common/VisibilityOptions';
 import { confirmZoneVisibility } from '../../../components/post/confirmZoneVisibility';
 import { useVisibilityDescriptions } from '../../../components/post/useVisibilityDescriptions';
 import type { Coordinate } from '../../../utils/geoTypes';
 
-const VISIBILITIES = ['public', 'followers', 'private'] as const;
-
-interface VisibilityOptionsProps {
+interface VisibilityFieldProps {
   /** The post's pin. Inside a privacy zone, a wider audience needs confirmation. */
   coordinate: Coordinate;
   value: Visibility;
   onChange: (visibility: Visibility) => void;
 }
 
-export function VisibilityOptions({
+export function VisibilityField({
   coordinate,
   value,
   onChange,
-}: VisibilityOptionsProps) {
+}: VisibilityFieldProps) {
   const { t } = useTranslation();
   const descriptions = useVisibilityDescriptions();
   const { data: zones = [] } = usePrivacyZones();
-  const title = t('common.visibility.title');
 
   async function chooseVisibility(visibility: Visibility) {
     const zone = findPrivacyZone(zones, coordinate);
@@ -37,18 +33,13 @@ export function VisibilityOptions({
   }
 
   return (
-    <View role="radiogroup" aria-label={title}>
-      <SectionHeader title={title} />
-      {VISIBILITIES.map(visibility => (
-        <OptionRow
-          key={visibility}
-          icon={visibilityIcons[visibility]}
-          title={t(`common.visibility.${visibility}`)}
-          description={descriptions[visibility]}
-          isSelected={visibility === value}
-          onPress={() => void chooseVisibility(visibility)}
-        />
-      ))}
+    <View>
+      <SectionHeader title={t('common.visibility.title')} />
+      <VisibilityOptions
+        value={value}
+        descriptions={descriptions}
+        onChange={visibility => void chooseVisibility(visibility)}
+      />
     </View>
   );
 }
