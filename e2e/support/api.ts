@@ -101,7 +101,7 @@ export async function readSignInCode(email: string): Promise<string> {
 }
 
 /** Resolves to the media id. */
-export async function uploadPhoto(
+async function uploadPhoto(
   account: Account,
   photoName = 'fig.jpg',
 ): Promise<string> {

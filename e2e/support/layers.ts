@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Account } from './api';
 
-export interface TestLayer {
+interface TestLayer {
   id: string;
   name: string;
   /** The deep link that opens the Layer. */

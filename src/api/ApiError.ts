@@ -24,7 +24,7 @@ export class ApiError extends Error {
   }
 }
 
-/** True when the item is gone, or hidden from the viewer. */
+/** True when the item does not exist, or is hidden from the viewer. */
 export function isNotFoundError(error: unknown): boolean {
   return error instanceof ApiError && error.status === 404;
 }

@@ -11,7 +11,7 @@ import type { CurrentUser, Schemas } from './types';
 
 export type DeletionSummary = Schemas['AccountDeletionSummary'];
 
-export const accountKeys = {
+const accountKeys = {
   deletionSummary: ['account', 'deletionSummary'] as const,
 };
 

@@ -10,7 +10,7 @@ import { matchEntityQueries, removeCachedEntity } from './entityCache';
 import { meKeys } from './meApi';
 import { usePagedQuery } from './usePagedQuery';
 
-export const blockKeys = {
+const blockKeys = {
   list: ['blocks'] as const,
 };
 

@@ -17,8 +17,7 @@ import { usePagedQuery } from './usePagedQuery';
 
 export type EventDetails = Schemas['Event'];
 export type EventState = Schemas['EventState'];
-export type EventUpdate = Schemas['EventUpdate'];
-export type PostableEvent = Schemas['PostableEvent'];
+type EventUpdate = Schemas['EventUpdate'];
 export type EventPostCategory = 'posts' | 'streams';
 
 export const eventKeys = {

@@ -17,7 +17,7 @@ import { usePagedQuery, type Page } from './usePagedQuery';
 export type QueueItem = Schemas['LayerQueueItem'];
 export type QueueName = 'pending' | 'approved';
 export type Decision = RequestBody<'post', '/layers/{id}/decisions'>;
-export type DecisionResult = ResponseBody<'post', '/layers/{id}/decisions'>;
+type DecisionResult = ResponseBody<'post', '/layers/{id}/decisions'>;
 
 /** The largest page that the server allows. */
 const QUEUE_PAGE_SIZE = 100;

@@ -12,7 +12,7 @@ export type QueueItem = Schemas['ModerationQueueItem'];
 export type ReportInput = Schemas['ReportInput'];
 export type ReportReason = Schemas['ReportReason'];
 export type ReportTarget = Pick<ReportInput, 'targetType' | 'targetId'>;
-export type Decision = 'dismiss' | 'remove';
+type Decision = 'dismiss' | 'remove';
 
 export const moderationKeys = {
   all: ['moderation'] as const,

@@ -14,7 +14,7 @@ export type PlaceSummary = Schemas['PlaceSummary'];
 /** About 11 m, so that GPS jitter does not repeat a reverse lookup. */
 const REVERSE_LOOKUP_DECIMAL_COUNT = 4;
 
-export const placeKeys = {
+const placeKeys = {
   detail: (placeId: string) => ['places', 'detail', placeId] as const,
   posts: (placeId: string) => ['places', 'posts', placeId] as const,
   followed: ['places', 'followed'] as const,

@@ -7,7 +7,7 @@ import { persistedQueryOptions } from './queryPersistence';
 import type { Schemas } from './types';
 
 export type PrivacyZone = Schemas['PrivacyZone'];
-export type PrivacyZoneInput = Schemas['PrivacyZoneInput'];
+type PrivacyZoneInput = Schemas['PrivacyZoneInput'];
 
 export const privacyZoneKeys = {
   list: ['privacyZones'] as const,

@@ -1,6 +1,6 @@
 import { LIMITS } from '../config/limits';
 
-export type HandleProblem = 'characters' | 'tooShort' | 'tooLong';
+type HandleProblem = 'characters' | 'tooShort' | 'tooLong';
 
 export function normalizeHandle(text: string): string {
   return text.trim().toLowerCase().replace(/^@/, '');

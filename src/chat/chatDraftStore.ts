@@ -12,7 +12,7 @@ export interface UnsentMessage {
 }
 
 /** What a user has written in a room that the server has not accepted. It outlives the screen. */
-export interface ChatDraft {
+interface ChatDraft {
   text: string;
   unsentMessages: UnsentMessage[];
   /** The server time before which slow mode or the rate limit refuses a message. */

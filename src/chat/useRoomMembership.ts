@@ -11,7 +11,7 @@ import { useRoomEvent } from './useRoomEvent';
 
 const JOIN_RETRY_DELAY_MS = 3000;
 
-export interface RoomMembership {
+interface RoomMembership {
   /** Undefined until the first join. It keeps its last value while the socket is down. */
   status: ChatStatus | undefined;
   /** Differs for each join, and is null while the socket is not in the room. */

@@ -11,7 +11,7 @@ import {
   type DraftMedia,
 } from './draftSchema';
 
-export interface StoredDrafts {
+interface StoredDrafts {
   drafts: Draft[];
   /** Entries that this version cannot read. They and their files are left as they are. */
   unreadableIds: string[];

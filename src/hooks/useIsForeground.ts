@@ -1,9 +1,10 @@
 import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
-const subscribe = (onChange: () => void) => focusManager.subscribe(onChange);
+const subscribeToFocus = (onChange: () => void) =>
+  focusManager.subscribe(onChange);
 
 /** False while the app is in the background. */
 export function useIsForeground(): boolean {
-  return useSyncExternalStore(subscribe, () => focusManager.isFocused());
+  return useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
 }

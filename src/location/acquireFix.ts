@@ -30,19 +30,19 @@ export function sampleFixes(
     return Promise.resolve({ status: 'cancelled' });
   }
   return new Promise(resolve => {
-    const cancel = () => finish({ status: 'cancelled' });
+    const cancelSampling = () => finishSampling({ status: 'cancelled' });
     const timer = setTimeout(
-      () => finish({ status: 'unconfirmed' }),
+      () => finishSampling({ status: 'unconfirmed' }),
       SAMPLING_TIMEOUT_MS,
     );
     // Errors are ignored: Android reports transient ones before its first fix.
     const stopWatching = geolocation.watchPosition(handleFix, () => {});
-    signal?.addEventListener('abort', cancel);
+    signal?.addEventListener('abort', cancelSampling);
 
-    function finish(result: FixResult) {
+    function finishSampling(result: FixResult) {
       clearTimeout(timer);
       stopWatching();
-      signal?.removeEventListener('abort', cancel);
+      signal?.removeEventListener('abort', cancelSampling);
       resolve(result);
     }
 
@@ -55,9 +55,9 @@ export function sampleFixes(
         onSample?.(fix);
       }
       if (problem === null) {
-        finish({ status: 'verified', fix });
+        finishSampling({ status: 'verified', fix });
       } else if (problem === 'mocked') {
-        finish({ status: 'mocked' });
+        finishSampling({ status: 'mocked' });
       }
     }
   });

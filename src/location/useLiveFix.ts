@@ -6,7 +6,7 @@ import type { DeviceFix } from '../platform/types/location';
 import { findFixProblem, MAX_FIX_AGE_MS, type FixProblem } from './fixRules';
 import { allowsLocation, useLocationStore } from './locationStore';
 
-export interface LiveFix {
+interface LiveFix {
   fix: DeviceFix;
   problem: Extract<FixProblem, 'mocked' | 'inaccurate'> | null;
 }

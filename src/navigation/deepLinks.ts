@@ -17,7 +17,7 @@ const linkPaths = {
   Drafts: 'drafts',
 } satisfies Partial<Record<keyof RootParamList, string>>;
 
-export interface LinkTarget {
+interface LinkTarget {
   name: string;
   params?: object;
 }

@@ -67,7 +67,7 @@ const KINDS: Record<NotificationType, NotificationKind> = {
   live_started: { icon: 'radio', tone: 'live', getPath: getPostPath },
 };
 
-export interface NotificationDescription {
+interface NotificationDescription {
   icon: IconName;
   tone: Tone;
   title: string;

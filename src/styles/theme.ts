@@ -4,11 +4,11 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { darkColors, lightColors, type Colors } from './colors';
 import { fonts, radius, shadow, sizes, spacing, typography } from './tokens';
 
-export type ColorScheme = 'light' | 'dark';
+type ColorScheme = 'light' | 'dark';
 
 const tokens = { fonts, radius, shadow, sizes, spacing, typography };
 
-export type Theme = typeof tokens & { scheme: ColorScheme; colors: Colors };
+type Theme = typeof tokens & { scheme: ColorScheme; colors: Colors };
 
 const themes: Record<ColorScheme, Theme> = {
   light: { ...tokens, scheme: 'light', colors: lightColors },

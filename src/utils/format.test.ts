@@ -4,7 +4,7 @@ import {
   formatAge,
   formatDay,
   formatDuration,
-  formatTimeAgo,
+  formatRelativeTime,
   formatTimeSpan,
 } from './formatTime';
 
@@ -47,7 +47,7 @@ it.each([
 ])('formats an age of %d minutes as %s and %s', (minuteCount, ...expected) => {
   const timeMs = nowMs - minuteCount * MINUTE_MS;
   expect(
-    [formatAge(timeMs, nowMs), formatTimeAgo(timeMs, nowMs)].map(
+    [formatAge(timeMs, nowMs), formatRelativeTime(timeMs, nowMs)].map(
       replaceNoBreakSpaces,
     ),
   ).toEqual(expected);

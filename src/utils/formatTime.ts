@@ -31,7 +31,7 @@ export function formatAge(
 }
 
 /** "just now", "2 h ago", then "Jan 3". */
-export function formatTimeAgo(
+export function formatRelativeTime(
   time: MomentInput,
   nowMs = getServerTimeMs(),
 ): string {

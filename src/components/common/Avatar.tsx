@@ -19,7 +19,7 @@ const fallbackTones = [
   tones.warning,
 ];
 
-export interface AvatarUser {
+interface AvatarUser {
   displayName: string;
   avatarUrl: string | null;
 }

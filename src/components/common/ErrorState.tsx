@@ -9,7 +9,7 @@ interface ErrorStateProps {
   onRetry: () => void;
 }
 
-/** A failed load. A 404 offers no retry, since the item is gone or hidden. */
+/** A failed load. A 404 offers no retry, since the item is deleted or hidden. */
 export function ErrorState({ error, onRetry }: ErrorStateProps) {
   const { t } = useTranslation();
   const message = getErrorMessage(error);

@@ -6,7 +6,7 @@ import type { DeviceInfo } from '../../platform/types/system';
 import {
   formatClockTime,
   formatDay,
-  formatTimeAgo,
+  formatRelativeTime,
   formatTimeSpan,
 } from '../../utils/formatTime';
 
@@ -78,7 +78,9 @@ export function formatCountdown(
         ? i18n.t('events.time.endsIn', { span: getSpan(endAt) })
         : i18n.t('events.time.openEnded');
     case 'ended':
-      return i18n.t('events.time.ended', { age: formatTimeAgo(endAt, nowMs) });
+      return i18n.t('events.time.ended', {
+        age: formatRelativeTime(endAt, nowMs),
+      });
     case 'cancelled':
       return i18n.t('events.time.cancelled');
   }

@@ -2,7 +2,7 @@ import type { MapCamera, MapViewport } from '../../platform/types/map';
 import { formatBbox, wrapLongitude } from '../../utils/geo';
 import type { BoundingBox, Coordinate } from '../../utils/geoTypes';
 
-export interface Size {
+interface Size {
   width: number;
   height: number;
 }

@@ -1,6 +1,6 @@
 import type { Post } from '../../api/types';
 import { useDistanceText } from '../../location/position';
-import { formatAge, formatTimeAgo } from '../../utils/formatTime';
+import { formatAge, formatRelativeTime } from '../../utils/formatTime';
 import { joinMetadata } from '../../utils/text';
 import { AppText } from '../common/AppText';
 
@@ -20,7 +20,7 @@ export function PostMetadata({
         : joinMetadata(
             `@${post.author.handle}`,
             distance,
-            formatTimeAgo(post.createdAt),
+            formatRelativeTime(post.createdAt),
           )}
     </AppText>
   );

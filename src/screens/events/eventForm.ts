@@ -10,7 +10,7 @@ import { countGraphemes } from '../../utils/text';
 
 const DEFAULT_DURATION_HOURS = 2;
 
-export interface EventSchedule {
+interface EventSchedule {
   startAt: Date;
   endAt: Date | null;
   /** The zone in which the user reads and enters both times. */

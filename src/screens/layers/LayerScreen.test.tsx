@@ -79,7 +79,7 @@ it('leaves the screen after the owner deletes the Layer', async () => {
   expect(hasGoneBack()).toBe(true);
 });
 
-it('says when the Layer is gone', async () => {
+it('says when the Layer is not found', async () => {
   mockApiError('get', '/layers/{id}', 'not_found', 404);
   await renderScreen(LayerScreen, options);
   expect(await screen.findByText('This isn’t available')).toBeOnTheScreen();

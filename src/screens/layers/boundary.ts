@@ -25,7 +25,7 @@ interface Region {
 }
 
 export type BoundaryDraft = Outline | Region;
-export type BoundaryProblem = 'tooFewVertices' | 'crossing';
+type BoundaryProblem = 'tooFewVertices' | 'crossing';
 
 export const EMPTY_OUTLINE: Outline = {
   type: 'outline',

@@ -9,7 +9,7 @@ export type LayerFormValues = Pick<
   Layer,
   'name' | 'type' | 'theme' | 'rules' | 'approvalMode'
 >;
-export type LayerFormErrors = Partial<
+type LayerFormErrors = Partial<
   Record<'name' | 'boundary' | 'theme' | 'rules', string>
 >;
 

@@ -12,7 +12,7 @@ interface MapItems {
 }
 
 /** What the unfiltered map last showed, most recently seen first. */
-export interface MapCache extends MapItems {
+interface MapCache extends MapItems {
   camera: MapCamera | null;
 }
 

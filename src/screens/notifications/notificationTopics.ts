@@ -5,7 +5,7 @@ import type { notifications } from '../../i18n/en/notifications';
 type SettingsText = typeof notifications.settings;
 
 /** The notification types that one switch controls. */
-export interface Topic {
+interface Topic {
   name: keyof SettingsText['topics'];
   icon: IconName;
   types: NotificationType[];

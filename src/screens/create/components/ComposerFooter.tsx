@@ -49,7 +49,7 @@ export function ComposerFooter(props: ComposerFooterProps) {
         <Button
           isLoading
           label={t('create.submit.verifying')}
-          onPress={submission.submit}
+          onPress={submission.submitDraft}
         />
       </>
     );
@@ -95,7 +95,7 @@ function SubmitButtons({
         label={t(`create.submit.${isLive ? 'live' : postLabel}`)}
         isLoading={isStartingStream}
         isDisabled={isDisabled}
-        onPress={submission.submit}
+        onPress={submission.submitDraft}
       />
     </>
   );

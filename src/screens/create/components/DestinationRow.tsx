@@ -30,12 +30,14 @@ export function DestinationRow({ draftId, isLocked }: FieldProps) {
   );
 
   const closeSheet = () => setIsChoosing(false);
-  const choose = (type: DestinationType, destination: Destination | null) =>
-    void store.setDestination(draftId, type, destination);
+  const chooseDestination = (
+    type: DestinationType,
+    destination: Destination | null,
+  ) => void store.setDestination(draftId, type, destination);
 
   function clearDestinations() {
-    choose('layer', null);
-    choose('event', null);
+    chooseDestination('layer', null);
+    chooseDestination('event', null);
   }
 
   return (
@@ -66,7 +68,7 @@ export function DestinationRow({ draftId, isLocked }: FieldProps) {
           </ButtonPair>
         }
       >
-        <DestinationList draftId={draftId} onChoose={choose} />
+        <DestinationList draftId={draftId} onChoose={chooseDestination} />
       </Sheet>
       {event?.name === null && (
         <EventNameLoader draftId={draftId} id={event.id} />

@@ -5,7 +5,7 @@ import { useIsForeground } from '../../../hooks/useIsForeground';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { logError } from '../../../utils/logError';
 
-export type CapturePermission = 'camera' | 'microphone';
+type CapturePermission = 'camera' | 'microphone';
 
 const requiredPermissions: Record<PostKind, CapturePermission[]> = {
   photo: ['camera'],

@@ -58,7 +58,7 @@ export function useSubmission(
     );
   }
 
-  function submit(): void {
+  function submitDraft(): void {
     Keyboard.dismiss();
     startStream.reset();
     const isLive = store.getDraft(draftId).kind === 'live';
@@ -67,7 +67,7 @@ export function useSubmission(
 
   function submitWithout(type: DestinationType): void {
     void store.setDestination(draftId, type, null);
-    submit();
+    submitDraft();
   }
 
   function clearErrors(): void {
@@ -82,7 +82,7 @@ export function useSubmission(
     isStartingStream: startStream.isPending,
     streamError: startStream.error,
     clearErrors,
-    submit,
+    submitDraft,
     submitWithout,
   };
 }

@@ -11,7 +11,7 @@ import { VerificationBanner } from '../../../drafts/components/VerificationBanne
 import { getPlaceName } from '../../../drafts/draft';
 import type { Draft } from '../../../drafts/draftSchema';
 import { spacing } from '../../../styles/tokens';
-import { formatDuration, formatTimeAgo } from '../../../utils/formatTime';
+import { formatDuration, formatRelativeTime } from '../../../utils/formatTime';
 import { joinMetadata } from '../../../utils/text';
 import { useDraftActions } from '../hooks/useDraftActions';
 import { DraftThumbnail } from './DraftThumbnail';
@@ -87,7 +87,7 @@ function DraftText({ draft }: { draft: Draft }) {
         {joinMetadata(
           t(`common.post.${draft.kind}`),
           durationSec > 0 && formatDuration(durationSec),
-          formatTimeAgo(draft.createdAtMs, Date.now()),
+          formatRelativeTime(draft.createdAtMs, Date.now()),
         )}
       </AppText>
       <AppText variant="metadata" numberOfLines={1}>

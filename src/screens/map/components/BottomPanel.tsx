@@ -31,7 +31,7 @@ export function BottomPanel({
   const buttons = (
     <MapButtons
       place={state.area.place}
-      onRecenter={state.navigation.recenter}
+      onRecenter={state.navigation.recenterMap}
     />
   );
   const cardContent = selection ? (

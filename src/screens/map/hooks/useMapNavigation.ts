@@ -87,7 +87,7 @@ export function useMapNavigation(camera: MapCameraControls, area: MapArea) {
     camera.moveCamera({ center, zoom: TARGET_ZOOM });
   }
 
-  function recenter() {
+  function recenterMap() {
     const position = getCurrentPosition();
     if (position) {
       area.resetArea();
@@ -102,7 +102,7 @@ export function useMapNavigation(camera: MapCameraControls, area: MapArea) {
   function clearPlace() {
     area.resetArea();
     if (hasPosition) {
-      recenter();
+      recenterMap();
     }
   }
 
@@ -140,7 +140,7 @@ export function useMapNavigation(camera: MapCameraControls, area: MapArea) {
     initialCamera,
     isBeyondLocal,
     showTarget,
-    recenter,
+    recenterMap,
     clearPlace,
     exploreHere,
     changeScope,

@@ -8,7 +8,7 @@ import { EmptyState } from '../../../components/common/EmptyState';
 import { IconTile } from '../../../components/common/IconTile';
 import { ListRow } from '../../../components/common/ListRow';
 import { PagedList } from '../../../components/common/PagedList';
-import { formatTimeAgo } from '../../../utils/formatTime';
+import { formatRelativeTime } from '../../../utils/formatTime';
 import { joinMetadata } from '../../../utils/text';
 
 const actionTiles = {
@@ -60,7 +60,7 @@ function ActionRow({ action }: { action: ModerationAction }) {
         editor ? `@${editor.handle}` : t('moderation.log.formerEditor'),
         reportCount > 0 &&
           t('moderation.queue.reportCount', { count: reportCount }),
-        formatTimeAgo(action.createdAt),
+        formatRelativeTime(action.createdAt),
       )}
     />
   );

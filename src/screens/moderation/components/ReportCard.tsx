@@ -6,7 +6,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { UserRow } from '../../../components/common/UserRow';
 import { spacing } from '../../../styles/tokens';
-import { formatTimeAgo } from '../../../utils/formatTime';
+import { formatRelativeTime } from '../../../utils/formatTime';
 import { joinMetadata } from '../../../utils/text';
 import { DecisionButtons } from './DecisionButtons';
 import { ReportedPost } from './ReportedPost';
@@ -28,7 +28,7 @@ export function ReportCard({ item }: { item: QueueItem }) {
             )}
           </AppText>
           <AppText variant="metadata">
-            {formatTimeAgo(item.firstReportedAt)}
+            {formatRelativeTime(item.firstReportedAt)}
           </AppText>
         </View>
         {owner && <UserRow user={owner} />}

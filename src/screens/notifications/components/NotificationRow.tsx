@@ -11,7 +11,7 @@ import { buildAppLink } from '../../../navigation/deepLinks';
 import { openLink } from '../../../navigation/pendingLink';
 import { describeNotification } from '../../../notifications/describeNotification';
 import { createThemedStyles } from '../../../styles/theme';
-import { formatAge, formatTimeAgo } from '../../../utils/formatTime';
+import { formatAge, formatRelativeTime } from '../../../utils/formatTime';
 
 const PICTURE_SIZE = 46;
 const KIND_BADGE_SIZE = 22;
@@ -30,7 +30,7 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps) {
     isNew && t('notifications.unread'),
     title,
     body,
-    formatTimeAgo(createdAt),
+    formatRelativeTime(createdAt),
   ]
     .filter(Boolean)
     .join(', ');

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Post } from '../../../api/types';
 import { UserRow } from '../../../components/common/UserRow';
 import { AuthorFollowButton } from '../../../components/people/AuthorFollowButton';
-import { formatTimeAgo } from '../../../utils/formatTime';
+import { formatRelativeTime } from '../../../utils/formatTime';
 import { joinMetadata } from '../../../utils/text';
 
 export function PostAuthor({ post }: { post: Post }) {
@@ -13,7 +13,7 @@ export function PostAuthor({ post }: { post: Post }) {
       user={post.author}
       numberOfLines={2}
       detail={joinMetadata(
-        formatTimeAgo(post.createdAt),
+        formatRelativeTime(post.createdAt),
         post.editedAt && t('posts.edited'),
       )}
       trailing={<AuthorFollowButton userId={post.author.id} />}

@@ -12,7 +12,7 @@ import { PagedList } from '../../../../components/common/PagedList';
 import { UserRow } from '../../../../components/common/UserRow';
 import { useModerationActions } from '../../../../components/event/useModerationActions';
 import { spacing } from '../../../../styles/tokens';
-import { formatTimeAgo } from '../../../../utils/formatTime';
+import { formatRelativeTime } from '../../../../utils/formatTime';
 import { OrganizerBadge } from '../OrganizerBadge';
 import { ModerationButton } from './ModerationButton';
 import type { ModerationTarget } from './ModerationMenu';
@@ -71,7 +71,7 @@ export function ModeratedAttendees({
           <UserRow
             user={user}
             detail={t('events.moderation.joinedAgo', {
-              age: formatTimeAgo(joinedAt),
+              age: formatRelativeTime(joinedAt),
             })}
             trailing={renderControl(user)}
           />

@@ -12,7 +12,7 @@ import { ListRow } from '../../../../components/common/ListRow';
 import { PagedList } from '../../../../components/common/PagedList';
 import { PostRow } from '../../../../components/post/PostRow';
 import { radius } from '../../../../styles/tokens';
-import { formatTimeAgo } from '../../../../utils/formatTime';
+import { formatRelativeTime } from '../../../../utils/formatTime';
 import { joinMetadata } from '../../../../utils/text';
 import { isEventOpen } from '../../eventRules';
 import { NoEventPosts } from '../detail/NoEventPosts';
@@ -47,7 +47,7 @@ export function ModeratedPosts({ event, onSelect }: ModeratedPostsProps) {
         title={t('events.moderation.hiddenPost')}
         description={joinMetadata(
           `@${author.handle}`,
-          formatTimeAgo(createdAt),
+          formatRelativeTime(createdAt),
         )}
         trailing={button}
       />

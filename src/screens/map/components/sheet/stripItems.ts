@@ -1,7 +1,7 @@
 import type { MapEvent } from '../../../../api/mapApi';
 import type { Post } from '../../../../api/types';
 
-export type StripItem = Post | MapEvent;
+type StripItem = Post | MapEvent;
 
 export const MAX_STRIP_ITEM_COUNT = 10;
 
