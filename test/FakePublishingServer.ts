@@ -8,8 +8,12 @@ export const NETWORK_ERROR = new ApiError('network', 'No response arrived');
 
 function waitForTransfer(durationMs: number, signal: AbortSignal) {
   return new Promise<void>((resolve, reject) => {
-    setTimeout(resolve, durationMs);
-    signal.addEventListener('abort', () => reject(new Error('Aborted')));
+    const handleAbort = () => reject(new Error('Aborted'));
+    signal.addEventListener('abort', handleAbort);
+    setTimeout(() => {
+      signal.removeEventListener('abort', handleAbort);
+      resolve();
+    }, durationMs);
   });
 }
 

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
 import type { FakePlatform } from '../dev/fakes/createFakePlatform';
 import { DEFAULT_POSITION } from '../dev/fakes/FakeGeolocation';
@@ -27,10 +27,6 @@ export function mockMap({ pins = [], posts = [], events = [] }: MapItems = {}) {
 
 export function renderMap(options?: RenderOptions) {
   return renderComponent(<MapScreen />, options);
-}
-
-export function findButton(name: string | RegExp) {
-  return screen.findByRole('button', { name });
 }
 
 /** Moves the map `latOffset` degrees north of the user. */

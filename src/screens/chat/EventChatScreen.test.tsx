@@ -6,6 +6,7 @@ import {
   buildUserSummary,
   createId,
 } from '../../../test/builders';
+import { findButton } from '../../../test/buttonQueries';
 import { buildChatMessage, mockChat } from '../../../test/chatBuilders';
 import { buildEvent } from '../../../test/eventBuilders';
 import { mockApi, mockApiError, mockPendingApi } from '../../../test/mockApi';
@@ -31,8 +32,6 @@ beforeEach(() => {
 
 const getField = () => screen.getByLabelText('Message');
 const getSendButton = () => screen.getByRole('button', { name: 'Send' });
-const findButton = (name: string | RegExp) =>
-  screen.findByRole('button', { name });
 
 async function openScreen(realtime: ReturnType<typeof mockChat>) {
   const result = await renderScreen(EventChatScreen, {

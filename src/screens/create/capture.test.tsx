@@ -2,14 +2,12 @@ import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakePlatform } from '../../../dev/fakes/createFakePlatform';
+import { findButton } from '../../../test/buttonQueries';
 import { mockPublishing, renderComposer } from '../../../test/renderComposer';
 
 beforeEach(() => {
   mockPublishing();
 });
-
-const findButton = (name: string | RegExp) =>
-  screen.findByRole('button', { name });
 
 async function startRecording() {
   const composer = await renderComposer({ kind: 'voice' });

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { DEFAULT_POSITION } from '../../../dev/fakes/FakeGeolocation';
+import { findButton } from '../../../test/buttonQueries';
 import { buildEvent } from '../../../test/eventBuilders';
 import { buildPlaceSummary } from '../../../test/mapBuilders';
 import { mockApi, mockApiError } from '../../../test/mockApi';
@@ -9,9 +10,6 @@ import type { EventDetails } from '../../api/eventsApi';
 import { EditEventScreen } from './EditEventScreen';
 
 const BERLIN = buildPlaceSummary({ name: 'Berlin', lat: 52.52, lng: 13.405 });
-
-const findButton = (name: string | RegExp) =>
-  screen.findByRole('button', { name });
 
 function pickTime(label: string, time: string) {
   fireEvent(screen.getByLabelText(label), 'change', new Date(time));

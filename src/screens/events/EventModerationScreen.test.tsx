@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildPage, buildUserSummary, createId } from '../../../test/builders';
+import { findButton } from '../../../test/buttonQueries';
 import { buildEvent } from '../../../test/eventBuilders';
 import { mockApi, mockApiError } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/render';
@@ -10,9 +11,6 @@ const troll = buildUserSummary({ handle: 'troll' });
 const attendeePage = buildPage([
   { user: troll, joinedAt: new Date().toISOString() },
 ]);
-
-const findButton = (name: string | RegExp) =>
-  screen.findByRole('button', { name });
 
 async function renderModeration(tab = 'People') {
   const event = buildEvent({ isOrganizer: true, rules: 'No drones' });

@@ -1,17 +1,16 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPage, buildPost } from '../../../test/builders';
+import {
+  getButton,
+  findButton,
+  queryButton,
+} from '../../../test/buttonQueries';
 import { buildEvent } from '../../../test/eventBuilders';
 import { mockApi, mockApiError, mockPendingApi } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/render';
 import { eventKeys, type EventDetails } from '../../api/eventsApi';
 import { EventScreen } from './EventScreen';
-
-const getButton = (name: string | RegExp) =>
-  screen.getByRole('button', { name });
-const findButton = (name: string | RegExp) =>
-  screen.findByRole('button', { name });
-const queryButton = (name: string) => screen.queryByRole('button', { name });
 
 async function renderEvent(overrides: Partial<EventDetails> = {}) {
   const event = buildEvent(overrides);

@@ -1,13 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { getButton } from '../../../test/buttonQueries';
 import { buildLayer, buildRegionalLayer } from '../../../test/layerBuilders';
 import { buildPlaceSummary } from '../../../test/mapBuilders';
 import { mockApi, mockApiError } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/render';
 import type { Layer } from '../../api/layersApi';
 import { EditLayerScreen } from './EditLayerScreen';
-
-const getButton = (name: string) => screen.getByRole('button', { name });
 
 async function renderForm(layer?: Layer) {
   mockApi('get', '/layers/{id}', layer);

@@ -2,13 +2,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakePlatform } from '../../../dev/fakes/createFakePlatform';
 import { buildCurrentUser, buildPage } from '../../../test/builders';
+import { findButton } from '../../../test/buttonQueries';
 import { buildLayer } from '../../../test/layerBuilders';
 import { mockApi, mockApiError } from '../../../test/mockApi';
 import { renderComponent } from '../../../test/render';
 import { LayersScreen } from './LayersScreen';
-
-const findButton = (name: string | RegExp) =>
-  screen.findByRole('button', { name });
 
 function mockLayers(layers = [buildLayer()]) {
   return mockApi('get', '/layers', buildPage(layers));

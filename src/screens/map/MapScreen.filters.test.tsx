@@ -2,15 +2,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { DEFAULT_POSITION } from '../../../dev/fakes/FakeGeolocation';
 import { buildPage, createId } from '../../../test/builders';
+import { findButton } from '../../../test/buttonQueries';
 import { buildLayer } from '../../../test/layerBuilders';
 import { buildPostPin } from '../../../test/mapBuilders';
 import { mockApi } from '../../../test/mockApi';
-import {
-  findButton,
-  mockMap,
-  panMap,
-  renderMap,
-} from '../../../test/renderMap';
+import { mockMap, panMap, renderMap } from '../../../test/renderMap';
 
 jest.useFakeTimers();
 

@@ -4,15 +4,11 @@ import { Profiler, useState } from 'react';
 
 import { createFakePlatform } from '../../../dev/fakes/createFakePlatform';
 import { buildPage, buildPost } from '../../../test/builders';
+import { findButton } from '../../../test/buttonQueries';
 import { buildPostPin } from '../../../test/mapBuilders';
 import { mockApi, mockPendingApi } from '../../../test/mockApi';
 import { renderComponent, renderScreen } from '../../../test/render';
-import {
-  findButton,
-  mockMap,
-  panMap,
-  renderMap,
-} from '../../../test/renderMap';
+import { mockMap, panMap, renderMap } from '../../../test/renderMap';
 import { MAP_REFRESH_INTERVAL_MS, mapKeys } from '../../api/mapApi';
 import type { MapMarkerProps } from '../../platform/types/map';
 import { SearchScreen } from '../search/SearchScreen';

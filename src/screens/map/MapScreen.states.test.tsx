@@ -8,15 +8,11 @@ import {
 import { createFakePlatform } from '../../../dev/fakes/createFakePlatform';
 import { DEFAULT_POSITION } from '../../../dev/fakes/FakeGeolocation';
 import { buildPost } from '../../../test/builders';
+import { findButton } from '../../../test/buttonQueries';
 import { buildMapContent, buildPostPin } from '../../../test/mapBuilders';
 import { mockApi, mockApiError, mockPendingApi } from '../../../test/mockApi';
 import { setOnline } from '../../../test/render';
-import {
-  findButton,
-  mockMap,
-  panMap,
-  renderMap,
-} from '../../../test/renderMap';
+import { mockMap, panMap, renderMap } from '../../../test/renderMap';
 
 jest.useFakeTimers();
 

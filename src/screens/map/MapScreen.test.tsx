@@ -2,13 +2,14 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { DEFAULT_POSITION } from '../../../dev/fakes/FakeGeolocation';
 import { buildPage, buildPost } from '../../../test/builders';
+import { findButton } from '../../../test/buttonQueries';
 import {
   buildEventPin,
   buildMapEvent,
   buildPostPin,
 } from '../../../test/mapBuilders';
 import { mockApi, mockApiError } from '../../../test/mockApi';
-import { findButton, mockMap, renderMap } from '../../../test/renderMap';
+import { mockMap, renderMap } from '../../../test/renderMap';
 import { STREET_ZOOM } from '../../components/map/mapGeometry';
 
 jest.useFakeTimers();

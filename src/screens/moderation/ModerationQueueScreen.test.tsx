@@ -7,6 +7,7 @@ import {
   buildPost,
   buildUserSummary,
 } from '../../../test/builders';
+import { findButton } from '../../../test/buttonQueries';
 import { mockApi, mockApiError } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/render';
 import type { QueueItem } from '../../api/moderationApi';
@@ -53,9 +54,6 @@ async function renderQueue(content = postContent) {
   mockQueue();
   return user;
 }
-
-const findButton = (name: string | RegExp) =>
-  screen.findByRole('button', { name });
 
 test('a card groups the reasons and notes of its reports', async () => {
   await renderQueue();

@@ -1,12 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildCurrentUser, buildPost } from '../../../test/builders';
+import { findButton } from '../../../test/buttonQueries';
 import { mockApi, mockApiError } from '../../../test/mockApi';
 import { buildProfile } from '../../../test/peopleBuilders';
 import { renderScreen } from '../../../test/render';
 import { PostScreen } from './PostScreen';
-
-const findButton = name => screen.findByRole('button', { name });
 
 async function renderPost(fields = {}, { isAuthor = false } = {}) {
   const post = buildPost(fields);

@@ -2,6 +2,7 @@ import { StackActions } from '@react-navigation/native';
 import { act, screen } from '@testing-library/react-native';
 
 import { buildCurrentUser, buildPage, buildPost } from '../../../test/builders';
+import { findButton } from '../../../test/buttonQueries';
 import { mockApi, mockApiError } from '../../../test/mockApi';
 import { buildProfile } from '../../../test/peopleBuilders';
 import { renderComponent } from '../../../test/render';
@@ -9,8 +10,6 @@ import { ProfileScreen } from './ProfileScreen';
 
 const currentUser = buildCurrentUser({ bio: 'Shorelines and slow walks' });
 const renderProfile = () => renderComponent(<ProfileScreen />, { currentUser });
-const findButton = (name: string | RegExp) =>
-  screen.findByRole('button', { name });
 
 beforeEach(() => {
   mockApi(

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { answerDialog } from '../../../test/answerDialog';
 import { buildCurrentUser, buildPage, buildPost } from '../../../test/builders';
+import { findButton } from '../../../test/buttonQueries';
 import { mockApi, mockApiError, mockPendingApi } from '../../../test/mockApi';
 import { buildProfile } from '../../../test/peopleBuilders';
 import { renderScreen } from '../../../test/render';
@@ -22,9 +23,6 @@ function renderProfile() {
     currentUser,
   });
 }
-
-const findButton = (name: string | RegExp) =>
-  screen.findByRole('button', { name });
 
 beforeEach(() => {
   mockProfile();

@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPage } from '../../../test/builders';
+import { findButton } from '../../../test/buttonQueries';
 import { buildPlaceSummary } from '../../../test/mapBuilders';
 import { mockApi, mockApiError } from '../../../test/mockApi';
 import { buildPerson } from '../../../test/peopleBuilders';
 import { renderScreen, setOnline } from '../../../test/render';
-import { findButton } from '../../../test/renderMap';
+import {} from '../../../test/renderMap';
 import { SearchScreen } from './SearchScreen';
 
 jest.useFakeTimers();

@@ -1,0 +1,13 @@
+import { screen } from '@testing-library/react-native';
+
+export function getButton(name: string | RegExp) {
+  return screen.getByRole('button', { name });
+}
+
+export function findButton(name: string | RegExp) {
+  return screen.findByRole('button', { name });
+}
+
+export function queryButton(name: string | RegExp) {
+  return screen.queryByRole('button', { name });
+}
