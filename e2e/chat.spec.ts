@@ -3,9 +3,9 @@ import {
   emitAs,
   getChatLink,
   getMessage,
+  sendChatMessage,
   sendMessages,
   sendMessagesFromAttendees,
-  typeAndSend,
 } from './support/chat';
 import { createEvent, joinEvent } from './support/events';
 import { expect, test } from './support/fixtures';
@@ -32,9 +32,9 @@ test('two phones chat live, and a ban removes the messages from both', async ({
   });
   const { page: attendeePage } = await openDevice({ account: attendee, link });
 
-  await typeAndSend(organizerPage, 'Welcome, everyone');
+  await sendChatMessage(organizerPage, 'Welcome, everyone');
   await expect(getMessage(attendeePage, 'Welcome, everyone')).toBeVisible();
-  await typeAndSend(attendeePage, 'Buy cheap kites');
+  await sendChatMessage(attendeePage, 'Buy cheap kites');
   await getMessage(organizerPage, 'Buy cheap kites').click({ delay: 800 });
   await organizerPage.getByRole('button', { name: /^Ban and delete/ }).click();
   await organizerPage

@@ -1,11 +1,11 @@
 import type { Post } from '../src/api/types';
 import { createAccount, type Account } from './support/api';
+import { getButton } from './support/controls';
 import {
   composePhoto,
   composeVideo,
   composeVoiceNote,
   dropPin,
-  getButton,
   openDrafts,
 } from './support/create';
 import { expect, test } from './support/fixtures';

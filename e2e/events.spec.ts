@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { createAccount, postPhoto } from './support/api';
-import { dropPin, getButton } from './support/create';
+import { getButton } from './support/controls';
+import { dropPin } from './support/create';
 import type { Device } from './support/Device';
 import { createEvent, joinEvent } from './support/events';
 import { expect, test } from './support/fixtures';

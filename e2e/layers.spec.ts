@@ -1,12 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { createAccount, postPhoto } from './support/api';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createLayer, submitPost, tapMap } from './support/layers';
 import { offsetLocation } from './support/testLocations';
 
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const getAlert = (page: Page, text: string) =>
   page.getByRole('alert').filter({ hasText: text });
 

@@ -1,12 +1,8 @@
 import { createAccount } from './support/api';
+import { sendChatMessage } from './support/chat';
 import { createEvent, joinEvent } from './support/events';
 import { expect, test } from './support/fixtures';
-import {
-  countPlayedFrames,
-  endStream,
-  goLive,
-  sendChatMessage,
-} from './support/live';
+import { countPlayedFrames, endStream, goLive } from './support/live';
 
 /** Four seconds of the fake camera's video. */
 const MIN_FRAME_COUNT = 60;

@@ -1,7 +1,7 @@
 import { createAccount, postPhoto } from './support/api';
+import { chooseMenuAction } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
-  chooseMenuAction,
   getProfileLink,
   openProfileTab,
   openSettings,

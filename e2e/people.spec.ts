@@ -1,20 +1,17 @@
-import type { Page } from '@playwright/test';
-
 import { createAccount, createApiClient, postPhoto } from './support/api';
-import { expect, test } from './support/fixtures';
 import {
   answerDialog,
   chooseMenuAction,
+  getButtonContaining,
+} from './support/controls';
+import { expect, test } from './support/fixtures';
+import {
   followUser,
   getProfileLink,
   openProfileTab,
   openSettings,
 } from './support/people';
 import { offsetLocation } from './support/testLocations';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name });
-}
 
 test('acceptance 6: a followers post is on neither the map nor the profile of a non-follower', async ({
   account,
@@ -30,20 +27,20 @@ test('acceptance 6: a followers post is on neither the map nor the profile of a 
   const device = await openDevice({ account });
   const { page } = device;
 
-  await expect(getButton(page, 'For everyone')).toBeVisible();
-  await expect(getButton(page, 'Photo pin')).toHaveCount(1);
-  await expect(getButton(page, 'For followers')).toBeHidden();
+  await expect(getButtonContaining(page, 'For everyone')).toBeVisible();
+  await expect(getButtonContaining(page, 'Photo pin')).toHaveCount(1);
+  await expect(getButtonContaining(page, 'For followers')).toBeHidden();
 
   await device.openLink(getProfileLink(author));
   await expect(page.getByLabel('Posts, 1')).toBeVisible();
-  await expect(getButton(page, 'For everyone')).toBeVisible();
-  await expect(getButton(page, 'For followers')).toBeHidden();
+  await expect(getButtonContaining(page, 'For everyone')).toBeVisible();
+  await expect(getButtonContaining(page, 'For followers')).toBeHidden();
 
   // Following reveals it in both places, so it was the visibility that hid it.
-  await getButton(page, `Follow @${author.handle}`).click();
-  await expect(getButton(page, 'For followers')).toBeVisible();
+  await getButtonContaining(page, `Follow @${author.handle}`).click();
+  await expect(getButtonContaining(page, 'For followers')).toBeVisible();
   await page.getByRole('button', { name: 'Back', exact: true }).click();
-  await expect(getButton(page, 'Photo pin')).toHaveCount(2);
+  await expect(getButtonContaining(page, 'Photo pin')).toHaveCount(2);
 });
 
 test('acceptance 7: a blocked user finds no content and no Follow on the blocker’s profile', async ({
@@ -57,12 +54,14 @@ test('acceptance 7: a blocked user finds no content and no Follow on the blocker
     account: blocked,
     link: getProfileLink(account),
   });
-  await expect(getButton(blockedDevice.page, 'Before the block')).toBeVisible();
+  await expect(
+    getButtonContaining(blockedDevice.page, 'Before the block'),
+  ).toBeVisible();
 
   const { page } = await openDevice({ account, link: getProfileLink(blocked) });
   await chooseMenuAction(page, `Block @${blocked.handle}`);
   await answerDialog(page, 'Block');
-  await expect(getButton(page, 'Unblock')).toBeVisible();
+  await expect(getButtonContaining(page, 'Unblock')).toBeVisible();
 
   await blockedDevice.page
     .getByRole('button', { name: 'Back', exact: true })
@@ -71,8 +70,10 @@ test('acceptance 7: a blocked user finds no content and no Follow on the blocker
   await expect(
     blockedDevice.page.getByText('This profile isn’t available'),
   ).toBeVisible();
-  await expect(getButton(blockedDevice.page, 'Before the block')).toBeHidden();
-  await expect(getButton(blockedDevice.page, /^Follow/)).toBeHidden();
+  await expect(
+    getButtonContaining(blockedDevice.page, 'Before the block'),
+  ).toBeHidden();
+  await expect(getButtonContaining(blockedDevice.page, /^Follow/)).toBeHidden();
 });
 
 test('a block erases the user’s posts from the offline map, even if nothing reloads', async ({
@@ -99,7 +100,7 @@ test('a block erases the user’s posts from the offline map, even if nothing re
   await device.setOffline(true);
   await device.launchApp();
   await expect(page.getByText(/offline/).first()).toBeVisible();
-  await expect(getButton(page, 'Photo pin')).toBeHidden();
+  await expect(getButtonContaining(page, 'Photo pin')).toBeHidden();
 });
 
 test('an approved follower sees followers posts until they are removed', async ({
@@ -115,25 +116,30 @@ test('an approved follower sees followers posts until they are removed', async (
   const { page } = await openDevice({ account });
   await openSettings(page);
   await page.getByRole('switch', { name: 'Approve new followers' }).click();
-  await expect(getButton(page, 'Follow requests')).toBeVisible();
+  await expect(getButtonContaining(page, 'Follow requests')).toBeVisible();
 
   const link = getProfileLink(account);
   const followerDevice = await openDevice({ account: follower, link });
-  const followersPost = getButton(followerDevice.page, 'For followers');
-  await getButton(followerDevice.page, /^Follow @/).click();
-  await expect(getButton(followerDevice.page, /^Requested/)).toBeVisible();
+  const followersPost = getButtonContaining(
+    followerDevice.page,
+    'For followers',
+  );
+  await getButtonContaining(followerDevice.page, /^Follow @/).click();
+  await expect(
+    getButtonContaining(followerDevice.page, /^Requested/),
+  ).toBeVisible();
   await expect(followerDevice.page.getByText('No posts to show')).toBeVisible();
 
-  await getButton(page, 'Follow requests').click();
-  await getButton(page, `Accept @${follower.handle}`).click();
+  await getButtonContaining(page, 'Follow requests').click();
+  await getButtonContaining(page, `Accept @${follower.handle}`).click();
   await expect(page.getByText('No requests')).toBeVisible();
   await followerDevice.launchApp(link);
   await expect(followersPost).toBeVisible();
 
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await page.getByRole('button', { name: 'Back', exact: true }).click();
-  await getButton(page, 'Followers, 1').click();
-  await getButton(page, `Remove @${follower.handle}`).click();
+  await getButtonContaining(page, 'Followers, 1').click();
+  await getButtonContaining(page, `Remove @${follower.handle}`).click();
   await answerDialog(page, 'Remove');
   await expect(page.getByText('No followers yet')).toBeVisible();
   await followerDevice.launchApp(link);
@@ -146,10 +152,10 @@ test('a new name, bio and photo show on the profile', async ({
 }) => {
   const { page } = await openDevice({ account });
   await openProfileTab(page);
-  await getButton(page, 'Edit profile').click();
-  await getButton(page, 'Add a photo').click();
-  await getButton(page, 'Choose from library').click();
-  await expect(getButton(page, 'Change photo')).toBeVisible();
+  await getButtonContaining(page, 'Edit profile').click();
+  await getButtonContaining(page, 'Add a photo').click();
+  await getButtonContaining(page, 'Choose from library').click();
+  await expect(getButtonContaining(page, 'Change photo')).toBeVisible();
   await page.getByRole('textbox', { name: 'Name' }).fill('Ana Lindqvist');
   await page.getByRole('textbox', { name: 'Bio' }).fill('Benches, mostly');
   await page.getByRole('button', { name: 'Save', exact: true }).click();
@@ -170,12 +176,14 @@ test('a privacy zone is drawn around the user and widened', async ({
 }) => {
   const { page } = await openDevice({ account });
   await openSettings(page, 'Privacy zones');
-  await getButton(page, 'Add a zone').click();
+  await getButtonContaining(page, 'Add a zone').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Home');
   await page.getByRole('slider', { name: 'Radius' }).click();
-  await getButton(page, 'Save zone').click();
+  await getButtonContaining(page, 'Save zone').click();
 
-  await expect(getButton(page, /^Home, (500|750).m radius/)).toBeVisible();
+  await expect(
+    getButtonContaining(page, /^Home, (500|750).m radius/),
+  ).toBeVisible();
   expect((await account.api.get('/me/privacy-zones')).data).toMatchObject({
     items: [
       { lat: expect.closeTo(location.lat), lng: expect.closeTo(location.lng) },
@@ -196,16 +204,16 @@ test('an account can be exported, then deleted', async ({
   await openSettings(page, 'Delete account');
   await expect(page.getByText('1 follower', { exact: true })).toBeVisible();
 
-  await getButton(page, 'Export my data').click();
+  await getButtonContaining(page, 'Export my data').click();
   await expect(page.getByText('Your download has started')).toBeVisible();
   const [download] = await device.listActivities('url');
   const archive = await createApiClient().get(download?.url ?? '');
   expect(archive.headers['content-type']).toBe('application/zip');
 
-  await getButton(page, 'Delete my account').click();
+  await getButtonContaining(page, 'Delete my account').click();
   await answerDialog(page, 'Delete for good');
   await expect(page.getByText('Your account has been deleted')).toBeVisible();
-  await expect(getButton(page, 'Email me a code')).toBeVisible();
+  await expect(getButtonContaining(page, 'Email me a code')).toBeVisible();
   await expect(follower.api.get(`/posts/${post.id}`)).rejects.toThrow('404');
   await expect(follower.api.get(`/users/${account.id}`)).rejects.toThrow('404');
 });

@@ -1,14 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { createAccount, postPhoto } from './support/api';
+import { chooseMenuAction } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const getPin = (page: Page) => page.getByRole('button', { name: 'Photo pin' });
-
-async function chooseMenuAction(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name: 'More options' }).click();
-  await page.getByRole('button', { name }).click();
-}
 
 test('acceptance 11: an edited caption updates, and a deleted pin disappears for everyone', async ({
   account,

@@ -2,8 +2,8 @@ import { createAccount, signInAsTestLogin, type Account } from '../support/api';
 import {
   getChatLink,
   getMessage,
+  sendChatMessage,
   sendMessages,
-  typeAndSend,
 } from '../support/chat';
 import { createEvent, joinEvent } from '../support/events';
 import {
@@ -75,7 +75,7 @@ test('empty, slow mode and banned', async ({ openDevice }) => {
     `https://example.com/${'a-very-long-address'.repeat(4)}`,
     'Red lights only, please 🔭',
   ]);
-  await typeAndSend(page, 'Understood');
+  await sendChatMessage(page, 'Understood');
   await expect(page.getByText(/send again in/)).toBeVisible();
   await captureScreen(page, 'chat/slow-mode');
 
@@ -103,9 +103,9 @@ test('sending and failed', async ({ openDevice }) => {
     });
   });
   await device.launchApp(link);
-  await typeAndSend(page, 'Can anyone hear me?');
+  await sendChatMessage(page, 'Can anyone hear me?');
   await expect(page.getByText(/Not sent/)).toBeVisible({ timeout: 15_000 });
-  await typeAndSend(page, 'The signal is poor here');
+  await sendChatMessage(page, 'The signal is poor here');
   await captureScreen(page, 'chat/unsent');
 });
 

@@ -1,10 +1,10 @@
 import { createAccount } from '../support/api';
+import { getButton } from '../support/controls';
 import {
   composePhoto,
   composeVideo,
   dropPin,
   enterCaption,
-  getButton,
   openCreate,
 } from '../support/create';
 import { captureScreen, expect, test } from '../support/screenshots';

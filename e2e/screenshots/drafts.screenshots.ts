@@ -1,10 +1,10 @@
 import { createAccount } from '../support/api';
+import { getButton } from '../support/controls';
 import {
   composePhoto,
   composeVideo,
   composeVoiceNote,
   dropPin,
-  getButton,
   openDrafts,
   saveDraft,
 } from '../support/create';

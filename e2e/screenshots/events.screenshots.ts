@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createAccount, postPhoto, signInAsTestLogin } from '../support/api';
+import { openTab } from '../support/controls';
 import { createEvent, getTimeInHours, joinEvent } from '../support/events';
 import {
   captureScreen,
@@ -13,8 +14,6 @@ const DISTANT_VENUE = { lat: 48.8584, lng: 2.2945 };
 
 const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name }).click();
-const openTab = (page: Page, name: string) =>
-  page.getByRole('tab', { name }).click();
 
 async function openEvent(page: Page, list: string, title: string) {
   await page.getByRole('radio', { name: list }).click();

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createAccount, postPhoto, signInAsTestLogin } from '../support/api';
+import { openTab } from '../support/controls';
 import { createLayer, submitPost, tapMap } from '../support/layers';
 import {
   captureScreen,
@@ -15,8 +16,6 @@ const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).click();
 const pressRadio = (page: Page, name: string) =>
   page.getByRole('radio', { name }).click();
-const openTab = (page: Page, name: string) =>
-  page.getByRole('tab', { name }).click();
 const waitForHeading = (page: Page, name: string) =>
   expect(page.getByRole('heading', { name })).toBeVisible();
 

@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { createAccount, signInAsTestLogin } from '../support/api';
+import { sendChatMessage } from '../support/chat';
 import { openCreate } from '../support/create';
 import {
   countPlayedFrames,
   endStream,
   goLive,
-  sendChatMessage,
   startStream,
 } from '../support/live';
 import { captureScreen, expect, test } from '../support/screenshots';

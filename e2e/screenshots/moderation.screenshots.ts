@@ -1,5 +1,6 @@
 import { signInAsTestLogin } from '../support/api';
-import { answerDialog, openSettings } from '../support/people';
+import { answerDialog } from '../support/controls';
+import { openSettings } from '../support/people';
 import { captureScreen, expect, test } from '../support/screenshots';
 
 test('moderation queue', async ({ openDevice }) => {

@@ -2,13 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { PHONE_SIZES } from '../../dev/device/phoneSizes';
 import { createAccount, postPhoto } from '../support/api';
-import {
-  answerDialog,
-  chooseMenuAction,
-  followUser,
-  getProfileLink,
-  openProfileTab,
-} from '../support/people';
+import { answerDialog, chooseMenuAction } from '../support/controls';
+import { followUser, getProfileLink, openProfileTab } from '../support/people';
 import {
   captureScreen,
   expect,

@@ -72,7 +72,7 @@ export function getMessage(page: Page, text: string) {
     .filter({ has: page.getByText(text, { exact: true }) });
 }
 
-export async function typeAndSend(page: Page, text: string): Promise<void> {
+export async function sendChatMessage(page: Page, text: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Message' }).fill(text);
   await page.getByRole('button', { name: 'Send', exact: true }).click();
 }

@@ -62,11 +62,6 @@ export function countPlayedFrames(page: Page): Promise<number> {
     );
 }
 
-export async function sendChatMessage(page: Page, text: string): Promise<void> {
-  await page.getByRole('textbox', { name: 'Message' }).fill(text);
-  await page.getByRole('button', { name: 'Send' }).click();
-}
-
 /** Goes live from the Create screen's Live tab, and waits for the first segment. */
 export async function goLive(page: Page, caption: string): Promise<void> {
   await enterCaption(page, caption);

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { Account } from './api';
 
@@ -39,18 +39,4 @@ export async function openSettings(
   if (rowTitle) {
     await page.getByRole('button', { name: rowTitle }).click();
   }
-}
-
-export async function chooseMenuAction(
-  page: Page,
-  name: string,
-): Promise<void> {
-  await page.getByRole('button', { name: 'More options' }).click();
-  await page.getByRole('button', { name }).click();
-}
-
-export async function answerDialog(page: Page, name: string): Promise<void> {
-  const dialog = page.getByRole('alertdialog');
-  await dialog.getByRole('button', { name, exact: true }).click();
-  await expect(dialog).toBeHidden();
 }
