@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+
 import reactNativeConfig from '@react-native/eslint-config/flat';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
 import { importX } from 'eslint-plugin-import-x';
@@ -45,6 +47,22 @@ const systemApiImports = {
   importNames: ['Alert', 'Linking', 'Share'],
   message: "Use the app's dialog, or links and sharing from usePlatform().",
 };
+
+const listDirectory = path => readdirSync(new URL(path, import.meta.url));
+
+const screenImports = [
+  ...listDirectory('src')
+    .filter(name => name !== 'navigation' && name !== 'screens')
+    .map(name => ({ target: `src/${name}` })),
+  ...listDirectory('src/screens').map(area => ({
+    target: `src/screens/${area}`,
+    except: [area],
+  })),
+].map(zone => ({
+  ...zone,
+  from: 'src/screens',
+  message: 'A part that two areas use belongs in src/components.',
+}));
 
 const webPlatformCheck = {
   selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
@@ -135,6 +153,10 @@ export default defineConfig(
     },
     rules: {
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-restricted-paths': [
+        'error',
+        { basePath: import.meta.dirname, zones: screenImports },
+      ],
       'no-restricted-globals': ['error', ...hermesGlobals],
       'no-restricted-imports': [
         'error',
