@@ -1,6 +1,8 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
 
+import { i18n } from '../../i18n';
 import { FormScrollView } from './FormScrollView';
 import { TextField } from './TextField';
 
@@ -24,9 +26,11 @@ function renderForm(field: { top: number; height: number }) {
       onSuccess(0, field.top, 300, field.height),
     );
   render(
-    <FormScrollView>
-      <TextField label="Bio" value="" />
-    </FormScrollView>,
+    <I18nextProvider i18n={i18n}>
+      <FormScrollView>
+        <TextField label="Bio" value="" />
+      </FormScrollView>
+    </I18nextProvider>,
   );
   setViewportHeight(600);
 }

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { getButton } from '../../../test/buttonQueries';
 import { renderComponent } from '../../../test/render';
 import { VideoPlayer } from './VideoPlayer';
 import { VoicePlayer } from './VoicePlayer';
 
 const uri = 'https://example.com/media';
-const getButton = name => screen.getByRole('button', { name });
 
 async function renderVideo() {
   const { user, platform } = await renderComponent(

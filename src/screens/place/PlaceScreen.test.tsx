@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPage, buildPost } from '../../../test/builders';
+import { findButton } from '../../../test/buttonQueries';
 import {
   buildMapContent,
   buildPlace,
@@ -8,7 +9,7 @@ import {
 } from '../../../test/mapBuilders';
 import { mockApi, mockApiError } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/render';
-import { findButton } from '../../../test/renderMap';
+import {} from '../../../test/renderMap';
 import { PlaceScreen } from './PlaceScreen';
 
 jest.useFakeTimers();
