@@ -16,7 +16,7 @@ test('acceptance 12: an editor’s pick is a star pin under the Picks filter for
 }) => {
   const author = await createAccount();
   const post = await postPhoto(author, location);
-  await postPhoto(author, offsetLocation(location, { eastM: 180 }));
+  await postPhoto(author, offsetLocation(location, { northM: -300 }));
   const editorDevice = await openDevice({
     account: await createAccount({ isEditor: true }),
     link: `hereabouts://p/${post.id}`,

@@ -20,7 +20,7 @@ test('acceptance 6: a followers post is on neither the map nor the profile of a 
 }) => {
   const author = await createAccount();
   await postPhoto(author, location, { caption: 'For everyone' });
-  await postPhoto(author, offsetLocation(location, { eastM: 180 }), {
+  await postPhoto(author, offsetLocation(location, { northM: -300 }), {
     caption: 'For followers',
     visibility: 'followers',
   });

@@ -73,7 +73,10 @@ export default async function startStack({ metadata }: FullConfig) {
     await rm(temporaryDirectory, { recursive: true, force: true });
   }
 
-  process.env.E2E_FIRST_LOCATION_INDEX = String(randomInt(LOCATION_COUNT));
+  // A running API still holds the posts of earlier runs. A new one gets the same locations each time.
+  process.env.E2E_FIRST_LOCATION_INDEX = String(
+    process.env.E2E_API_URL ? randomInt(LOCATION_COUNT) : 0,
+  );
   try {
     if (!process.env.E2E_API_URL) {
       const api = await startApi(
