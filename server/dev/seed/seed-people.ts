@@ -39,12 +39,10 @@ async function seedFollows({
   for (const { handle } of TEST_LOGINS) {
     for (const followee of FOLLOWEES[handle]) {
       clock.advanceBy(5 * HOUR_MS);
-      await app
-        .get(FollowsService)
-        .followUser({
-          followerId: userIds[handle],
-          followeeId: userIds[followee],
-        });
+      await app.get(FollowsService).followUser({
+        followerId: userIds[handle],
+        followeeId: userIds[followee],
+      });
     }
   }
   clock.resumeSystemTime();
@@ -68,20 +66,16 @@ async function seedPrivacySettings({
   await app
     .get(UsersService)
     .updateUser(userIds.tidewalker, { approvesFollowers: true });
-  await app
-    .get(FollowsService)
-    .followUser({
-      followerId: userIds.fogline,
-      followeeId: userIds.tidewalker,
-    });
-  await app
-    .get(PrivacyZonesService)
-    .createZone(userIds.tidewalker, {
-      name: 'Home',
-      lat: 37.7608,
-      lng: -122.4402,
-      radiusM: 200,
-    });
+  await app.get(FollowsService).followUser({
+    followerId: userIds.fogline,
+    followeeId: userIds.tidewalker,
+  });
+  await app.get(PrivacyZonesService).createZone(userIds.tidewalker, {
+    name: 'Home',
+    lat: 37.7608,
+    lng: -122.4402,
+    radiusM: 200,
+  });
 }
 
 export async function seedPeople(context: SeedContext): Promise<void> {

@@ -65,7 +65,10 @@ export class Database implements OnApplicationShutdown {
       try {
         return await this.attemptTransaction(operation);
       } catch (error) {
-        if (!isDeadlock(error) || attemptCount === MAX_TRANSACTION_ATTEMPT_COUNT) {
+        if (
+          !isDeadlock(error) ||
+          attemptCount === MAX_TRANSACTION_ATTEMPT_COUNT
+        ) {
           throw error;
         }
         this.logger.warn(`Deadlock in transaction attempt ${attemptCount}`);

@@ -16,14 +16,11 @@ describe('deleting a post', () => {
     const repository = server.app.get(PostsRepository);
     const lockPosts = repository.lockPosts.bind(repository);
     let saveResponse: Promise<{ status: number }> | undefined;
-    vi.spyOn(repository, 'lockPosts')
-      .mockImplementationOnce(async ids => {
-        saveResponse = Promise.resolve(
-          viewer.api.put(`/posts/${post.id}/save`),
-        );
-        await waitUntilSettledOrBlocked(server, saveResponse);
-        return lockPosts(ids);
-      });
+    vi.spyOn(repository, 'lockPosts').mockImplementationOnce(async ids => {
+      saveResponse = Promise.resolve(viewer.api.put(`/posts/${post.id}/save`));
+      await waitUntilSettledOrBlocked(server, saveResponse);
+      return lockPosts(ids);
+    });
 
     await author.api.delete(`/posts/${post.id}`).expect(204);
 

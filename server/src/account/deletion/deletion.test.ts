@@ -4,8 +4,14 @@ import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { createPopulatedAccount } from '../../../test/factories/accounts.js';
-import { createTestAttendee, insertEvent } from '../../../test/factories/events.js';
-import { addCoModerator, createTestLayer } from '../../../test/factories/layers.js';
+import {
+  createTestAttendee,
+  insertEvent,
+} from '../../../test/factories/events.js';
+import {
+  addCoModerator,
+  createTestLayer,
+} from '../../../test/factories/layers.js';
 import { finishStream, startLiveStream } from '../../../test/factories/live.js';
 import { getSaveCount } from '../../../test/factories/people.js';
 import { insertPost } from '../../../test/factories/posts.js';
@@ -106,11 +112,13 @@ describe('account deletion', () => {
     });
   });
 
-  it("leaves no row with the id of an organizer who banned someone", async () => {
+  it('leaves no row with the id of an organizer who banned someone', async () => {
     const organizer = await createTestUser(server);
     const event = await insertEvent(server, organizer);
     const attendee = await createTestAttendee(server, event);
-    await organizer.api.put(`/events/${event.id}/bans/${attendee.id}`).expect(204);
+    await organizer.api
+      .put(`/events/${event.id}/bans/${attendee.id}`)
+      .expect(204);
     await deleteAccount(organizer);
     expect(await listTablesMentioning(organizer)).toEqual([]);
   });

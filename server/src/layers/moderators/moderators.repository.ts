@@ -115,7 +115,10 @@ export class ModeratorsRepository {
   }
 
   /** Removes the moderators who block `ownerId` or whom `ownerId` blocks. */
-  async deleteBlockedModerators(layerId: string, ownerId: string): Promise<void> {
+  async deleteBlockedModerators(
+    layerId: string,
+    ownerId: string,
+  ): Promise<void> {
     await this.database.query
       .deleteFrom('layerModerators')
       .where('layerId', '=', layerId)

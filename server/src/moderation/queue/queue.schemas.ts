@@ -19,7 +19,10 @@ const textContentSchemas = [
     type: z.literal('message'),
     text: z.string(),
     roomType: chatRoomSchema.shape.roomType,
-    eventTitle: z.string().nullable().describe('Null unless the room is a public event.'),
+    eventTitle: z
+      .string()
+      .nullable()
+      .describe('Null unless the room is a public event.'),
   }),
   z.object({
     type: z.literal('layer'),

@@ -1,6 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
-import { createChatMessage, createEventChat } from '../../../test/factories/chat.js';
+import {
+  createChatMessage,
+  createEventChat,
+} from '../../../test/factories/chat.js';
 import {
   createReporters,
   createTargets,
