@@ -7,6 +7,7 @@ import { name as appName } from '../../app.json';
 import { createBrowserDevice } from './createBrowserDevice';
 import { observeDeviceState } from './deviceStore';
 import { fetchPreviewConfig } from './previewClient';
+import { simulateAppearance } from './simulateAppearance';
 import { simulateClipping } from './simulateClipping';
 import { simulateNetwork } from './simulateNetwork';
 import { simulateTouchSlop } from './simulateTouchSlop';
@@ -16,6 +17,7 @@ const fontLoads = [...document.fonts].map(font => font.load());
 const { apiUrl } = await fetchPreviewConfig();
 await Promise.all(fontLoads);
 
+simulateAppearance();
 simulateClipping();
 simulateNetwork();
 simulateTouchSlop();
