@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { ChatSendingService } from '../../src/chat/chat-sending.service.js';
 import { MINUTE_MS } from '../../src/common/clock.js';
 import type { TestHandle } from '../test-logins.js';
+import { KITE_EVENT_ID } from './events/seeded-events.js';
 import type { SeedContext } from './seed-context.js';
-import { KITE_EVENT_ID } from './seed-events.js';
 
 const KITE_MESSAGES: [minutesAgo: number, sender: TestHandle, text: string][] =
   [

@@ -7,8 +7,6 @@ import { SEEDED_EVENTS, type SeededEvent } from './events/seeded-events.js';
 import type { SeedContext } from './seed-context.js';
 import { createPhotoPost } from './seed-posts.js';
 
-export { KITE_EVENT_ID } from './events/seeded-events.js';
-
 const LONGITUDE_DEGREES_PER_HOUR = 15;
 
 function getStartMs({ start, fields }: SeededEvent, nowMs: number): number {
