@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/common/clock.js';
 import { AttendeesService } from '../../src/events/attendees.service.js';
 import { EventInvitesService } from '../../src/events/event-invites.service.js';
-import type { EventDetails } from '../../src/events/event.schema.js';
+import type { EventDetails } from '../../src/events/events.schemas.js';
 import { EventsService } from '../../src/events/events.service.js';
 import { SEEDED_EVENTS, type SeededEvent } from './events/seeded-events.js';
 import type { SeedContext } from './seed-context.js';

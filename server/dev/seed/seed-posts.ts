@@ -7,7 +7,7 @@ import { AvatarsService } from '../../src/media/avatars.service.js';
 import { Ffmpeg } from '../../src/media/ffmpeg/ffmpeg.js';
 import { withTemporaryDirectory } from '../../src/media/temporary-directory.js';
 import { UploadsService } from '../../src/media/uploads.service.js';
-import type { Post } from '../../src/posts/post.schema.js';
+import type { Post } from '../../src/posts/posts.schemas.js';
 import { PublishingService } from '../../src/publishing/publishing.service.js';
 import { TEST_LOGINS, type TestHandle } from '../test-logins.js';
 import {

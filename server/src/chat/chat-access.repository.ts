@@ -21,7 +21,7 @@ export interface RoomAccess {
   cutoffAt: Date | null;
 }
 
-const member = sql.ref('members.id');
+const MEMBER_ID = sql.ref('members.id');
 
 function selectEventAccess(eventId: string) {
   return sql`
@@ -29,15 +29,15 @@ function selectEventAccess(eventId: string) {
       CASE
         WHEN attendances.state = 'banned' THEN 'banned'
         WHEN events.organizer_id IS NULL THEN 'closed'
-        WHEN attendances.state = 'joined' OR events.organizer_id = ${member} THEN 'writable'
+        WHEN attendances.state = 'joined' OR events.organizer_id = ${MEMBER_ID} THEN 'writable'
         ELSE 'not_joined'
       END AS access,
       events.organizer_id AS moderator_id,
       events.slow_mode_sec,
-      nullif(${selectEventCutoff(member)}, 'infinity') AS cutoff_at
+      nullif(${selectEventCutoff(MEMBER_ID)}, 'infinity') AS cutoff_at
     FROM events
-    LEFT JOIN attendances ON attendances.event_id = events.id AND attendances.user_id = ${member}
-    WHERE events.id = ${eventId} AND ${isEventVisible(member)}`;
+    LEFT JOIN attendances ON attendances.event_id = events.id AND attendances.user_id = ${MEMBER_ID}
+    WHERE events.id = ${eventId} AND ${isEventVisible(MEMBER_ID)}`;
 }
 
 function selectStreamAccess(streamId: string) {
@@ -53,8 +53,8 @@ function selectStreamAccess(streamId: string) {
       NULL::timestamptz AS cutoff_at
     FROM live_streams
     JOIN posts ON posts.id = live_streams.post_id
-    LEFT JOIN attendances ON attendances.event_id = posts.event_id AND attendances.user_id = ${member}
-    WHERE live_streams.id = ${streamId} AND ${isPostVisible(member)}`;
+    LEFT JOIN attendances ON attendances.event_id = posts.event_id AND attendances.user_id = ${MEMBER_ID}
+    WHERE live_streams.id = ${streamId} AND ${isPostVisible(MEMBER_ID)}`;
 }
 
 @Injectable()

@@ -41,7 +41,7 @@ const MESSAGE_SELECTION = [
   selectUserSummary('chatMessages.senderId').as('sender'),
 ] as const;
 
-const isSenderActive = sql<boolean>`EXISTS (
+const IS_SENDER_ACTIVE = sql<boolean>`EXISTS (
   SELECT FROM users AS senders
   WHERE senders.id = chat_messages.sender_id AND senders.suspended_at IS NULL
 )`;
@@ -69,7 +69,7 @@ export class ChatMessagesRepository {
       .where(getRoomColumn(room), '=', room.roomId)
       .where('sequence', '>', afterSequence)
       .where('deleted', '=', false)
-      .where(isSenderActive)
+      .where(IS_SENDER_ACTIVE)
       .where(isNotBlocked(userId, 'chatMessages.senderId'));
     if (beforeSequence !== undefined) {
       query = query.where('sequence', '<', beforeSequence);

@@ -3,7 +3,7 @@ import { type Expression, sql } from 'kysely';
 import type { Coordinate } from '../common/common.schemas.js';
 
 /** `count(*)` as a number. node-postgres returns the native bigint as a string. */
-export const rowCount = sql<number>`count(*)::integer`;
+export const ROW_COUNT = sql<number>`count(*)::integer`;
 
 /** Matches `column` against a list with one parameter. Unlike `IN`, it accepts an empty list. */
 export function isAnyUuid(

@@ -1,5 +1,5 @@
 import { ApiError, type ErrorCode } from '../errors/api-error.js';
-import type { EventState } from './event.schema.js';
+import type { EventState } from './events.schemas.js';
 
 export function createBannedError(eventId: string, userId: string): ApiError {
   return new ApiError(

@@ -2,7 +2,7 @@ import { type RawBuilder, sql } from 'kysely';
 
 import type { Coordinate } from '../common/common.schemas.js';
 import { toPoint } from '../database/expressions.js';
-import type { EventState } from './event.schema.js';
+import type { EventState } from './events.schemas.js';
 
 /** The one definition of an event's state at `time`. `table` names the row to read. */
 export function selectEventState(

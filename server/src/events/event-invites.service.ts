@@ -3,8 +3,8 @@ import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database.js';
 import { DomainEvents } from '../domain-events/domain-events.js';
 import { EventAccess } from './event-access.js';
-import type { EventDetails } from './event.schema.js';
 import { EventsRepository } from './events.repository.js';
+import type { EventDetails } from './events.schemas.js';
 import { EventsService } from './events.service.js';
 import { InviteTokens } from './invite-tokens.js';
 

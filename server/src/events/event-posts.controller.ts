@@ -8,7 +8,7 @@ import {
   pageQuerySchema,
 } from '../common/pagination.js';
 import { Responds, RespondsNoContent } from '../openapi/responds.decorator.js';
-import { type Post, postPageSchema } from '../posts/post.schema.js';
+import { type Post, postPageSchema } from '../posts/posts.schemas.js';
 import {
   type EventPostParams,
   eventPostParamsSchema,

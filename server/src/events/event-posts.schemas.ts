@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { idSchema, timestampSchema } from '../common/common.schemas.js';
 import { createPageSchema } from '../common/pagination.js';
-import { postSchema } from '../posts/post.schema.js';
+import { postSchema } from '../posts/posts.schemas.js';
 import { userSummarySchema } from '../users/users.schemas.js';
 
 const moderatedEventPostSchema = z

@@ -7,7 +7,7 @@ import { DomainEvents } from '../domain-events/domain-events.js';
 import { ApiError, createNotFoundError } from '../errors/api-error.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
 import { PostMapper } from '../posts/post.mapper.js';
-import type { Post } from '../posts/post.schema.js';
+import type { Post } from '../posts/posts.schemas.js';
 import { EventAccess } from './event-access.js';
 import { assertEventState, createBannedError } from './event-errors.js';
 import {

@@ -4,7 +4,7 @@ import { buildPage, type Page } from '../common/pagination.js';
 import { MediaUrls } from '../media/media-urls.js';
 import { UserMapper } from '../users/user.mapper.js';
 import type { EventRow } from './event.query.js';
-import type { EventDetails } from './event.schema.js';
+import type { EventDetails } from './events.schemas.js';
 import { InviteTokens } from './invite-tokens.js';
 
 @Injectable()

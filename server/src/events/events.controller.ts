@@ -27,8 +27,6 @@ import {
   type EventDetails,
   eventPageSchema,
   eventSchema,
-} from './event.schema.js';
-import {
   type EventCreation,
   eventCreationSchema,
   type EventUpdate,

@@ -22,9 +22,12 @@ import {
   hasScheduleOrPinChanged,
 } from './event-schedule.js';
 import { EventMapper } from './event.mapper.js';
-import type { EventDetails } from './event.schema.js';
 import { EventsRepository } from './events.repository.js';
-import type { EventCreation, EventUpdate } from './events.schemas.js';
+import {
+  type EventDetails,
+  type EventCreation,
+  type EventUpdate,
+} from './events.schemas.js';
 import { findTimeZone } from './time-zone.js';
 
 @Injectable()

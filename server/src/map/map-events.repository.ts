@@ -5,7 +5,7 @@ import { Clock, DAY_MS } from '../common/clock.js';
 import { type PageQuery, paginateByTime } from '../common/pagination.js';
 import { Database } from '../database/database.js';
 import { isEventOpen, selectEventState } from '../events/event-expressions.js';
-import type { EventState } from '../events/event.schema.js';
+import type { EventState } from '../events/events.schemas.js';
 import { isCurrentEventVisible } from '../visibility/event-visibility.js';
 import { isFollowing } from '../visibility/relations.js';
 import { CELL_COLUMNS, isInView, selectCellPrefix } from './map-area.query.js';

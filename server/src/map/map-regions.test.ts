@@ -20,7 +20,7 @@ import {
 import { startTestServer } from '../../test/test-server.js';
 import type { Coordinate } from '../common/common.schemas.js';
 import { getBoundsAround, selectDistanceM } from '../places/bounds.js';
-import type { Post } from '../posts/post.schema.js';
+import type { Post } from '../posts/posts.schemas.js';
 import { MapPostsRepository } from './map-posts.repository.js';
 import { createMapView, type PostCell } from './map-view.js';
 

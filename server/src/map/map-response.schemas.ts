@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { idSchema, timestampSchema } from '../common/common.schemas.js';
 import { createPageSchema } from '../common/pagination.js';
-import { eventStateSchema } from '../events/event.schema.js';
+import { eventStateSchema } from '../events/events.schemas.js';
 import { boundsSchema } from '../places/bounds.js';
-import { postSchema } from '../posts/post.schema.js';
+import { postSchema } from '../posts/posts.schemas.js';
 
 const pinBaseSchema = z.object({
   id: z.string().describe('Stays the same while the type and cover do.'),

@@ -3,7 +3,7 @@ import { Controller, Get, Query } from '@nestjs/common';
 import { ViewerId } from '../auth/session.js';
 import type { Page } from '../common/pagination.js';
 import { Responds } from '../openapi/responds.decorator.js';
-import { type Post, postPageSchema } from '../posts/post.schema.js';
+import { type Post, postPageSchema } from '../posts/posts.schemas.js';
 import {
   type MapEventsQuery,
   mapEventsQuerySchema,

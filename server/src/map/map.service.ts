@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { buildPage, type Page } from '../common/pagination.js';
 import { encloseBounds } from '../places/bounds.js';
 import { PostMapper } from '../posts/post.mapper.js';
-import type { Post } from '../posts/post.schema.js';
+import type { Post } from '../posts/posts.schemas.js';
 import { MapEventsRepository } from './map-events.repository.js';
 import { MapPostsRepository } from './map-posts.repository.js';
 import type {

@@ -9,7 +9,7 @@ import {
 import { isLayerVisible } from '../visibility/layer-visibility.js';
 import { isPostVisible } from '../visibility/post-visibility.js';
 import { isNotBlocked } from '../visibility/relations.js';
-import { isUserActive } from '../visibility/user-visibility.js';
+import { IS_USER_ACTIVE } from '../visibility/user-visibility.js';
 import type { ReportTarget, TargetType } from './report-target.js';
 
 function isMessageVisible(viewerId: string): RawBuilder<boolean> {
@@ -39,7 +39,7 @@ interface TargetTable {
 const TARGET_TABLES: Record<TargetType, TargetTable> = {
   post: { table: 'posts', ownerColumn: 'authorId', isVisible: isPostVisible },
   // A profile opens despite a block, so a user can block first and report afterwards.
-  user: { table: 'users', ownerColumn: 'id', isVisible: () => isUserActive },
+  user: { table: 'users', ownerColumn: 'id', isVisible: () => IS_USER_ACTIVE },
   message: {
     table: 'chatMessages',
     ownerColumn: 'senderId',

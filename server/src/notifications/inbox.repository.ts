@@ -3,17 +3,17 @@ import { sql } from 'kysely';
 
 import { type PageQuery, paginateByTime } from '../common/pagination.js';
 import { Database } from '../database/database.js';
-import { rowCount } from '../database/expressions.js';
+import { ROW_COUNT } from '../database/expressions.js';
 import type { NotificationType } from '../database/tables.generated.js';
 import {
   selectUserSummary,
   type UserSummaryRow,
 } from '../users/user-summary.query.js';
 import {
-  isNotificationVisible,
-  visibleEventSource,
-  visibleLayerSource,
-  visiblePostSource,
+  IS_NOTIFICATION_VISIBLE,
+  VISIBLE_EVENT_SOURCE,
+  VISIBLE_LAYER_SOURCE,
+  VISIBLE_POST_SOURCE,
 } from './notification-visibility.js';
 import {
   MAX_UNREAD_COUNT,
@@ -50,13 +50,13 @@ const NOTIFICATION_SELECTION = [
       'isLive', posts.is_live,
       'mediaId', posts.media_id,
       'thumbhash', (SELECT thumbhash FROM media WHERE media.id = posts.media_id)
-    ) ${visiblePostSource}
+    ) ${VISIBLE_POST_SOURCE}
   )`.as('post'),
   sql<Notification['layer']>`(
-    SELECT json_build_object('id', layers.id, 'name', layers.name) ${visibleLayerSource}
+    SELECT json_build_object('id', layers.id, 'name', layers.name) ${VISIBLE_LAYER_SOURCE}
   )`.as('layer'),
   sql<Notification['event']>`(
-    SELECT json_build_object('id', events.id, 'title', events.title) ${visibleEventSource}
+    SELECT json_build_object('id', events.id, 'title', events.title) ${VISIBLE_EVENT_SOURCE}
   )`.as('event'),
 ] as const;
 
@@ -108,7 +108,7 @@ export class InboxRepository {
       .limit(MAX_UNREAD_COUNT);
     const { count } = await this.database.query
       .selectFrom(unread.as('unread'))
-      .select(rowCount.as('count'))
+      .select(ROW_COUNT.as('count'))
       .executeTakeFirstOrThrow();
     return count;
   }
@@ -132,7 +132,7 @@ export class InboxRepository {
     return this.database.query
       .selectFrom('notifications')
       .where('notifications.recipientId', '=', userId)
-      .where(isNotificationVisible);
+      .where(IS_NOTIFICATION_VISIBLE);
   }
 
   private selectUnread(userId: string) {

@@ -16,25 +16,25 @@ const EVENT_ANNOUNCEMENTS: NotificationType[] = [
   'event_cancelled',
 ];
 
-const recipient = sql.ref('notifications.recipientId');
+const RECIPIENT_ID = sql.ref('notifications.recipientId');
 
-export const visiblePostSource = sql`
-  FROM posts WHERE posts.id = notifications.post_id AND ${isPostVisible(recipient)}`;
+export const VISIBLE_POST_SOURCE = sql`
+  FROM posts WHERE posts.id = notifications.post_id AND ${isPostVisible(RECIPIENT_ID)}`;
 
-export const visibleEventSource = sql`
-  FROM events WHERE events.id = notifications.event_id AND ${isCurrentEventVisible(recipient)}`;
+export const VISIBLE_EVENT_SOURCE = sql`
+  FROM events WHERE events.id = notifications.event_id AND ${isCurrentEventVisible(RECIPIENT_ID)}`;
 
-export const visibleLayerSource = sql`
-  FROM layers WHERE layers.id = notifications.layer_id AND ${isLayerVisible(recipient)}`;
+export const VISIBLE_LAYER_SOURCE = sql`
+  FROM layers WHERE layers.id = notifications.layer_id AND ${isLayerVisible(RECIPIENT_ID)}`;
 
 /** The one rule for creating and for listing a notification. `notifications` must be in scope. */
-export const isNotificationVisible: RawBuilder<boolean> = sql`(
-  ${isNotBlocked(recipient, 'notifications.actorId')}
+export const IS_NOTIFICATION_VISIBLE: RawBuilder<boolean> = sql`(
+  ${isNotBlocked(RECIPIENT_ID, 'notifications.actorId')}
   AND NOT EXISTS (
     SELECT FROM users AS actors
     WHERE actors.id = notifications.actor_id AND actors.suspended_at IS NOT NULL
   )
-  AND (notifications.type <> ALL(${POST_ANNOUNCEMENTS}) OR EXISTS (SELECT ${visiblePostSource}))
-  AND (notifications.type <> ALL(${EVENT_ANNOUNCEMENTS}) OR EXISTS (SELECT ${visibleEventSource}))
-  AND (notifications.layer_id IS NULL OR EXISTS (SELECT ${visibleLayerSource}))
+  AND (notifications.type <> ALL(${POST_ANNOUNCEMENTS}) OR EXISTS (SELECT ${VISIBLE_POST_SOURCE}))
+  AND (notifications.type <> ALL(${EVENT_ANNOUNCEMENTS}) OR EXISTS (SELECT ${VISIBLE_EVENT_SOURCE}))
+  AND (notifications.layer_id IS NULL OR EXISTS (SELECT ${VISIBLE_LAYER_SOURCE}))
 )`;

@@ -3,7 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 
 import { Database } from '../database/database.js';
 import type { NotificationType } from '../database/tables.generated.js';
-import { isNotificationVisible } from './notification-visibility.js';
+import { IS_NOTIFICATION_VISIBLE } from './notification-visibility.js';
 
 export interface NotificationContent {
   type: NotificationType;
@@ -65,7 +65,7 @@ export class NotificationsRepository {
         FROM users WHERE users.id IN (${recipientIds})
       ) AS notifications
       WHERE notifications.recipient_id IS DISTINCT FROM notifications.actor_id
-        AND ${isNotificationVisible}
+        AND ${IS_NOTIFICATION_VISIBLE}
         AND NOT EXISTS (
           SELECT FROM muted_notification_types AS muted
           WHERE muted.user_id = notifications.recipient_id AND muted.type = notifications.type

@@ -11,7 +11,7 @@ import {
   insertFollow,
 } from '../../test/factories/users.js';
 import { startTestServer } from '../../test/test-server.js';
-import { rowCount } from '../database/expressions.js';
+import { ROW_COUNT } from '../database/expressions.js';
 import type { NotificationContent } from './notifications.repository.js';
 import { NotificationsService } from './notifications.service.js';
 
@@ -122,7 +122,7 @@ describe('notifyFollowers', () => {
     await socket.waitForEvents('notifications:changed');
     const { count } = await server.database.query
       .selectFrom('notifications')
-      .select(rowCount.as('count'))
+      .select(ROW_COUNT.as('count'))
       .where('postId', '=', postId)
       .executeTakeFirstOrThrow();
     expect(count).toBe(3000);

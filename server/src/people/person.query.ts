@@ -1,7 +1,7 @@
 import { type InferResult, type Kysely, sql } from 'kysely';
 
 import type { DB } from '../database/tables.generated.js';
-import { isUserActive } from '../visibility/user-visibility.js';
+import { IS_USER_ACTIVE } from '../visibility/user-visibility.js';
 import type { FollowState } from './people.schemas.js';
 
 /** The base of every people list. It does not apply blocks. */
@@ -24,7 +24,7 @@ export function selectPeople(query: Kysely<DB>, viewerId: string) {
           AND incoming.state = 'active'
       )`.as('followsViewer'),
     ])
-    .where(isUserActive)
+    .where(IS_USER_ACTIVE)
     .$narrowType<{ handle: string }>();
 }
 

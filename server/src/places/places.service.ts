@@ -4,7 +4,7 @@ import { Clock } from '../common/clock.js';
 import { buildPage, type Page, type PageQuery } from '../common/pagination.js';
 import { createNotFoundError } from '../errors/api-error.js';
 import { PostMapper } from '../posts/post.mapper.js';
-import type { Post } from '../posts/post.schema.js';
+import type { Post } from '../posts/posts.schemas.js';
 import { createOutline } from './outline.js';
 import { PlaceBoundariesRepository } from './place-boundaries.repository.js';
 import { PlaceSearchRepository } from './place-search.repository.js';

@@ -4,7 +4,7 @@ import { buildPage, type Page } from '../common/pagination.js';
 import { MediaUrls } from '../media/media-urls.js';
 import { UserMapper } from '../users/user.mapper.js';
 import type { PostRow } from './post.query.js';
-import type { Post } from './post.schema.js';
+import type { Post } from './posts.schemas.js';
 
 @Injectable()
 export class PostMapper {

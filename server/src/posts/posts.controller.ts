@@ -25,7 +25,7 @@ import {
   postSchema,
   type PostUpdate,
   postUpdateSchema,
-} from './post.schema.js';
+} from './posts.schemas.js';
 import { PostsService } from './posts.service.js';
 
 @Controller()

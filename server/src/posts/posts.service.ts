@@ -12,8 +12,8 @@ import {
 import { ApiError, createNotFoundError } from '../errors/api-error.js';
 import { MediaService } from '../media/media.service.js';
 import { PostMapper } from './post.mapper.js';
-import type { Post, PostUpdate } from './post.schema.js';
 import { PostsRepository } from './posts.repository.js';
+import type { Post, PostUpdate } from './posts.schemas.js';
 
 function assertAuthor(id: string, authorId: string, viewerId: string): void {
   if (authorId !== viewerId) {

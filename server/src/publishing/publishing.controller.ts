@@ -2,7 +2,7 @@ import { Body, Controller, HttpStatus, Post as HttpPost } from '@nestjs/common';
 
 import { ViewerId } from '../auth/session.js';
 import { Responds } from '../openapi/responds.decorator.js';
-import { type Post, postSchema } from '../posts/post.schema.js';
+import { type Post, postSchema } from '../posts/posts.schemas.js';
 import { type PostCreation, postCreationSchema } from './publishing.schemas.js';
 import { PublishingService } from './publishing.service.js';
 

@@ -9,7 +9,7 @@ import {
 } from '../common/common.schemas.js';
 import { createLineSchema } from '../common/text.schemas.js';
 import { LIMITS } from '../config/limits.js';
-import { captionSchema } from '../posts/post.schema.js';
+import { captionSchema } from '../posts/posts.schemas.js';
 
 export const fixSchema = z
   .object({

@@ -8,7 +8,7 @@ import { ApiError } from '../errors/api-error.js';
 import { EventPostsService } from '../events/event-posts.service.js';
 import { SubmissionsService } from '../layers/submissions/submissions.service.js';
 import { MediaService } from '../media/media.service.js';
-import type { Post } from '../posts/post.schema.js';
+import type { Post } from '../posts/posts.schemas.js';
 import { PostsService } from '../posts/posts.service.js';
 import { UsersService } from '../users/users.service.js';
 import { PublishingRepository } from './publishing.repository.js';

@@ -1,5 +1,5 @@
-import type { EventDetails, EventState } from '../events/event.schema.js';
-import type { Post } from '../posts/post.schema.js';
+import type { EventDetails, EventState } from '../events/events.schemas.js';
+import type { Post } from '../posts/posts.schemas.js';
 import type { UserSummary } from '../users/users.schemas.js';
 import { type Html, html } from './html.js';
 import type { PageContent } from './page-layout.js';

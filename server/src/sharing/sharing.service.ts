@@ -4,7 +4,7 @@ import { createNotFoundError } from '../errors/api-error.js';
 import { EventsService } from '../events/events.service.js';
 import { PostMapper } from '../posts/post.mapper.js';
 import type { PostRow } from '../posts/post.query.js';
-import type { Post } from '../posts/post.schema.js';
+import type { Post } from '../posts/posts.schemas.js';
 import { PostsService } from '../posts/posts.service.js';
 import { UserMapper } from '../users/user.mapper.js';
 import { ANONYMOUS_VIEWER_ID } from '../visibility/relations.js';

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 
 import { Database } from '../database/database.js';
-import { isUserActive } from '../visibility/user-visibility.js';
+import { IS_USER_ACTIVE } from '../visibility/user-visibility.js';
 
 @Injectable()
 export class UserLocksRepository {
@@ -17,7 +17,7 @@ export class UserLocksRepository {
       .selectFrom('users')
       .select(['id', 'approvesFollowers'])
       .where('id', 'in', userIds)
-      .where(isUserActive)
+      .where(IS_USER_ACTIVE)
       .orderBy('id')
       .forNoKeyUpdate()
       .execute();

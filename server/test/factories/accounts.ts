@@ -1,4 +1,4 @@
-import type { Post } from '../../src/posts/post.schema.js';
+import type { Post } from '../../src/posts/posts.schemas.js';
 import type { TestServer } from '../test-server.js';
 import { createChatMessage } from './chat.js';
 import { insertAttendance, insertEvent } from './events.js';

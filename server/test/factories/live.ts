@@ -7,7 +7,7 @@ import { vi } from 'vitest';
 
 import type { ChatRoom } from '../../src/chat/chat.schemas.js';
 import { type Stream, streamSchema } from '../../src/live/live.schemas.js';
-import { type Post, postSchema } from '../../src/posts/post.schema.js';
+import { type Post, postSchema } from '../../src/posts/posts.schemas.js';
 import type { TestServer } from '../test-server.js';
 import { generateVideo } from './media.js';
 import { buildFix } from './posts.js';

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import type { Coordinate } from '../../src/common/common.schemas.js';
 import type { MapContent } from '../../src/map/map-response.schemas.js';
-import type { Post } from '../../src/posts/post.schema.js';
+import type { Post } from '../../src/posts/posts.schemas.js';
 import type { TestServer } from '../test-server.js';
 import type { TestUser } from './users.js';
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Insertable, Selectable } from 'kysely';
 
 import type { Posts } from '../../src/database/tables.generated.js';
-import type { Post } from '../../src/posts/post.schema.js';
+import type { Post } from '../../src/posts/posts.schemas.js';
 import type { TestServer } from '../test-server.js';
 import { uploadFile } from './media.js';
 import type { TestUser } from './users.js';

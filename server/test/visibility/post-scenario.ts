@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Coordinate } from '../../src/common/common.schemas.js';
 import { NotificationsService } from '../../src/notifications/notifications.service.js';
-import type { Post } from '../../src/posts/post.schema.js';
+import type { Post } from '../../src/posts/posts.schemas.js';
 import { insertAttendance, insertEvent } from '../factories/events.js';
 import { createTestLayer, postSubmission } from '../factories/layers.js';
 import {

@@ -2,18 +2,18 @@ import { Injectable } from '@nestjs/common';
 import { type RawBuilder, sql } from 'kysely';
 
 import { Database } from '../../database/database.js';
-import { rowCount } from '../../database/expressions.js';
+import { ROW_COUNT } from '../../database/expressions.js';
 import { isEventOpen } from '../../events/event-expressions.js';
-import { isUserActive } from '../../visibility/user-visibility.js';
+import { IS_USER_ACTIVE } from '../../visibility/user-visibility.js';
 import type { DeletionSummary } from './deletion.schemas.js';
 
-const hasCoModerator = sql`EXISTS (
+const HAS_CO_MODERATOR = sql`EXISTS (
   SELECT FROM layer_moderators JOIN users ON users.id = user_id
-  WHERE layer_id = layers.id AND role = 'co' AND state = 'active' AND ${isUserActive}
+  WHERE layer_id = layers.id AND role = 'co' AND state = 'active' AND ${IS_USER_ACTIVE}
 )`;
 
 function countRows(table: string, condition: RawBuilder<unknown>) {
-  return sql<number>`(SELECT ${rowCount} FROM ${sql.table(table)} WHERE ${condition})`;
+  return sql<number>`(SELECT ${ROW_COUNT} FROM ${sql.table(table)} WHERE ${condition})`;
 }
 
 @Injectable()
@@ -41,11 +41,12 @@ export class DeletionRepository {
         countRows('savedSpots', sql`user_id = ${userId}`).as('savedSpotCount'),
         countRows(
           'layers',
-          sql`owner_id = ${userId} AND NOT ${hasCoModerator}`,
+          sql`owner_id = ${userId} AND NOT ${HAS_CO_MODERATOR}`,
         ).as('deletedLayerCount'),
-        countRows('layers', sql`owner_id = ${userId} AND ${hasCoModerator}`).as(
-          'transferredLayerCount',
-        ),
+        countRows(
+          'layers',
+          sql`owner_id = ${userId} AND ${HAS_CO_MODERATOR}`,
+        ).as('transferredLayerCount'),
         countRows(
           'events',
           sql`organizer_id = ${userId} AND removed_at IS NULL AND ${isEventOpen(now)}`,

@@ -1,7 +1,7 @@
 import { type Kysely, type RawBuilder, sql } from 'kysely';
 
 import type { DB } from '../../database/tables.generated.js';
-import { isNotificationVisible } from '../../notifications/notification-visibility.js';
+import { IS_NOTIFICATION_VISIBLE } from '../../notifications/notification-visibility.js';
 import { selectVisiblePlaces } from '../../places/place.query.js';
 import { isCurrentEventVisible } from '../../visibility/event-visibility.js';
 import { isLayerVisible } from '../../visibility/layer-visibility.js';
@@ -95,7 +95,7 @@ export const EXPORT_SECTIONS: Record<string, SectionQuery> = {
   notifications: userId => sql`
     SELECT id, type, actor_id, post_id, layer_id, event_id, is_read, created_at
     FROM notifications
-    WHERE recipient_id = ${userId} AND ${isNotificationVisible}`,
+    WHERE recipient_id = ${userId} AND ${IS_NOTIFICATION_VISIBLE}`,
 };
 
 export const selectOwnedMedia: SectionQuery = userId => sql`

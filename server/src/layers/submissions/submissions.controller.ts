@@ -20,7 +20,7 @@ import {
   Responds,
   RespondsNoContent,
 } from '../../openapi/responds.decorator.js';
-import { type Post, postPageSchema } from '../../posts/post.schema.js';
+import { type Post, postPageSchema } from '../../posts/posts.schemas.js';
 import { DecisionsService } from './decisions.service.js';
 import {
   type Decision,

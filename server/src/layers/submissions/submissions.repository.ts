@@ -30,7 +30,7 @@ function isSubmitterOrAuthor(userId: string) {
   return sql<boolean>`(${userId} IN (submitter_id, post_author_id)) IS TRUE`;
 }
 
-const isOpen = sql<boolean>`layer_submissions.state IN ('pending', 'approved')`;
+const IS_OPEN = sql<boolean>`layer_submissions.state IN ('pending', 'approved')`;
 
 export interface StateChange {
   state: SubmissionState;
@@ -164,7 +164,7 @@ export class SubmissionsRepository {
       .set(change)
       .where('layerId', '=', layerId)
       .where('postId', '=', postId)
-      .where(isOpen)
+      .where(IS_OPEN)
       .where(isSubmitterOrAuthor(change.decidedBy))
       .executeTakeFirstOrThrow();
     return numUpdatedRows > 0;
@@ -180,7 +180,7 @@ export class SubmissionsRepository {
         'layers.name as layerName',
         'postId',
         'state',
-        sql<boolean>`${isOpen} AND ${isInvolved}`.as('canWithdraw'),
+        sql<boolean>`${IS_OPEN} AND ${isInvolved}`.as('canWithdraw'),
       ])
       .where('postId', '=', postId)
       .where(eb => eb.or([eb('state', '=', 'approved'), isInvolved]))

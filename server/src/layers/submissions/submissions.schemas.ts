@@ -7,7 +7,7 @@ import {
 } from '../../common/common.schemas.js';
 import { createPageSchema, pageQuerySchema } from '../../common/pagination.js';
 import { LIMITS } from '../../config/limits.js';
-import { postSchema } from '../../posts/post.schema.js';
+import { postSchema } from '../../posts/posts.schemas.js';
 import { userSummarySchema } from '../../users/users.schemas.js';
 
 export const submissionParamsSchema = idParamsSchema.extend({

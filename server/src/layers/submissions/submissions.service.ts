@@ -10,7 +10,7 @@ import { Database } from '../../database/database.js';
 import { ApiError, createNotFoundError } from '../../errors/api-error.js';
 import { NotificationsService } from '../../notifications/notifications.service.js';
 import { PostMapper } from '../../posts/post.mapper.js';
-import type { Post } from '../../posts/post.schema.js';
+import type { Post } from '../../posts/posts.schemas.js';
 import { PostsService } from '../../posts/posts.service.js';
 import { LayerAccess } from '../layer-access.js';
 import { ModeratorsRepository } from '../moderators/moderators.repository.js';

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { Insertable, Selectable } from 'kysely';
 
 import { Database } from '../../database/database.js';
-import { rowCount } from '../../database/expressions.js';
+import { ROW_COUNT } from '../../database/expressions.js';
 import type {
   LivePauses,
   LiveSegments,
@@ -45,7 +45,7 @@ export class SegmentsRepository {
     endNumber: number,
   ): Promise<number> {
     const { count } = await this.selectSegments(streamId)
-      .select(rowCount.as('count'))
+      .select(ROW_COUNT.as('count'))
       .where('state', '=', 'refused')
       .where('sequenceNumber', '>=', startNumber)
       .where('sequenceNumber', '<', endNumber)

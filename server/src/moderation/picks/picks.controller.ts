@@ -12,7 +12,7 @@ import {
   Responds,
   RespondsNoContent,
 } from '../../openapi/responds.decorator.js';
-import { type Post, postPageSchema } from '../../posts/post.schema.js';
+import { type Post, postPageSchema } from '../../posts/posts.schemas.js';
 import { PicksService } from './picks.service.js';
 
 @Controller()

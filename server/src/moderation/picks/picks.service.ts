@@ -5,7 +5,7 @@ import { Database } from '../../database/database.js';
 import { ApiError, createNotFoundError } from '../../errors/api-error.js';
 import { NotificationsService } from '../../notifications/notifications.service.js';
 import { PostMapper } from '../../posts/post.mapper.js';
-import type { Post } from '../../posts/post.schema.js';
+import type { Post } from '../../posts/posts.schemas.js';
 import { ActionLogService } from '../action-log/action-log.service.js';
 import { PicksRepository } from './picks.repository.js';
 

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 
 import { type PageQuery, paginateByTime } from '../../common/pagination.js';
 import { Database } from '../../database/database.js';
-import { isAnyUuid, rowCount } from '../../database/expressions.js';
+import { isAnyUuid, ROW_COUNT } from '../../database/expressions.js';
 import { type PostRow, selectUnfilteredPosts } from '../../posts/post.query.js';
 import {
   selectUserSummary,
@@ -15,7 +15,7 @@ import type { QueueItem, TextContent } from './queue.schemas.js';
 const MAX_NOTE_COUNT = 10;
 
 /** The open reports on the target of the outer `reports` row. */
-const groupReports = sql`(
+const GROUP_REPORTS = sql`(
   SELECT * FROM reports AS same_target
   WHERE same_target.target_id = reports.target_id
     AND same_target.target_type = reports.target_type
@@ -23,24 +23,24 @@ const groupReports = sql`(
 ) AS group_reports`;
 
 /** A target's oldest open report represents its group, so an index gives the queue's order. */
-const isFirstOfGroup = sql<boolean>`reports.state = 'open' AND NOT EXISTS (
-  SELECT FROM ${groupReports}
+const IS_FIRST_OF_GROUP = sql<boolean>`reports.state = 'open' AND NOT EXISTS (
+  SELECT FROM ${GROUP_REPORTS}
   WHERE (group_reports.created_at, group_reports.id) < (reports.created_at, reports.id)
 )`;
 
-const reasons = sql<QueueItem['reasons']>`(
+const REASONS = sql<QueueItem['reasons']>`(
   SELECT json_agg(counts ORDER BY "reportCount" DESC, reason)
-  FROM (SELECT reason, count(*) AS "reportCount" FROM ${groupReports} GROUP BY reason) AS counts
+  FROM (SELECT reason, count(*) AS "reportCount" FROM ${GROUP_REPORTS} GROUP BY reason) AS counts
 )`;
 
-const notes = sql<QueueItem['notes']>`to_json(ARRAY(
+const NOTES = sql<QueueItem['notes']>`to_json(ARRAY(
   SELECT json_build_object('id', group_reports.id, 'reporterHandle', users.handle, 'reason', reason, 'note', note)
-  FROM ${groupReports} JOIN users ON users.id = group_reports.reporter_id
+  FROM ${GROUP_REPORTS} JOIN users ON users.id = group_reports.reporter_id
   WHERE note IS NOT NULL
   ORDER BY group_reports.created_at DESC LIMIT ${MAX_NOTE_COUNT}
 ))`;
 
-const textContent = sql<TextContent | null>`CASE reports.target_type
+const TEXT_CONTENT = sql<TextContent | null>`CASE reports.target_type
   WHEN 'user' THEN (
     SELECT json_build_object('type', 'user', 'bio', bio) FROM users WHERE id = reports.user_id
   )
@@ -68,7 +68,7 @@ const textContent = sql<TextContent | null>`CASE reports.target_type
   )
 END`;
 
-const owner = sql<UserSummaryRow | null>`CASE reports.target_type
+const OWNER = sql<UserSummaryRow | null>`CASE reports.target_type
   WHEN 'user' THEN ${selectUserSummary('reports.userId')}
   WHEN 'post' THEN (SELECT ${selectUserSummary('posts.authorId')} FROM posts WHERE id = reports.post_id)
   WHEN 'message' THEN (SELECT ${selectUserSummary('chatMessages.senderId')} FROM chat_messages WHERE id = reports.message_id)
@@ -93,12 +93,12 @@ export class QueueRepository {
         'createdAt',
         'targetType',
         'targetId',
-        owner.as('owner'),
-        textContent.as('textContent'),
-        reasons.as('reasons'),
-        notes.as('notes'),
+        OWNER.as('owner'),
+        TEXT_CONTENT.as('textContent'),
+        REASONS.as('reasons'),
+        NOTES.as('notes'),
       ])
-      .where(isFirstOfGroup);
+      .where(IS_FIRST_OF_GROUP);
     return paginateByTime(
       groups,
       {
@@ -113,8 +113,8 @@ export class QueueRepository {
   async countGroups(): Promise<number> {
     const { groupCount } = await this.database.query
       .selectFrom('reports')
-      .select(rowCount.as('groupCount'))
-      .where(isFirstOfGroup)
+      .select(ROW_COUNT.as('groupCount'))
+      .where(IS_FIRST_OF_GROUP)
       .executeTakeFirstOrThrow();
     return groupCount;
   }

@@ -7,7 +7,7 @@ import {
   visibilitySchema,
 } from '../../common/common.schemas.js';
 import { createPageSchema } from '../../common/pagination.js';
-import { postSchema } from '../../posts/post.schema.js';
+import { postSchema } from '../../posts/posts.schemas.js';
 import { userSummarySchema } from '../../users/users.schemas.js';
 import { targetTypeSchema } from '../report-target.js';
 import { reportReasonSchema } from '../reports/reports.schemas.js';

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
 
 import { Database } from '../../database/database.js';
-import { rowCount } from '../../database/expressions.js';
+import { ROW_COUNT } from '../../database/expressions.js';
 import { isPostVisible } from '../../visibility/post-visibility.js';
 import { isNotBlocked } from '../../visibility/relations.js';
 import { selectPeople } from '../person.query.js';
@@ -16,7 +16,7 @@ function countFollows(
   viewerId: string,
 ) {
   return sql<number>`(
-    SELECT ${rowCount} FROM user_follows
+    SELECT ${ROW_COUNT} FROM user_follows
     WHERE ${sql.ref(ownColumn)} = users.id
       AND user_follows.state = 'active'
       AND ${isNotBlocked(viewerId, otherColumn)}
@@ -49,7 +49,7 @@ export class ProfilesRepository {
         'bio',
         'approvesFollowers',
         sql<number>`(
-          SELECT ${rowCount} FROM posts
+          SELECT ${ROW_COUNT} FROM posts
           WHERE posts.author_id = users.id AND ${isPostVisible(viewerId)}
         )`.as('postCount'),
         countFollows(followee, follower, viewerId).as('followerCount'),
@@ -58,7 +58,7 @@ export class ProfilesRepository {
           SELECT FROM ${incomingRequests} AND follower_id = users.id
         )`.as('hasRequestedToFollowViewer'),
         sql<number>`(
-          SELECT ${rowCount} FROM ${incomingRequests} AND followee_id = users.id
+          SELECT ${ROW_COUNT} FROM ${incomingRequests} AND followee_id = users.id
         )`.as('followRequestCount'),
       ])
       .where('id', '=', userId)

@@ -11,7 +11,7 @@ import {
   Responds,
   RespondsNoContent,
 } from '../../openapi/responds.decorator.js';
-import { type Post, postPageSchema } from '../../posts/post.schema.js';
+import { type Post, postPageSchema } from '../../posts/posts.schemas.js';
 import { SavedSpotsService } from './saved-spots.service.js';
 
 @Controller()

@@ -7,7 +7,7 @@ import {
   type PageQuery,
 } from '../../common/pagination.js';
 import { PostMapper } from '../../posts/post.mapper.js';
-import type { Post } from '../../posts/post.schema.js';
+import type { Post } from '../../posts/posts.schemas.js';
 import { PostsService } from '../../posts/posts.service.js';
 import { SavedSpotsRepository } from './saved-spots.repository.js';
 
