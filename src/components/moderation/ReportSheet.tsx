@@ -11,8 +11,7 @@ import { LIMITS } from '../../config/limits';
 import { spacing } from '../../styles/tokens';
 import { countGraphemes } from '../../utils/text';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
-import { ErrorBanner } from '../common/ErrorBanner';
+import { FormFooter } from '../common/FormFooter';
 import { OptionRow } from '../common/OptionRow';
 import { Sheet, type SheetControlProps } from '../common/Sheet';
 import { TextField } from '../common/TextField';
@@ -65,15 +64,13 @@ function ReportForm({ targetType, targetId, ...sheetProps }: ReportSheetProps) {
       onClose={closeSheet}
       onHidden={finishReport}
       footer={
-        <>
-          <ErrorBanner error={report.error} />
-          <Button
-            label={t('moderation.report.send')}
-            isDisabled={reason === null || isNoteTooLong}
-            isLoading={report.isPending || report.isSuccess}
-            onPress={sendReport}
-          />
-        </>
+        <FormFooter
+          error={report.error}
+          label={t('moderation.report.send')}
+          isDisabled={reason === null || isNoteTooLong}
+          isLoading={report.isPending || report.isSuccess}
+          onPress={sendReport}
+        />
       }
     >
       <AppText color="textMuted">{t('moderation.report.intro')}</AppText>

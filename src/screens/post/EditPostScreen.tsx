@@ -6,8 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePost, useUpdatePost } from '../../api/postsApi';
 import type { Post } from '../../api/types';
 import { AppText } from '../../components/common/AppText';
-import { Button } from '../../components/common/Button';
-import { ErrorBanner } from '../../components/common/ErrorBanner';
+import { FormFooter } from '../../components/common/FormFooter';
 import { TextField } from '../../components/common/TextField';
 import { showToast } from '../../components/common/toast';
 import { FormScreen } from '../../components/layout/FormScreen';
@@ -62,15 +61,13 @@ function EditPostForm({ post }: { post: Post }) {
     <FormScreen
       header={<EditPostHeader />}
       footer={
-        <>
-          <ErrorBanner error={update.error} />
-          <Button
-            label={t('common.save')}
-            isLoading={update.isPending}
-            isDisabled={countGraphemes(caption) > LIMITS.maxCaptionLength}
-            onPress={saveChanges}
-          />
-        </>
+        <FormFooter
+          error={update.error}
+          label={t('common.save')}
+          isLoading={update.isPending}
+          isDisabled={countGraphemes(caption) > LIMITS.maxCaptionLength}
+          onPress={saveChanges}
+        />
       }
     >
       <View style={styles.media}>

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api/ApiError';
 import { HandleField } from '../../auth/HandleField';
 import { Banner } from '../../components/common/Banner';
-import { Button } from '../../components/common/Button';
-import { ErrorBanner } from '../../components/common/ErrorBanner';
+import { FormFooter } from '../../components/common/FormFooter';
 import { TextField } from '../../components/common/TextField';
 import { FormScreen } from '../../components/layout/FormScreen';
 import { Header } from '../../components/layout/Header';
@@ -23,15 +22,13 @@ export function EditProfileScreen() {
     <FormScreen
       header={<Header title={t('profile.edit.title')} leading="close" />}
       footer={
-        <>
-          <ErrorBanner error={isHandleTaken ? null : update.error} />
-          <Button
-            label={t('common.save')}
-            isDisabled={changedNames.length === 0}
-            isLoading={update.isPending}
-            onPress={saveProfile}
-          />
-        </>
+        <FormFooter
+          error={isHandleTaken ? null : update.error}
+          label={t('common.save')}
+          isDisabled={changedNames.length === 0}
+          isLoading={update.isPending}
+          onPress={saveProfile}
+        />
       }
     >
       <AvatarEditor />

@@ -5,9 +5,8 @@ import { useDeleteAccount, useDeletionSummary } from '../../api/accountApi';
 import { useSession } from '../../auth/SessionContext';
 import { useCurrentUser } from '../../auth/useCurrentUser';
 import { AppText } from '../../components/common/AppText';
-import { Button } from '../../components/common/Button';
 import { confirmAction } from '../../components/common/confirmAction';
-import { ErrorBanner } from '../../components/common/ErrorBanner';
+import { FormFooter } from '../../components/common/FormFooter';
 import { QueryState } from '../../components/common/QueryState';
 import { RowsSkeleton } from '../../components/common/Skeleton';
 import { showToast } from '../../components/common/toast';
@@ -47,16 +46,14 @@ export function DeleteAccountScreen() {
     <FormScreen
       header={<Header title={t('settings.deletion.title')} />}
       footer={
-        <>
-          <ErrorBanner error={deletion.error} />
-          <Button
-            variant="danger"
-            label={t('settings.deletion.submit')}
-            isDisabled={summaryQuery.data === undefined}
-            isLoading={deletion.isPending}
-            onPress={() => void confirmDeletion()}
-          />
-        </>
+        <FormFooter
+          error={deletion.error}
+          variant="danger"
+          label={t('settings.deletion.submit')}
+          isDisabled={summaryQuery.data === undefined}
+          isLoading={deletion.isPending}
+          onPress={() => void confirmDeletion()}
+        />
       }
     >
       <QueryState query={summaryQuery} skeleton={<RowsSkeleton />}>

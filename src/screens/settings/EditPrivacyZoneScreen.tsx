@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { usePrivacyZones, type PrivacyZone } from '../../api/privacyZonesApi';
-import { Button } from '../../components/common/Button';
-import { ErrorBanner } from '../../components/common/ErrorBanner';
+import { FormFooter } from '../../components/common/FormFooter';
 import { FieldError } from '../../components/common/FieldError';
 import { IconButton } from '../../components/common/IconButton';
 import { TextField } from '../../components/common/TextField';
@@ -59,14 +58,12 @@ function ZoneForm({ initialZone }: { initialZone: PrivacyZone | undefined }) {
         />
       }
       footer={
-        <>
-          <ErrorBanner error={form.saveError} />
-          <Button
-            label={t('settings.zones.save')}
-            isLoading={form.isSaving}
-            onPress={form.saveZone}
-          />
-        </>
+        <FormFooter
+          error={form.saveError}
+          label={t('settings.zones.save')}
+          isLoading={form.isSaving}
+          onPress={form.saveZone}
+        />
       }
     >
       <TextField

@@ -2,8 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EventDetails } from '../../../../api/eventsApi';
-import { Button } from '../../../../components/common/Button';
-import { ErrorBanner } from '../../../../components/common/ErrorBanner';
+import { FormFooter } from '../../../../components/common/FormFooter';
 import { ListRow } from '../../../../components/common/ListRow';
 import { TextField } from '../../../../components/common/TextField';
 import { visibilityIcons } from '../../../../components/common/VisibilityOptions';
@@ -35,14 +34,12 @@ export function EventEditor({ header, event }: EventEditorProps) {
     <FormScreen
       header={header}
       footer={
-        <>
-          <ErrorBanner error={form.saveError} />
-          <Button
-            label={t(event ? 'events.form.save' : 'events.form.create')}
-            isLoading={form.isSaving}
-            onPress={form.submitForm}
-          />
-        </>
+        <FormFooter
+          error={form.saveError}
+          label={t(event ? 'events.form.save' : 'events.form.create')}
+          isLoading={form.isSaving}
+          onPress={form.submitForm}
+        />
       }
     >
       <TextField

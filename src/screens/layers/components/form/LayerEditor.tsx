@@ -4,8 +4,7 @@ import { View } from 'react-native';
 
 import type { Layer } from '../../../../api/layersApi';
 import { AppText } from '../../../../components/common/AppText';
-import { Button } from '../../../../components/common/Button';
-import { ErrorBanner } from '../../../../components/common/ErrorBanner';
+import { FormFooter } from '../../../../components/common/FormFooter';
 import { OptionRow } from '../../../../components/common/OptionRow';
 import { TextField } from '../../../../components/common/TextField';
 import { approvalModeIcons } from '../../../../components/layer/layerText';
@@ -46,14 +45,12 @@ export function LayerEditor({ header, layer }: LayerEditorProps) {
     <FormScreen
       header={header}
       footer={
-        <>
-          <ErrorBanner error={form.saveError} />
-          <Button
-            label={t(layer ? 'layers.form.save' : 'layers.form.create')}
-            isLoading={form.isSaving}
-            onPress={form.submitForm}
-          />
-        </>
+        <FormFooter
+          error={form.saveError}
+          label={t(layer ? 'layers.form.save' : 'layers.form.create')}
+          isLoading={form.isSaving}
+          onPress={form.submitForm}
+        />
       }
     >
       <TextField
