@@ -1,5 +1,6 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
+import { COMPACT_MAX_FONT_SCALE } from '../src/styles/tokens';
 import { createApiClient, createUniqueEmail } from './support/api';
 import { expect, test } from './support/fixtures';
 
@@ -14,6 +15,12 @@ function requestHealthStatus(page: Page): Promise<number> {
         request.send();
       }),
     createApiClient().getUri({ url: '/health' }),
+  );
+}
+
+function getFontSizePx(locator: Locator): Promise<number> {
+  return locator.evaluate(element =>
+    parseFloat(getComputedStyle(element).fontSize),
   );
 }
 
@@ -58,4 +65,25 @@ test('a test login in the panel signs the phone in', async ({ page }) => {
         .catch(() => null),
     )
     .toBeTruthy();
+});
+
+test('the text scale enlarges a text field', async ({ openDevice }) => {
+  const device = await openDevice();
+  const field = device.page.getByRole('textbox', { name: 'Email' });
+  const fontSizePx = await getFontSizePx(field);
+  await device.updateState({ textScale: 2 });
+  await expect.poll(() => getFontSizePx(field)).toBe(fontSizePx * 2);
+});
+
+test('the text scale stops at maxFontSizeMultiplier', async ({
+  account,
+  openDevice,
+}) => {
+  const device = await openDevice({ account });
+  const label = device.page.getByRole('tab').getByText('Profile');
+  const fontSizePx = await getFontSizePx(label);
+  await device.updateState({ textScale: 2 });
+  await expect
+    .poll(() => getFontSizePx(label))
+    .toBeCloseTo(fontSizePx * COMPACT_MAX_FONT_SCALE);
 });

@@ -40,12 +40,6 @@ body > div[style*='safe-area-inset'] {
   padding-bottom: var(--inset-bottom) !important;
 }
 
-/* react-native-web marks each outermost Text with dir="auto". Icons do not scale on phones. */
-div[dir='auto']:not([style*='Ionicons']),
-:is(h1, h2, h3, label)[dir='auto'] {
-  zoom: var(--text-scale);
-}
-
 /* The status bar and the home bar. */
 body::before,
 body::after {

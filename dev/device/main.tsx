@@ -5,11 +5,11 @@ import { AppRegistry } from 'react-native';
 
 import { name as appName } from '../../app.json';
 import { createBrowserDevice } from './createBrowserDevice';
-import { observeDeviceState } from './deviceStore';
 import { fetchPreviewConfig } from './previewClient';
 import { simulateAppearance } from './simulateAppearance';
 import { simulateClipping } from './simulateClipping';
 import { simulateNetwork } from './simulateNetwork';
+import { simulateTextScale } from './simulateTextScale';
 import { simulateTouchSlop } from './simulateTouchSlop';
 
 // Phones have their fonts before the first layout, and measurements depend on that.
@@ -20,10 +20,8 @@ await Promise.all(fontLoads);
 simulateAppearance();
 simulateClipping();
 simulateNetwork();
+simulateTextScale();
 simulateTouchSlop();
-observeDeviceState(({ textScale }) => {
-  document.documentElement.style.setProperty('--text-scale', String(textScale));
-});
 const { platform, controls } = createBrowserDevice(apiUrl);
 
 // socket.io-client reads the WebSocket global when it loads, so the app loads after the simulation.
