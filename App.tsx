@@ -9,6 +9,7 @@ import { i18n } from './src/i18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { PlatformContext } from './src/platform/PlatformContext';
 import type { PlatformServices } from './src/platform/PlatformServices';
+import { ThemeProvider } from './src/styles/ThemeProvider';
 
 export default function App({ platform }: { platform: PlatformServices }) {
   return (
@@ -16,10 +17,12 @@ export default function App({ platform }: { platform: PlatformServices }) {
       <SafeAreaProvider>
         <PlatformContext value={platform}>
           <I18nextProvider i18n={i18n}>
-            <SessionProvider>
-              <RootNavigator />
-              <OverlayHost />
-            </SessionProvider>
+            <ThemeProvider>
+              <SessionProvider>
+                <RootNavigator />
+                <OverlayHost />
+              </SessionProvider>
+            </ThemeProvider>
           </I18nextProvider>
         </PlatformContext>
       </SafeAreaProvider>

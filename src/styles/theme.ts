@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { darkColors, lightColors, type Colors } from './colors';
 import { fonts, radius, shadow, sizes, spacing, typography } from './tokens';
@@ -15,12 +15,11 @@ const themes: Record<ColorScheme, Theme> = {
   dark: { ...tokens, scheme: 'dark', colors: darkColors },
 };
 
-/** Overrides the system's scheme for a subtree, such as a full-screen video. */
-export const ColorSchemeOverride = createContext<ColorScheme | null>(null);
+/** `ThemeProvider` supplies the system's scheme. Provide another for a subtree, such as a full-screen video. */
+export const ColorSchemeContext = createContext<ColorScheme>('light');
 
 export function useTheme(): Theme {
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return themes[use(ColorSchemeOverride) ?? systemScheme];
+  return themes[use(ColorSchemeContext)];
 }
 
 /** Returns a hook that yields the style sheet of the current scheme. Each sheet is built once. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { ColorSchemeOverride, createThemedStyles } from '../../styles/theme';
+import { ColorSchemeContext, createThemedStyles } from '../../styles/theme';
 import { COMPACT_MAX_FONT_SCALE } from '../../styles/tokens';
 import { formatDuration } from '../../utils/formatTime';
 import { AppText } from '../common/AppText';
@@ -30,7 +30,7 @@ export function VideoControls({
   const position = formatDuration(playback.positionSec);
   const duration = formatDuration(Math.round(playback.durationSec));
   return (
-    <ColorSchemeOverride value="dark">
+    <ColorSchemeContext value="dark">
       <View style={[styles.bar, style]}>
         <PlayButton playback={playback} variant="plain" />
         <View style={styles.scrubber}>
@@ -60,7 +60,7 @@ export function VideoControls({
           onPress={onToggleMuted}
         />
       </View>
-    </ColorSchemeOverride>
+    </ColorSchemeContext>
   );
 }
 

@@ -9,7 +9,7 @@ import { OverlayHeader } from '../../components/layout/OverlayHeader';
 import { Screen } from '../../components/layout/Screen';
 import { getPostLabel } from '../../components/post/postText';
 import type { RootScreenProps } from '../../navigation/routes';
-import { ColorSchemeOverride } from '../../styles/theme';
+import { ColorSchemeContext } from '../../styles/theme';
 
 const MAX_ZOOM_SCALE = 5;
 
@@ -17,14 +17,14 @@ const MAX_ZOOM_SCALE = 5;
 export function PhotoScreen({ route }: RootScreenProps<'Photo'>) {
   const query = usePost(route.params.postId);
   return (
-    <ColorSchemeOverride value="dark">
+    <ColorSchemeContext value="dark">
       <Screen edges={[]}>
         <QueryState query={query}>
           {post => <ZoomablePhoto post={post} />}
         </QueryState>
         <OverlayHeader variant="translucent" />
       </Screen>
-    </ColorSchemeOverride>
+    </ColorSchemeContext>
   );
 }
 

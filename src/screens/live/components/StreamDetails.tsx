@@ -6,7 +6,7 @@ import { AppText } from '../../../components/common/AppText';
 import { DotMarker } from '../../../components/map/DotMarker';
 import { MiniMap } from '../../../components/map/MiniMap';
 import { useShowOnMap } from '../../../navigation/useShowOnMap';
-import { ColorSchemeOverride, createThemedStyles } from '../../../styles/theme';
+import { ColorSchemeContext, createThemedStyles } from '../../../styles/theme';
 import { StreamMenu } from './StreamMenu';
 
 const MAP_SIZE = 96;
@@ -25,7 +25,7 @@ export function StreamDetails({ post }: { post: Post }) {
       </AppText>
       <View pointerEvents="box-none" style={styles.rail}>
         {/* A dark map would vanish against the scrim. */}
-        <ColorSchemeOverride value="light">
+        <ColorSchemeContext value="light">
           <MiniMap
             center={post}
             label={t('live.showOnMap')}
@@ -40,7 +40,7 @@ export function StreamDetails({ post }: { post: Post }) {
               color="live"
             />
           </MiniMap>
-        </ColorSchemeOverride>
+        </ColorSchemeContext>
         <StreamMenu post={post} />
       </View>
     </View>

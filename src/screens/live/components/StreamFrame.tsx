@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '../../../components/layout/Screen';
 import { useBottomInset } from '../../../hooks/useBottomInset';
-import { ColorSchemeOverride } from '../../../styles/theme';
+import { ColorSchemeContext } from '../../../styles/theme';
 import { spacing } from '../../../styles/tokens';
 
 interface StreamFrameProps {
@@ -27,7 +27,7 @@ export function StreamFrame({
     paddingBottom: Math.max(useBottomInset(), spacing.md),
   };
   return (
-    <ColorSchemeOverride value="dark">
+    <ColorSchemeContext value="dark">
       <Screen edges={[]} avoidsKeyboard>
         <Pressable
           accessible={false}
@@ -45,7 +45,7 @@ export function StreamFrame({
           {footer}
         </View>
       </Screen>
-    </ColorSchemeOverride>
+    </ColorSchemeContext>
   );
 }
 
