@@ -24,6 +24,7 @@ import { Stack } from './src/navigation/Stack';
 import { buildCurrentUser } from './test/builders';
 import { FakeRealtimeClient } from './test/FakeRealtimeClient';
 import { mockApi, mockApiError } from './test/mockApi';
+import { findTab } from './test/tabQueries';
 
 // These tests cover the shell, so each area is reduced to a probe and the socket to a fake.
 jest.mock('./src/navigation/areas', () => ({ areas: {} }));
@@ -67,7 +68,7 @@ areas.probe = {
 };
 
 const user = userEvent.setup();
-const findMapTab = () => screen.findByRole('tab', { name: 'Map' });
+const findMapTab = () => findTab('Map');
 const findSignIn = () =>
   screen.findByRole('button', { name: 'Email me a code' });
 
@@ -252,7 +253,7 @@ describe('tab bar', () => {
 
   it('keeps a visited tab mounted but hidden', async () => {
     render(<App platform={createSignedInPlatform()} />);
-    await user.press(await screen.findByRole('tab', { name: 'Layers' }));
+    await user.press(await findTab('Layers'));
     expect(screen.getByText('Sign out from Map', hidden)).not.toBeVisible();
   });
 

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../components/common/AppText';
 import { Icon, type IconName } from '../components/common/Icon';
+import { TabButton } from '../components/common/TabButton';
 import { Touchable } from '../components/common/Touchable';
 import { useLocationPermission } from '../location/useLocationPermission';
 import { createThemedStyles } from '../styles/theme';
@@ -15,6 +16,8 @@ import { useOpenCreate } from './useOpenCreate';
 const INSET_OVERLAP = Platform.OS === 'android' ? 0 : spacing.sm;
 
 type TabName = keyof TabParamList;
+
+const TAB_NAMES: TabName[] = ['Map', 'Layers', 'Events', 'Profile'];
 
 const tabIcons: Record<TabName, { active: IconName; inactive: IconName }> = {
   Map: { active: 'map', inactive: 'map-outline' },
@@ -38,10 +41,12 @@ export function TabBar({ activeName, onSelect }: TabBarProps) {
     const color = isActive ? 'text' : 'textMuted';
     const label = t(`common.tabs.${name}`);
     return (
-      <Touchable
-        role="tab"
-        aria-label={label}
-        aria-selected={isActive}
+      <TabButton
+        key={name}
+        label={label}
+        index={TAB_NAMES.indexOf(name)}
+        tabCount={TAB_NAMES.length}
+        isSelected={isActive}
         onPress={() => onSelect(name)}
         style={styles.slot}
       >
@@ -64,23 +69,22 @@ export function TabBar({ activeName, onSelect }: TabBarProps) {
         >
           {label}
         </AppText>
-      </Touchable>
+      </TabButton>
     );
   }
 
   return (
     <View
       role="tablist"
+      collapsable={false}
       style={[
         styles.bar,
         { paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, spacing.sm) },
       ]}
     >
-      {renderTab('Map')}
-      {renderTab('Layers')}
+      {TAB_NAMES.slice(0, 2).map(renderTab)}
       <CreateButton />
-      {renderTab('Events')}
-      {renderTab('Profile')}
+      {TAB_NAMES.slice(2).map(renderTab)}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '../../styles/theme';
 import { AppText } from './AppText';
 import { CountBadge } from './CountBadge';
-import { Touchable } from './Touchable';
+import { TabButton } from './TabButton';
 
 interface UnderlineTabsProps<Value extends string> {
   options: readonly { value: Value; label: string; badgeCount?: number }[];
@@ -22,14 +22,16 @@ export function UnderlineTabs<Value extends string>({
   // Tabs share the row equally, and wrap when large text widens them.
   const minWidth = `${Math.floor(100 / options.length)}%` as const;
   return (
-    <View role="tablist" style={[styles.tabs, style]}>
-      {options.map(({ value: optionValue, label, badgeCount = 0 }) => {
+    <View role="tablist" collapsable={false} style={[styles.tabs, style]}>
+      {options.map(({ value: optionValue, label, badgeCount = 0 }, index) => {
         const isSelected = optionValue === value;
         return (
-          <Touchable
+          <TabButton
             key={optionValue}
-            role="tab"
-            aria-selected={isSelected}
+            label={badgeCount > 0 ? `${label}, ${badgeCount}` : label}
+            index={index}
+            tabCount={options.length}
+            isSelected={isSelected}
             onPress={() => onChange(optionValue)}
             style={[styles.tab, { minWidth }, isSelected && styles.selectedTab]}
           >
@@ -42,7 +44,7 @@ export function UnderlineTabs<Value extends string>({
               {label}
             </AppText>
             {badgeCount > 0 && <CountBadge count={badgeCount} />}
-          </Touchable>
+          </TabButton>
         );
       })}
     </View>

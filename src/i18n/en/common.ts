@@ -18,6 +18,7 @@ export const common = {
   retry: 'Try again',
   save: 'Save',
   share: 'Share',
+  tabPosition: '{{label}}, tab, {{position}} of {{tabCount}}',
   characterCount: '{{length}} / {{maxLength}}',
   tooLong_one: 'That’s {{count}} character too long.',
   tooLong_other: 'That’s {{count}} characters too long.',

@@ -5,6 +5,7 @@ import { findButton } from '../../../test/buttonQueries';
 import { buildEvent } from '../../../test/eventBuilders';
 import { mockApi, mockApiError } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/render';
+import { getTab } from '../../../test/tabQueries';
 import { EventModerationScreen } from './EventModerationScreen';
 
 const troll = buildUserSummary({ handle: 'troll' });
@@ -25,7 +26,7 @@ async function renderModeration(tab = 'People') {
     params: { eventId: event.id },
   });
   await findButton('Actions for @troll');
-  await result.user.press(screen.getByRole('tab', { name: tab }));
+  await result.user.press(getTab(tab));
   const pressButton = async (name: string | RegExp) =>
     result.user.press(await findButton(name));
   return { ...result, event, listRequests, pressButton };
@@ -106,7 +107,7 @@ it('saves edited rules', async () => {
 it('asks before unsaved rules are lost, from any tab', async () => {
   const { user, pressButton } = await renderModeration('Settings');
   await user.paste(screen.getByLabelText('Rules'), 'No litter');
-  await user.press(screen.getByRole('tab', { name: 'People' }));
+  await user.press(getTab('People'));
   await pressButton('Back');
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -9,6 +9,7 @@ import {
 import { buildEvent } from '../../../test/eventBuilders';
 import { mockApi, mockApiError, mockPendingApi } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/render';
+import { getTab } from '../../../test/tabQueries';
 import { eventKeys, type EventDetails } from '../../api/eventsApi';
 import { EventScreen } from './EventScreen';
 
@@ -146,7 +147,7 @@ it('hands the pin to the maps app', async () => {
 
 it('shows the rules instead of the posts', async () => {
   const { user } = await renderEvent({ rules: 'No drones\nNo litter' });
-  await user.press(screen.getByRole('tab', { name: 'Rules' }));
+  await user.press(getTab('Rules'));
   expect(await screen.findByText('No drones')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Photo by/ })).toBeNull();
 });
@@ -158,7 +159,7 @@ it('lists replays under Streams', async () => {
     buildPage([buildPost({ kind: 'live' })]),
   );
   const { user } = await renderEvent();
-  await user.press(screen.getByRole('tab', { name: 'Streams' }));
+  await user.press(getTab('Streams'));
   expect(await findButton(/^Replay by/)).toBeOnTheScreen();
 });
 

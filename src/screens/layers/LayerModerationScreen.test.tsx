@@ -4,6 +4,7 @@ import { buildPage, buildUserSummary } from '../../../test/builders';
 import { buildLayer, buildQueueItem } from '../../../test/layerBuilders';
 import { mockApi, mockApiError, mockPendingApi } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/render';
+import { findTab } from '../../../test/tabQueries';
 import type { QueueItem } from '../../api/layerQueueApi';
 import type { Layer } from '../../api/layersApi';
 import { LayerModerationScreen } from './LayerModerationScreen';
@@ -54,7 +55,7 @@ async function renderModeration(
   const pressButton = async (name: string | RegExp) =>
     result.user.press(await screen.findByRole('button', { name }));
   const openTab = async (name: string) =>
-    result.user.press(await screen.findByRole('tab', { name }));
+    result.user.press(await findTab(name));
   return { ...result, queueRequests, pressButton, openTab };
 }
 

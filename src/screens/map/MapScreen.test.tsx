@@ -10,6 +10,7 @@ import {
 } from '../../../test/mapBuilders';
 import { mockApi, mockApiError } from '../../../test/mockApi';
 import { mockMap, renderMap } from '../../../test/renderMap';
+import { findTab } from '../../../test/tabQueries';
 import { STREET_ZOOM } from '../../components/map/mapGeometry';
 
 jest.useFakeTimers();
@@ -163,7 +164,7 @@ describe('the sheet', () => {
   test('reaches the list of events without a drag', async () => {
     const { user, navigations } = await renderMap();
     await user.press(await findButton(/Show list$/));
-    await user.press(await screen.findByRole('tab', { name: 'Events' }));
+    await user.press(await findTab('Events'));
     await user.press(await findButton(/^Kite day, Happening now/));
     expect(navigations).toMatchObject([{ name: 'Event' }]);
   });

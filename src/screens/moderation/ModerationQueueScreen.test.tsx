@@ -10,6 +10,7 @@ import {
 import { findButton } from '../../../test/buttonQueries';
 import { mockApi, mockApiError } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/render';
+import { getTab } from '../../../test/tabQueries';
 import type { QueueItem } from '../../api/moderationApi';
 import { ModerationQueueScreen } from './ModerationQueueScreen';
 
@@ -162,7 +163,7 @@ test('a removed pick stays in the list, so that it can be undone', async () => {
   mockApi('get', '/picks', buildPage([buildPost({ editorPick: true })]));
   mockApi('delete', '/posts/{id}/pick');
   const user = await renderQueue();
-  await user.press(screen.getByRole('tab', { name: 'Picks' }));
+  await user.press(getTab('Picks'));
 
   await user.press(await findButton('Remove from editor’s picks'));
 
@@ -189,7 +190,7 @@ test('the log says who did what', async () => {
   );
   const user = await renderQueue();
 
-  await user.press(screen.getByRole('tab', { name: 'Log' }));
+  await user.press(getTab('Log'));
 
   expect(await screen.findByText('Suspended · @ana')).toBeOnTheScreen();
   expect(screen.getByText(/^A former editor · 1 report/)).toBeOnTheScreen();

@@ -6,6 +6,7 @@ import { buildPlace } from '../../../test/mapBuilders';
 import { mockApi } from '../../../test/mockApi';
 import { buildPerson, buildProfile } from '../../../test/peopleBuilders';
 import { renderScreen } from '../../../test/render';
+import { getTab, queryTab } from '../../../test/tabQueries';
 import { ConnectionsScreen } from './ConnectionsScreen';
 
 const currentUser = buildCurrentUser();
@@ -42,7 +43,7 @@ test('the Places tab lists the followed places', async () => {
   );
   const { user } = await renderFollowers(currentUser.id);
 
-  await user.press(screen.getByRole('tab', { name: 'Places' }));
+  await user.press(getTab('Places'));
 
   expect(await screen.findByRole('button', { name: /^Ely/ })).toBeOnTheScreen();
 });
@@ -52,7 +53,7 @@ test('a visitor sees neither Places nor Remove', async () => {
 
   await screen.findByRole('button', { name: 'Follow @ana' });
 
-  expect(screen.queryByRole('tab', { name: 'Places' })).toBeNull();
+  expect(queryTab('Places')).toBeNull();
   expect(screen.queryByRole('button', { name: /^Remove/ })).toBeNull();
 });
 

@@ -6,6 +6,7 @@ import { findButton } from '../../../test/buttonQueries';
 import { mockApi, mockApiError } from '../../../test/mockApi';
 import { buildProfile } from '../../../test/peopleBuilders';
 import { renderComponent } from '../../../test/render';
+import { getTab } from '../../../test/tabQueries';
 import { ProfileScreen } from './ProfileScreen';
 
 const currentUser = buildCurrentUser({ bio: 'Shorelines and slow walks' });
@@ -33,7 +34,7 @@ test('the Saved tab replaces the posts with saved spots', async () => {
   const { user } = await renderProfile();
   await findButton(/Last light/);
 
-  await user.press(screen.getByRole('tab', { name: 'Saved' }));
+  await user.press(getTab('Saved'));
 
   await findButton(/Figs/);
   expect(screen.queryByRole('button', { name: /Last light/ })).toBeNull();
@@ -43,7 +44,7 @@ test('the map shows the user’s posts, or their saved spots', async () => {
   const requests = mockApi('get', '/map/bounds', { bounds: null });
   const { user } = await renderProfile();
 
-  await user.press(screen.getByRole('tab', { name: 'Map' }));
+  await user.press(getTab('Map'));
   await screen.findByText('No posts yet');
   await user.press(screen.getByRole('radio', { name: 'Saved' }));
   await screen.findByText('No saved spots yet');
