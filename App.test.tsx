@@ -54,6 +54,20 @@ function TabProbe({ name }: { name: string }) {
   );
 }
 
+function BroadcastProbe({ navigation }: RootScreenProps<'LiveBroadcast'>) {
+  return <Button label="End" onPress={() => navigation.goBack()} />;
+}
+
+function CreateProbe({ navigation }: RootScreenProps<'Create'>) {
+  const goLive = () => navigation.replace('LiveBroadcast', { postId: 'own' });
+  return (
+    <>
+      <Text>New post</Text>
+      <Button label="Go live" onPress={goLive} />
+    </>
+  );
+}
+
 function PostProbe({ route }: RootScreenProps<'Post'>) {
   return <Text>Post {route.params.postId}</Text>;
 }
@@ -62,7 +76,8 @@ areas.probe = {
   screens: (
     <>
       <Stack.Screen name="Post" component={PostProbe} />
-      <Stack.Screen name="Create">{() => <Text>New post</Text>}</Stack.Screen>
+      <Stack.Screen name="Create" component={CreateProbe} />
+      <Stack.Screen name="LiveBroadcast" component={BroadcastProbe} />
     </>
   ),
 };
@@ -238,6 +253,28 @@ describe('links', () => {
     render(<App platform={platform} />);
     await findMapTab();
     act(() => platform.pushService.pressNotification('hereabouts://p/abc'));
+    expect(await screen.findByText('Post abc')).toBeOnTheScreen();
+  });
+});
+
+describe('a link during a broadcast', () => {
+  async function pressNotificationWhileLive() {
+    const platform = createSignedInPlatform();
+    render(<App platform={platform} />);
+    await user.press(await screen.findByRole('button', { name: 'Create' }));
+    await user.press(await screen.findByRole('button', { name: 'Go live' }));
+    act(() => platform.pushService.pressNotification('hereabouts://p/abc'));
+    await screen.findByText(/opens after your stream/);
+  }
+
+  it('does not cover the broadcaster', async () => {
+    await pressNotificationWhileLive();
+    expect(screen.queryByText('Post abc')).toBeNull();
+  });
+
+  it('opens when the broadcaster closes', async () => {
+    await pressNotificationWhileLive();
+    await user.press(screen.getByRole('button', { name: 'End' }));
     expect(await screen.findByText('Post abc')).toBeOnTheScreen();
   });
 });

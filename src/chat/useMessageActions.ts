@@ -6,12 +6,14 @@ import { useCurrentUser } from '../auth/useCurrentUser';
 import type { MenuAction } from '../components/common/ActionMenu';
 import { useModerationActions } from '../components/event/useModerationActions';
 import { useBlockActions } from '../components/people/useBlockActions';
+import { useIsBroadcasting } from '../navigation/useIsBroadcasting';
 import { useMessageDeletion } from './useMessageDeletion';
 
 /** Returns the function that lists what the user may do with a stored message. */
 export function useMessageActions(room: ChatRoom, isModerator: boolean) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isBroadcasting = useIsBroadcasting();
   const currentUser = useCurrentUser();
   const { buildDeleteAction, buildDeleteAllAction } = useMessageDeletion(room);
   const { buildBlockAction } = useBlockActions();
@@ -39,13 +41,14 @@ export function useMessageActions(room: ChatRoom, isModerator: boolean) {
     if (sender.id === currentUser.id) {
       return [buildDeleteAction(message)];
     }
+    const profileAction: MenuAction = {
+      label: t('chat.menu.viewProfile'),
+      icon: 'person-outline',
+      onPress: () =>
+        navigation.navigate('UserProfile', { handle: sender.handle }),
+    };
     return [
-      {
-        label: t('chat.menu.viewProfile'),
-        icon: 'person-outline',
-        onPress: () =>
-          navigation.navigate('UserProfile', { handle: sender.handle }),
-      },
+      ...(isBroadcasting ? [] : [profileAction]),
       { label: t('chat.menu.report'), icon: 'flag-outline', onPress: onReport },
       ...(isModerator
         ? listModeratorActions(message)

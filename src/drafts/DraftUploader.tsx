@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,12 +7,13 @@ import type { Post } from '../api/types';
 import { showToast } from '../components/common/toast';
 import { useIsForeground } from '../hooks/useIsForeground';
 import { useIsOnline } from '../hooks/useIsOnline';
+import { buildAppLink } from '../navigation/deepLinks';
+import { openLink } from '../navigation/pendingLink';
 import { useDraftServices } from './useDrafts';
 
 /** Loads the account's drafts and runs their upload queue for as long as the session lasts. */
 export function DraftUploader() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { store, queue } = useDraftServices();
   const isOnline = useIsOnline();
@@ -27,7 +27,8 @@ export function DraftUploader() {
       showToast(t('create.drafts.posted'), {
         action: {
           label: t('create.drafts.view'),
-          onPress: () => navigation.navigate('Post', { postId: post.id }),
+          // A link does not interrupt a broadcast.
+          onPress: () => openLink(buildAppLink(`p/${post.id}`)),
         },
       });
     }

@@ -35,6 +35,7 @@ export const live = {
   broadcaster: {
     end: 'End',
     flip: 'Flip camera',
+    linkDeferred: 'You’re live. That opens after your stream.',
     confirmEnd: {
       title: 'End your stream?',
       message: 'Its replay and chat stay on the map.',

@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { mockChat } from '../../../test/chatBuilders';
+import { buildChatMessage, mockChat } from '../../../test/chatBuilders';
 import { mockStream } from '../../../test/liveBuilders';
 import { mockApi, mockApiError, mockPendingApi } from '../../../test/mockApi';
 import { renderScreen, setOnline } from '../../../test/render';
@@ -84,6 +84,16 @@ it('records only in the foreground', async () => {
   expect(platform.segmentRecorder.isRecording).toBe(false);
   await act(async () => focusManager.setFocused(true));
   expect(platform.segmentRecorder.isRecording).toBe(true);
+});
+
+it('offers no profile in the chat menu, since that screen would stop the camera', async () => {
+  const { user, realtime, stream } = await renderBroadcaster();
+  const room = { roomType: 'stream', roomId: stream.id } as const;
+  const message = buildChatMessage(room, { sequence: 1, text: 'Nice kite' });
+  await act(async () => realtime.receive('chat:message', message));
+  await user.longPress(await screen.findByText('Nice kite'));
+  await screen.findByRole('button', { name: /^Report/ });
+  expect(screen.queryByRole('button', { name: 'View profile' })).toBeNull();
 });
 
 describe('a warning', () => {
