@@ -2,6 +2,9 @@ import Sound from 'react-native-nitro-sound';
 
 import { audioRecorder } from './audioRecorder';
 
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/cache',
+}));
 jest.mock('react-native-nitro-sound', () => ({
   setSubscriptionDuration: jest.fn(),
   addRecordBackListener: jest.fn(),
@@ -27,6 +30,11 @@ test('progress carries the elapsed time and the level', async () => {
 test('recording starts with metering enabled', async () => {
   await audioRecorder.startRecording(jest.fn());
   expect(sound.startRecorder.mock.lastCall?.[2]).toBe(true);
+});
+
+test('the recording is written to the cache directory', async () => {
+  await audioRecorder.startRecording(jest.fn());
+  expect(sound.startRecorder.mock.lastCall?.[0]).toBe('/cache/voice-note.m4a');
 });
 
 test('a failed start removes the listener', async () => {

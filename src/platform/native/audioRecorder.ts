@@ -1,3 +1,4 @@
+import { CachesDirectoryPath } from '@dr.pogodin/react-native-fs';
 import Sound, { type AudioSet } from 'react-native-nitro-sound';
 
 import type { AudioRecorder } from '../types/media';
@@ -5,6 +6,9 @@ import { convertUriToPath } from './fileUris';
 
 const PROGRESS_INTERVAL_SEC = 0.1;
 const SILENCE_DB = -160;
+
+/** The library's default is a new file in the document directory, which a crash would leave there permanently. */
+const RECORDING_PATH = `${CachesDirectoryPath}/voice-note.m4a`;
 
 const VOICE_SETTINGS: AudioSet = {
   AudioChannels: 1,
@@ -23,7 +27,11 @@ export const audioRecorder: AudioRecorder = {
     );
     try {
       const isMeteringEnabled = true;
-      await Sound.startRecorder(undefined, VOICE_SETTINGS, isMeteringEnabled);
+      await Sound.startRecorder(
+        RECORDING_PATH,
+        VOICE_SETTINGS,
+        isMeteringEnabled,
+      );
     } catch (error) {
       Sound.removeRecordBackListener();
       throw error;
