@@ -71,3 +71,9 @@ export function useDeleteAccount(onDeleted: () => Promise<void>) {
     onSuccess: onDeleted,
   });
 }
+
+/** Needs no session. */
+export async function isAccountDeleted(id: string): Promise<boolean> {
+  const status = await api.get('/users/{id}/deletion-status', { path: { id } });
+  return status.isDeleted;
+}

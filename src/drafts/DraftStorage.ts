@@ -11,11 +11,27 @@ import {
   type DraftMedia,
 } from './draftSchema';
 
+const KEY_PREFIX = 'drafts/';
+
 interface StoredDrafts {
   drafts: Draft[];
   /** Entries that this version cannot read. They and their files are left as they are. */
   unreadableIds: string[];
   lastVisibility: Visibility | null;
+}
+
+async function listKeys(prefix: string): Promise<string[]> {
+  const keys = await AsyncStorage.getAllKeys();
+  return keys.filter(key => key.startsWith(prefix));
+}
+
+/** The ids of the users who have a draft on this phone. */
+export async function listDraftOwnerIds(): Promise<string[]> {
+  const keys = await listKeys(KEY_PREFIX);
+  const userIds = keys.map(key =>
+    key.slice(KEY_PREFIX.length, key.lastIndexOf('/')),
+  );
+  return [...new Set(userIds)];
 }
 
 /** One account's drafts on disk: an AsyncStorage entry and a media directory for each. */
@@ -28,7 +44,7 @@ export class DraftStorage {
     private readonly fileSystem: FileSystem,
     userId: string,
   ) {
-    this.keyPrefix = `drafts/${userId}/`;
+    this.keyPrefix = `${KEY_PREFIX}${userId}/`;
     this.visibilityKey = `lastVisibility/${userId}`;
     this.directory = `${fileSystem.documentDirectory}/drafts/${userId}`;
   }
@@ -40,7 +56,7 @@ export class DraftStorage {
       unreadableIds: [],
       lastVisibility: visibilityText ? parseVisibility(visibilityText) : null,
     };
-    for (const key of await this.listKeys()) {
+    for (const key of await listKeys(this.keyPrefix)) {
       const id = key.slice(this.keyPrefix.length);
       const draft = parseEntry((await AsyncStorage.getItem(key)) ?? '');
       if (draft?.id === id) {
@@ -103,16 +119,12 @@ export class DraftStorage {
     }
   }
 
+  /** The files go first, so that a crash leaves the entries by which `listDraftOwnerIds` finds the account. */
   async eraseAll(): Promise<void> {
+    await this.fileSystem.deletePath(this.directory);
     await AsyncStorage.removeMany([
-      ...(await this.listKeys()),
+      ...(await listKeys(this.keyPrefix)),
       this.visibilityKey,
     ]);
-    await this.fileSystem.deletePath(this.directory);
-  }
-
-  private async listKeys(): Promise<string[]> {
-    const keys = await AsyncStorage.getAllKeys();
-    return keys.filter(key => key.startsWith(this.keyPrefix));
   }
 }

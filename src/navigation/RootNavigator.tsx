@@ -1,6 +1,7 @@
 import { AccountQueryProvider } from '../api/AccountQueryProvider';
 import { useSession } from '../auth/SessionContext';
 import { CrashBoundary } from '../components/layout/CrashBoundary';
+import { DeletedAccountCleanup } from '../drafts/DeletedAccountCleanup';
 import { useClearNotificationsAtSignOut } from '../notifications/useClearNotificationsAtSignOut';
 import { CodeEntryScreen } from '../screens/auth/CodeEntryScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
@@ -21,6 +22,7 @@ export function RootNavigator() {
   const token = state.status === 'signedIn' ? state.token : null;
   return (
     <AccountQueryProvider key={token} token={token}>
+      <DeletedAccountCleanup />
       <CrashBoundary>
         {state.status === 'signedOut' ? (
           <NavigationFrame>

@@ -11,6 +11,7 @@ const PUBLIC_ROUTES = [
   'POST /auth/email-codes',
   'POST /auth/sessions',
   'POST /auth/google-sessions',
+  'GET /users/{id}/deletion-status',
 
   // A signature in the URL names the viewer.
   'GET /export',

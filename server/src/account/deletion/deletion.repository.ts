@@ -55,6 +55,17 @@ export class DeletionRepository {
       .executeTakeFirstOrThrow();
   }
 
+  /** True from the deletion request on, before and after the row is erased. */
+  async isUserDeleted(userId: string): Promise<boolean> {
+    const row = await this.database.query
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', userId)
+      .where('deletionRequestedAt', 'is', null)
+      .executeTakeFirst();
+    return row === undefined;
+  }
+
   /** Also releases the address, so that its owner can sign up again before the erasure ends. */
   async markForDeletion(
     userId: string,

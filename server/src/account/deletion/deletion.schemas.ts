@@ -17,3 +17,12 @@ export const deletionSummarySchema = z
   })
   .meta({ id: 'AccountDeletionSummary' });
 export type DeletionSummary = z.infer<typeof deletionSummarySchema>;
+
+export const deletionStatusSchema = z
+  .object({
+    isDeleted: z
+      .boolean()
+      .describe('True also for an id that no account ever had.'),
+  })
+  .meta({ id: 'AccountDeletionStatus' });
+export type DeletionStatus = z.infer<typeof deletionStatusSchema>;

@@ -7,7 +7,7 @@ import { type EnqueueJob, JobQueue } from '../../jobs/job-queue.js';
 import { PostsService } from '../../posts/posts.service.js';
 import { DeactivationService } from '../deactivation.service.js';
 import { DeletionRepository } from './deletion.repository.js';
-import type { DeletionSummary } from './deletion.schemas.js';
+import type { DeletionStatus, DeletionSummary } from './deletion.schemas.js';
 
 export const ERASURE_BATCH_SIZE = 100;
 
@@ -33,6 +33,10 @@ export class DeletionService {
 
   getSummary(userId: string): Promise<DeletionSummary> {
     return this.repository.getSummary(userId, this.clock.now());
+  }
+
+  async getStatus(userId: string): Promise<DeletionStatus> {
+    return { isDeleted: await this.repository.isUserDeleted(userId) };
   }
 
   /** Hides the account at once. A job then erases it. */

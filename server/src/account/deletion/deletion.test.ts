@@ -217,3 +217,35 @@ describe('account deletion', () => {
     expect(await listTablesMentioning(user)).toEqual([]);
   });
 });
+
+describe('the deletion status', () => {
+  async function getStatus({ id }: TestUser): Promise<unknown> {
+    const path = `/users/${id}/deletion-status`;
+    return (await server.anonymous.get(path).expect(200)).body;
+  }
+
+  it('is negative for an account without a session', async () => {
+    const user = await createTestUser(server);
+    await user.api.delete('/auth/sessions/current').expect(204);
+    expect(await getStatus(user)).toEqual({ isDeleted: false });
+  });
+
+  it('is negative for a suspended account', async () => {
+    const user = await createTestUser(server);
+    await server.app.get(DeactivationService).suspendAccount(user.id);
+    expect(await getStatus(user)).toEqual({ isDeleted: false });
+  });
+
+  it('is positive after the erasure', async () => {
+    const user = await createTestUser(server);
+    await deleteAccount(user);
+    expect(await getStatus(user)).toEqual({ isDeleted: true });
+  });
+
+  it('is positive before the erasure', async () => {
+    pauseErasure();
+    const user = await createTestUser(server);
+    await user.api.delete('/me').expect(204);
+    expect(await getStatus(user)).toEqual({ isDeleted: true });
+  });
+});

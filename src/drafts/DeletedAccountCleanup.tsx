@@ -1,0 +1,33 @@
+import { useEffect } from 'react';
+
+import { isAccountDeleted } from '../api/accountApi';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { usePlatform } from '../platform/PlatformContext';
+import type { FileSystem } from '../platform/types/files';
+import { logError } from '../utils/logError';
+import { DraftStorage, listDraftOwnerIds } from './DraftStorage';
+
+/** A 401 proves nothing, since an expired session gets one too. A failed request is repeated by the next run. */
+async function eraseDeletedAccountDrafts(
+  fileSystem: FileSystem,
+): Promise<void> {
+  for (const userId of await listDraftOwnerIds()) {
+    if (await isAccountDeleted(userId).catch(() => false)) {
+      await new DraftStorage(fileSystem, userId).eraseAll();
+    }
+  }
+}
+
+/** Covers a lost response to `DELETE /me`, and a deletion on another phone. It runs at mount and on reconnection. */
+export function DeletedAccountCleanup() {
+  const { fileSystem } = usePlatform();
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    if (isOnline) {
+      eraseDeletedAccountDrafts(fileSystem).catch(logError);
+    }
+  }, [fileSystem, isOnline]);
+
+  return null;
+}
