@@ -10,7 +10,9 @@ const pinBaseSchema = z.object({
   id: z.string().describe('Stays the same while the type and cover do.'),
   lat: z
     .number()
-    .describe('Where to draw the pin. It gives way to a pin of another type.'),
+    .describe(
+      'Where to draw the pin. It moves aside from a pin of another type.',
+    ),
   lng: z.number(),
   postCount: z.int().describe('0 for an event pin.'),
   bounds: boundsSchema.describe('Encloses all that the pin stands for.'),

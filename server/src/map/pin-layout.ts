@@ -1,150 +1,144 @@
 import type { Coordinate } from '../common/common.schemas.js';
 import type { MapCell } from './map-view.js';
+import {
+  findFreePoint,
+  getAxisDistance,
+  isFree,
+  isOverlapping,
+} from './pin-spacing.js';
 import type { Projection, ScreenPoint } from './projection.js';
 
-/** A 48-point pin with its tail and badge. */
-export const PIN_SPACING = 64;
-/** Cells that are closer than this share a pin. It leaves some map visible between pins. */
+/** A cell joins a pin that is closer than this. It leaves some map visible between pins. */
 const MERGE_DISTANCE = 80;
 const MERGE_DISTANCE_GROWTH_FACTOR = 1.15;
-/** A pin that cannot move aside joins a pin of its own type that is at most this far away. */
-const MAX_JOIN_DISTANCE = 2 * PIN_SPACING;
 
-/** The moves that a pin tries when its position is taken, the shortest first. */
-const SHORT_DISPLACEMENTS = listDisplacements(PIN_SPACING / 4 + 1, 4);
-const LONG_DISPLACEMENTS = listDisplacements(PIN_SPACING / 2, 12);
-
-export interface CellGroup<Cell extends MapCell> {
+export interface CellGroup<Cell extends MapCell = MapCell> {
   cells: Cell[];
-  /** The centroid of the group's fullest cell, so that a pin never falls between two cities. */
-  position: Coordinate;
+  /** The centroid of the fullest cell, so that a pin never falls between two cities. */
+  origin: ScreenPoint;
+  /** Where the pin is drawn: at `origin`, unless that would overlap another pin. */
   point: ScreenPoint;
+  /** The coordinate of `point`. */
+  position: Coordinate;
 }
 
-function listDisplacements(step: number, maxStepCount: number): ScreenPoint[] {
-  const offsets = Array.from(
-    { length: 2 * maxStepCount + 1 },
-    (_, index) => (index - maxStepCount) * step,
-  );
-  return offsets
-    .flatMap(y => offsets.map(x => ({ x, y })))
-    .sort((a, b) => Math.hypot(a.x, a.y) - Math.hypot(b.x, b.y));
+interface NearestGroup<Cell extends MapCell> {
+  group?: CellGroup<Cell>;
+  distance: number;
 }
 
-/** Pins are square, so two overlap when they are close on both axes. */
-function getAxisDistance(a: ScreenPoint, b: ScreenPoint): number {
-  return Math.max(Math.abs(a.x - b.x), Math.abs(a.y - b.y));
+function listPoints(groups: CellGroup[]): ScreenPoint[] {
+  return groups.map(group => group.point);
+}
+
+function isDisplaced({ origin, point }: CellGroup): boolean {
+  return getAxisDistance(origin, point) > 0;
 }
 
 function findNearestGroup<Cell extends MapCell>(
   groups: CellGroup<Cell>[],
   point: ScreenPoint,
-  maxDistance: number,
-): CellGroup<Cell> | undefined {
-  let nearestGroup: CellGroup<Cell> | undefined;
-  let nearestDistance = maxDistance;
+): NearestGroup<Cell> {
+  let nearest: NearestGroup<Cell> = { distance: Infinity };
   for (const group of groups) {
     const distance = getAxisDistance(group.point, point);
-    if (distance < nearestDistance) {
-      nearestGroup = group;
-      nearestDistance = distance;
+    if (distance < nearest.distance) {
+      nearest = { group, distance };
     }
   }
-  return nearestGroup;
+  return nearest;
 }
 
-function mergeCloseGroups<Cell extends MapCell>(
-  groups: CellGroup<Cell>[],
-  mergeDistance: number,
-): CellGroup<Cell>[] {
-  const mergedGroups: CellGroup<Cell>[] = [];
-  for (const group of groups) {
-    const nearestGroup = findNearestGroup(
-      mergedGroups,
-      group.point,
-      mergeDistance,
-    );
-    if (nearestGroup) {
-      nearestGroup.cells.push(...group.cells);
-    } else {
-      mergedGroups.push({ ...group, cells: [...group.cells] });
-    }
-  }
-  return mergedGroups;
-}
-
-/** Groups cells into pins, one type at a time, so that no pin overlaps an earlier one. */
+/** Groups cells into pins, one type at a time, so that no two pins overlap. */
 export class PinLayout {
-  private readonly takenPoints: ScreenPoint[] = [];
+  private readonly groups: CellGroup[] = [];
 
   constructor(private readonly projection: Projection) {}
 
   get pinCount(): number {
-    return this.takenPoints.length;
+    return this.groups.length;
   }
 
-  /** Returns at most `maxPinCount` groups, which together hold every cell. */
+  /** Returns at most `maxPinCount` groups, which together hold every cell. It can move earlier pins. */
   addCells<Cell extends MapCell>(
     cells: Cell[],
     maxPinCount: number,
   ): CellGroup<Cell>[] {
-    const singleCellGroups = cells
-      .toSorted((a, b) => b.itemCount - a.itemCount || a.prefix - b.prefix)
-      .map(cell => ({
-        cells: [cell],
-        position: cell,
-        point: this.projection.toScreenPoint(cell),
-      }));
+    const sortedCells = cells.toSorted(
+      (a, b) => b.itemCount - a.itemCount || a.prefix - b.prefix,
+    );
     let mergeDistance = MERGE_DISTANCE;
-    let groups = mergeCloseGroups(singleCellGroups, mergeDistance);
+    let groups = this.groupCells(sortedCells, mergeDistance);
     while (groups.length > maxPinCount) {
       mergeDistance *= MERGE_DISTANCE_GROWTH_FACTOR;
-      groups = mergeCloseGroups(singleCellGroups, mergeDistance);
+      groups = this.groupCells(sortedCells, mergeDistance);
     }
-    return this.placeGroups(groups);
+    this.groups.push(...groups);
+    for (const group of groups.filter(isDisplaced)) {
+      this.shareDisplacement(group);
+    }
+    return groups;
   }
 
-  /** Places the groups that fit first, so that a moved pin never displaces another. */
-  private placeGroups<Cell extends MapCell>(
-    groups: CellGroup<Cell>[],
+  /** A cell starts a pin at the nearest free point, unless a pin of its type is close or closer. */
+  private groupCells<Cell extends MapCell>(
+    cells: Cell[],
+    mergeDistance: number,
   ): CellGroup<Cell>[] {
-    const placedGroups = groups.filter(group => this.isFree(group.point));
-    const blockedGroups = groups.filter(group => !this.isFree(group.point));
-    this.takenPoints.push(...placedGroups.map(group => group.point));
-    for (const group of blockedGroups) {
-      const nearPoint = this.findFreePoint(group.point, SHORT_DISPLACEMENTS);
-      const nearestGroup = findNearestGroup(
-        placedGroups,
-        group.point,
-        MAX_JOIN_DISTANCE,
-      );
-      if (!nearPoint && nearestGroup) {
-        nearestGroup.cells.push(...group.cells);
-        continue;
-      }
+    const groups: CellGroup<Cell>[] = [];
+    for (const cell of cells) {
+      const origin = this.projection.toScreenPoint(cell);
+      const { group, distance } = findNearestGroup(groups, origin);
       const point =
-        nearPoint ??
-        this.findFreePoint(group.point, LONG_DISPLACEMENTS) ??
-        group.point;
-      this.takenPoints.push(point);
-      const position = this.projection.toCoordinate(point);
-      placedGroups.push({ ...group, point, position });
+        distance < mergeDistance
+          ? undefined
+          : findFreePoint(
+              origin,
+              listPoints([...this.groups, ...groups]),
+              distance,
+              this.projection,
+            );
+      if (group && !point) {
+        group.cells.push(cell);
+      } else {
+        groups.push({
+          cells: [cell],
+          origin,
+          ...this.locatePin(point ?? origin),
+        });
+      }
     }
-    return placedGroups;
+    return groups;
   }
 
-  private findFreePoint(
-    origin: ScreenPoint,
-    displacements: ScreenPoint[],
-  ): ScreenPoint | undefined {
-    return displacements
-      .map(({ x, y }) => ({ x: origin.x + x, y: origin.y + y }))
-      .find(point => this.projection.isOnScreen(point) && this.isFree(point));
+  private locatePin(point: ScreenPoint) {
+    return { point, position: this.projection.toCoordinate(point) };
   }
 
-  private isFree(point: ScreenPoint): boolean {
-    return this.takenPoints.every(
-      takenPoint => getAxisDistance(takenPoint, point) >= PIN_SPACING,
+  /** Moves a displaced pin half of the way back, and the pins in its way as far, if there is room. */
+  private shareDisplacement(displacedGroup: CellGroup): void {
+    const { origin, point } = displacedGroup;
+    const movePoint = ({ x, y }: ScreenPoint) => ({
+      x: x + (origin.x - point.x) / 2,
+      y: y + (origin.y - point.y) / 2,
+    });
+    const isMoving = (group: CellGroup) =>
+      group === displacedGroup || isOverlapping(group.point, origin);
+    const movingGroups = this.groups.filter(isMoving);
+    const fixedPoints = listPoints(
+      this.groups.filter(group => !isMoving(group)),
     );
+    const hasRoom = listPoints(movingGroups)
+      .map(movePoint)
+      .every(
+        movedPoint =>
+          this.projection.isOnScreen(movedPoint) &&
+          isFree(movedPoint, fixedPoints),
+      );
+    if (hasRoom) {
+      for (const group of movingGroups) {
+        Object.assign(group, this.locatePin(movePoint(group.point)));
+      }
+    }
   }
 }
