@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { createAccount, postPhoto } from './support/api';
 import { chooseMenuAction } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { offsetLocation } from './support/testLocations';
 
 const getPin = (page: Page) => page.getByRole('button', { name: 'Photo pin' });
 
@@ -38,6 +39,32 @@ test('acceptance 11: an edited caption updates, and a deleted pin disappears for
     ).toBeVisible();
     await expect(getPin(phone)).toBeHidden();
   }
+});
+
+test('a deleted post has no pin after a restart without a connection', async ({
+  account,
+  location,
+  openDevice,
+}) => {
+  const { id } = await postPhoto(account, location);
+  await postPhoto(account, offsetLocation(location, { eastM: 250 }), {
+    caption: 'Down the road',
+  });
+  const device = await openDevice({ account });
+  const { page } = device;
+  await device.waitUntilStored('Down the road');
+  await page.getByRole('button', { name: 'First figs are in' }).click();
+
+  await device.stallRequests('/map');
+  await chooseMenuAction(page, 'Delete post');
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toContain(id);
+  await device.setOffline(true);
+  await device.launchApp();
+
+  await expect(getPin(page)).toHaveCount(1);
 });
 
 test('a photo zooms in on a double tap', async ({

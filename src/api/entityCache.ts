@@ -110,3 +110,16 @@ export function removeCachedEntity(
       Array.isArray(node) ? node.filter(item => !isEntity(item, id)) : node,
   );
 }
+
+/** Drops the matching items from every list that is cached under `queryKey`. */
+export function removeCachedItems(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  isMatch: (item: JsonObject) => boolean,
+): void {
+  transformQueries(queryClient.getQueryCache().findAll({ queryKey }), node =>
+    Array.isArray(node)
+      ? node.filter(item => !(isObject(item) && isMatch(item)))
+      : node,
+  );
+}

@@ -1,6 +1,12 @@
-import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  skipToken,
+  useQuery,
+  type QueryClient,
+} from '@tanstack/react-query';
 
 import { api } from './client';
+import { removeCachedItems } from './entityCache';
 import type { RequestQuery } from './operationTypes';
 import type { Schemas } from './types';
 import { usePagedQuery } from './usePagedQuery';
@@ -28,6 +34,18 @@ export const mapKeys = {
     clusterKey?: string,
   ) => ['map', resource, query, clusterKey] as const,
 };
+
+/** Drops a post, and any pin that it fronts, from every loaded view and from the offline cache. */
+export function removePostFromMap(
+  queryClient: QueryClient,
+  postId: string,
+): void {
+  removeCachedItems(
+    queryClient,
+    mapKeys.all,
+    item => item.id === postId || item.postId === postId,
+  );
+}
 
 /** A view refreshes as soon as it is enabled again, and periodically while it `isPolling`. */
 function buildViewOptions(enabled: boolean, isPolling: boolean) {

@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { api } from './client';
-import { mapKeys } from './mapApi';
+import { mapKeys, removePostFromMap } from './mapApi';
 import { invalidatePostLists } from './postsApi';
 import type { Post, Schemas } from './types';
 import { useOptimisticToggle } from './useOptimisticToggle';
@@ -58,6 +58,11 @@ export function useDecideReports() {
       decision === 'dismiss'
         ? api.post('/moderation/dismissals', { body })
         : api.post('/moderation/removals', { body }),
+    onSuccess: (_, { decision, targetType, targetId }) => {
+      if (decision === 'remove' && targetType === 'post') {
+        removePostFromMap(queryClient, targetId);
+      }
+    },
     // Also after a failure: another editor may have decided first.
     onSettled: () => {
       invalidatePostLists(queryClient);

@@ -1,14 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { buildPost } from '../../test/builders';
 import { buildStream } from '../../test/liveBuilders';
+import { buildMapContent, buildPostPin } from '../../test/mapBuilders';
 import { mockApi, mockApiError } from '../../test/mockApi';
 import { renderComponent } from '../../test/render';
 import { Button } from '../components/common/Button';
 import { QueryState } from '../components/common/QueryState';
 import { useStream } from './liveApi';
-import { useDeletePost, usePost } from './postsApi';
+import { mapKeys } from './mapApi';
+import { postKeys, useDeletePost, usePost } from './postsApi';
 
 const post = buildPost({ kind: 'live' });
 
@@ -51,3 +53,50 @@ it.each([
     expect(await screen.findByText('This isn’t available')).toBeOnTheScreen();
   },
 );
+
+describe('the pin of a post', () => {
+  const otherPin = buildPostPin();
+  const content = buildMapContent([
+    buildPostPin({ postId: post.id }),
+    otherPin,
+  ]);
+
+  it.each([
+    ['the offline cache', mapKeys.offlineCache],
+    ['a loaded view', mapKeys.content(null)],
+  ])('leaves %s when the post is deleted', async (_, queryKey) => {
+    mockApi('delete', '/posts/{id}');
+    const { user, queryClient } = await renderComponent(<DeleteButton />);
+    queryClient.setQueryData(queryKey, content);
+
+    await user.press(screen.getByRole('button', { name: 'Delete' }));
+
+    await waitFor(() =>
+      expect(queryClient.getQueryData(queryKey).pins).toEqual([otherPin]),
+    );
+  });
+
+  it.each([
+    { code: 'not_found', status: 404, expectedPins: [otherPin] },
+    { code: 'service_unavailable', status: 503, expectedPins: content.pins },
+  ])(
+    'leaves the offline cache only if the post is gone: $code',
+    async ({ code, status, expectedPins }) => {
+      mockApi('get', '/posts/{id}', post);
+      const { queryClient } = await renderComponent(
+        <Detail useDetail={usePost} />,
+      );
+      await screen.findByText('Loaded');
+      queryClient.setQueryData(mapKeys.offlineCache, content);
+      mockApiError('get', '/posts/{id}', code, status);
+
+      await act(() =>
+        queryClient.refetchQueries({ queryKey: postKeys.detail(post.id) }),
+      );
+
+      expect(queryClient.getQueryData(mapKeys.offlineCache).pins).toEqual(
+        expectedPins,
+      );
+    },
+  );
+});

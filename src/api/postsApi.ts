@@ -5,6 +5,7 @@ import {
   type QueryClient,
 } from '@tanstack/react-query';
 
+import { isNotFoundError } from './ApiError';
 import { api } from './client';
 import {
   findCachedEntity,
@@ -12,6 +13,7 @@ import {
   patchCachedEntity,
   removeCachedEntity,
 } from './entityCache';
+import { removePostFromMap } from './mapApi';
 import type { RequestBody } from './operationTypes';
 import type { Post } from './types';
 import { useOptimisticToggle } from './useOptimisticToggle';
@@ -49,8 +51,17 @@ export function usePost(postId: string) {
   const queryClient = useQueryClient();
   return useQuery({
     queryKey: postKeys.detail(postId),
-    queryFn: ({ signal }) =>
-      api.get('/posts/{id}', { path: { id: postId }, signal }),
+    queryFn: async ({ signal }) => {
+      try {
+        return await api.get('/posts/{id}', { path: { id: postId }, signal });
+      } catch (error) {
+        // It was deleted or restricted, or its author has blocked the viewer.
+        if (isNotFoundError(error)) {
+          removePostFromMap(queryClient, postId);
+        }
+        throw error;
+      }
+    },
     initialData: () => findCachedEntity(queryClient, postId, isPost),
     // Its author may have edited, restricted or deleted it since any earlier load.
     staleTime: 0,
@@ -97,6 +108,7 @@ export function useDeletePost(postId: string) {
     mutationFn: () => api.delete('/posts/{id}', { path: { id: postId } }),
     onSuccess: () => {
       removeCachedEntity(queryClient, postId);
+      removePostFromMap(queryClient, postId);
       // The post or its replay can also be open further down the stack.
       void queryClient.invalidateQueries(matchEntityQueries(postId));
       invalidatePostLists(queryClient);

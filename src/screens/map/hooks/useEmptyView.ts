@@ -25,7 +25,10 @@ export function useEmptyView({
   isFiltered,
   isBeyondLocal,
 }: EmptyViewOptions): EmptyView | null {
-  const isEmpty = content?.pins.length === 0;
+  // The counts decide, because a cluster leaves `pins` until the next load when its cover is deleted.
+  const isEmpty =
+    content !== undefined &&
+    content.postCount + content.liveCount + content.eventCount === 0;
   const isActive = useIsScreenActive();
   const nearbyQuery = useMapContent(
     center
