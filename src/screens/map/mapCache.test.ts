@@ -29,6 +29,14 @@ test('keeps what lies outside the view', () => {
   ]);
 });
 
+test('keeps the pins of a street when the map zooms out to the world', () => {
+  const streetCache = updateMapCache(cache, buildViewport(0), { pins: [pin] });
+  const pins = [buildPostPin({ lat: 0.5, lng: 0.5, postCount: 70 })];
+  expect(
+    updateMapCache(streetCache, buildViewport(0, 2), { pins }).pins,
+  ).toEqual([pin]);
+});
+
 test('keeps the posts until their list has arrived', () => {
   expect(updateMapCache(cache, buildViewport(0), { pins: [] }).posts).toEqual([
     post,

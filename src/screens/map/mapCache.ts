@@ -4,6 +4,7 @@ import { removeOverlappingPins } from '../../components/map/mapGeometry';
 import type { MapCamera, MapViewport } from '../../platform/types/map';
 import { isInBounds } from '../../utils/geo';
 import type { BoundingBox, Coordinate } from '../../utils/geoTypes';
+import { REGION_ZOOM } from './localArea';
 
 interface MapItems {
   pins: MapPin[];
@@ -50,6 +51,10 @@ export function updateMapCache(
   { center, zoom, bounds }: MapViewport,
   { pins, posts, events }: Partial<MapItems>,
 ): MapCache {
+  // A zoomed-out view has one pin for a whole city, which would replace the pins of its streets.
+  if (zoom < REGION_ZOOM && cache.camera && cache.camera.zoom >= REGION_ZOOM) {
+    return cache;
+  }
   return {
     camera: { center, zoom },
     pins: replaceItems(
