@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.xxxl,
   },
-  title: { marginTop: spacing.xs },
+  title: { maxWidth: '100%', marginTop: spacing.xs },
   message: { maxWidth: 320 },
   action: { minWidth: 180, marginTop: spacing.md },
   compactAction: { alignSelf: 'stretch', marginTop: spacing.xs },

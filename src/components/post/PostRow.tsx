@@ -6,9 +6,10 @@ import { radius, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import { PostMetadata } from './PostMetadata';
-import { getPostLabel, getPostTitle } from './postText';
+import { getPostTitle } from './postText';
 import { PostThumbnail } from './PostThumbnail';
 import { useOpenPost } from './useOpenPost';
+import { usePostLabel } from './usePostLabel';
 
 interface PostRowProps {
   post: Post;
@@ -20,10 +21,11 @@ interface PostRowProps {
 
 export function PostRow({ post, onPress, trailing }: PostRowProps) {
   const openPost = useOpenPost();
+  const label = usePostLabel(post);
   return (
     <View style={styles.row}>
       <Touchable
-        aria-label={getPostLabel(post)}
+        aria-label={label}
         onPress={() => (onPress ?? openPost)(post)}
         style={[styles.row, styles.pressable]}
       >

@@ -64,7 +64,7 @@ export const map = {
     showList: 'Show list',
     showMap: 'Show map',
     seeAll: 'See all',
-    eventLabel: 'Event, {{title}}',
+    eventLabel: 'Event, {{title}}, {{detail}}',
     unavailable: 'We couldn’t load what’s here.',
     unavailableOffline: 'Nothing from here is saved on this phone.',
   },

@@ -16,9 +16,10 @@ import { Touchable } from '../../../components/common/Touchable';
 import { EventStateBadge } from '../../../components/event/EventStateBadge';
 import { formatSchedule } from '../../../components/event/eventTime';
 import { PostMetadata } from '../../../components/post/PostMetadata';
-import { getPostLabel, getPostTitle } from '../../../components/post/postText';
+import { getPostTitle } from '../../../components/post/postText';
 import { PostThumbnail } from '../../../components/post/PostThumbnail';
 import { useOpenPost } from '../../../components/post/useOpenPost';
+import { usePostLabel } from '../../../components/post/usePostLabel';
 import { getErrorMessage } from '../../../i18n/getErrorMessage';
 import { useDistanceText } from '../../../location/position';
 import { usePlatform } from '../../../platform/PlatformContext';
@@ -88,11 +89,12 @@ function CardStatus({ query }: { query: UseQueryResult }) {
 function PostCard({ post }: { post: Post }) {
   const { t } = useTranslation();
   const openPost = useOpenPost();
+  const label = usePostLabel(post);
   const toggleSave = useSaveToggle(post);
   return (
     <>
       <CardLayout
-        label={getPostLabel(post)}
+        label={label}
         artwork={<PostThumbnail post={post} style={styles.artwork} />}
         badge={
           <Badge
@@ -121,16 +123,19 @@ function EventCard({ event }: { event: EventDetails }) {
   const navigation = useNavigation();
   const { deviceInfo } = usePlatform();
   const distanceText = useDistanceText(event);
-  const scheduleText = formatSchedule(event, deviceInfo, getServerTimeMs());
+  const detail = joinMetadata(
+    formatSchedule(event, deviceInfo, getServerTimeMs()),
+    distanceText,
+  );
   return (
     <CardLayout
-      label={t('map.sheet.eventLabel', { title: event.title })}
+      label={t('map.sheet.eventLabel', { title: event.title, detail })}
       artwork={<EventArtwork style={styles.artwork} />}
       badge={<EventStateBadge state={event.state} />}
       title={event.title}
       metadata={
         <AppText variant="metadata" numberOfLines={2}>
-          {joinMetadata(scheduleText, distanceText)}
+          {detail}
         </AppText>
       }
       onPress={() => navigation.navigate('Event', { eventId: event.id })}

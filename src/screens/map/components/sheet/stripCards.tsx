@@ -11,12 +11,10 @@ import { Skeleton } from '../../../../components/common/Skeleton';
 import { Touchable } from '../../../../components/common/Touchable';
 import { useEventScheduleText } from '../../../../components/event/useEventScheduleText';
 import { PostMetadata } from '../../../../components/post/PostMetadata';
-import {
-  getPostLabel,
-  getPostTitle,
-} from '../../../../components/post/postText';
+import { getPostTitle } from '../../../../components/post/postText';
 import { PostThumbnail } from '../../../../components/post/PostThumbnail';
 import { useOpenPost } from '../../../../components/post/useOpenPost';
+import { usePostLabel } from '../../../../components/post/usePostLabel';
 import { createThemedStyles } from '../../../../styles/theme';
 import { EventArtwork } from '../EventArtwork';
 
@@ -30,9 +28,10 @@ export const PostStripCard = memo(function PostStripCardContent({
 }) {
   const styles = useStyles();
   const openPost = useOpenPost();
+  const label = usePostLabel(post);
   return (
     <Touchable
-      aria-label={getPostLabel(post)}
+      aria-label={label}
       onPress={() => openPost(post)}
       style={styles.card}
     >
@@ -52,7 +51,10 @@ export function EventStripCard({ event }: { event: MapEvent }) {
   const scheduleText = useEventScheduleText(event);
   return (
     <Touchable
-      aria-label={`${t('map.sheet.eventLabel', { title: event.title })}, ${scheduleText}`}
+      aria-label={t('map.sheet.eventLabel', {
+        title: event.title,
+        detail: scheduleText,
+      })}
       onPress={() => navigation.navigate('Event', { eventId: event.id })}
       style={styles.card}
     >
