@@ -1,9 +1,17 @@
-import type { DeviceFix, Geolocation } from '../../src/platform/types/location';
+import type {
+  DeviceFix,
+  Geolocation,
+  WatchMode,
+} from '../../src/platform/types/location';
 import type { Coordinate } from '../../src/utils/geoTypes';
-import { Listeners } from './Listeners';
 
 export const DEFAULT_POSITION: Coordinate = { lat: 37.7692, lng: -122.4466 };
 export const DEFAULT_ACCURACY_M = 8;
+
+interface Watcher {
+  mode: WatchMode;
+  onFix: (fix: DeviceFix) => void;
+}
 
 /** Gives each new watcher one fix, then one more after every `setFix` or `emitFix`. */
 export class FakeGeolocation implements Geolocation {
@@ -14,24 +22,19 @@ export class FakeGeolocation implements Geolocation {
     accuracyM: DEFAULT_ACCURACY_M,
     isMocked: false,
   };
-  private readonly fixListeners = new Listeners<DeviceFix>();
-  private readonly errorListeners = new Listeners<Error>();
+  private readonly watchers = new Set<Watcher>();
 
-  get watcherCount(): number {
-    return this.fixListeners.size;
+  get watchModes(): WatchMode[] {
+    return [...this.watchers].map(({ mode }) => mode);
   }
 
-  watchPosition(
-    onFix: (fix: DeviceFix) => void,
-    onError: (error: Error) => void,
-  ): () => void {
-    const unsubscribeFromFixes = this.fixListeners.subscribe(onFix);
-    const unsubscribeFromErrors = this.errorListeners.subscribe(onError);
+  watchPosition(mode: WatchMode, onFix: Watcher['onFix']): () => void {
+    const watcher = { mode, onFix };
+    this.watchers.add(watcher);
     // A real receiver never answers before watchPosition returns.
     void Promise.resolve().then(() => this.emitFix());
     return () => {
-      unsubscribeFromFixes();
-      unsubscribeFromErrors();
+      this.watchers.delete(watcher);
     };
   }
 
@@ -48,15 +51,8 @@ export class FakeGeolocation implements Geolocation {
   /** `overrides` apply to this fix only. */
   emitFix(overrides: Partial<DeviceFix> = {}): void {
     if (this.hasSignal) {
-      this.fixListeners.emit({
-        ...this.fix,
-        timestampMs: Date.now(),
-        ...overrides,
-      });
+      const fix = { ...this.fix, timestampMs: Date.now(), ...overrides };
+      [...this.watchers].forEach(({ onFix }) => onFix(fix));
     }
-  }
-
-  emitError(error: Error): void {
-    this.errorListeners.emit(error);
   }
 }

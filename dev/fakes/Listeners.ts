@@ -2,11 +2,6 @@
 export class Listeners<Value> {
   private readonly callbacks = new Set<(value: Value) => void>();
 
-  get size(): number {
-    return this.callbacks.size;
-  }
-
-  /** Returns the unsubscribe function. */
   subscribe(callback: (value: Value) => void): () => void {
     this.callbacks.add(callback);
     return () => {

@@ -40,8 +40,7 @@ export function LocationTracker() {
     if (!isAllowed || !isForeground) {
       return undefined;
     }
-    // A lost signal needs no handling: the last position stays, and the watch goes on.
-    return geolocation.watchPosition(recordPosition, () => {});
+    return geolocation.watchPosition('lowPower', recordPosition);
   }, [geolocation, isAllowed, isForeground]);
 
   return null;

@@ -35,8 +35,7 @@ export function sampleFixes(
       () => finishSampling({ status: 'unconfirmed' }),
       SAMPLING_TIMEOUT_MS,
     );
-    // Errors are ignored: Android reports transient ones before its first fix.
-    const stopWatching = geolocation.watchPosition(handleFix, () => {});
+    const stopWatching = geolocation.watchPosition('precise', handleFix);
     signal?.addEventListener('abort', cancelSampling);
 
     function finishSampling(result: FixResult) {

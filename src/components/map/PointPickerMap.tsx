@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { getCurrentPosition } from '../../location/position';
 import { useLocationPermission } from '../../location/useLocationPermission';
+import { usePreciseWatch } from '../../location/usePreciseWatch';
 import type { MapCamera, MapViewProps } from '../../platform/types/map';
 import { createThemedStyles } from '../../styles/theme';
 import type { Coordinate } from '../../utils/geoTypes';
@@ -39,6 +40,7 @@ export function PointPickerMap({
   const { t } = useTranslation();
   const styles = useStyles();
   const { isDenied, enableLocation } = useLocationPermission();
+  usePreciseWatch();
 
   function locateUser() {
     const position = getCurrentPosition();

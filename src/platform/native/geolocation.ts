@@ -1,33 +1,48 @@
 import NativeGeolocation, {
-  type GeolocationError,
   type GeolocationOptions,
   type GeolocationResponse,
 } from '@react-native-community/geolocation';
+import { Platform } from 'react-native';
 
-import type { DeviceFix, Geolocation } from '../types/location';
+import type { DeviceFix, Geolocation, WatchMode } from '../types/location';
 
-/** The library's types omit `mocked`, which is top-level on Android and under `coords` on iOS. */
-export type NativePosition = GeolocationResponse & {
-  mocked?: boolean;
-  coords: { mocked?: boolean };
-};
+/** The library's types omit `mocked`. */
+export type NativePosition = GeolocationResponse & { mocked?: boolean };
 
 interface Subscriber {
+  mode: WatchMode;
   onFix: (fix: DeviceFix) => void;
-  onError: (error: Error) => void;
 }
 
-// Android's defaults accept a cached fix of any age and report only moves over 100 m.
-const WATCH_OPTIONS: GeolocationOptions = {
-  enableHighAccuracy: true,
-  maximumAge: 0,
-  distanceFilter: 0,
-  interval: 1000,
-  fastestInterval: 1000,
-};
+interface NativeWatch {
+  id: number;
+  mode: WatchMode;
+  latest?: { fix: DeviceFix; receivedAtMs: number };
+  hasFailed?: boolean;
+}
 
 /** A watch that has been silent for longer is restarted for a new subscriber, which yields a new fix. */
 const MAX_SILENCE_MS = 15_000;
+
+/**
+ * A watch starts precise, and stays so for this long without a precise subscriber. That avoids quick
+ * restarts: Android registers a watch asynchronously, and never stops one that is cleared before then.
+ */
+export const LOW_POWER_DELAY_MS = 10_000;
+
+function buildWatchOptions(mode: WatchMode): GeolocationOptions {
+  const isPrecise = mode === 'precise';
+  return {
+    // Without high accuracy, iOS aims for 100 m but Android only for the city. Android saves power
+    // through the interval instead, which iOS ignores.
+    enableHighAccuracy: isPrecise || Platform.OS === 'android',
+    interval: isPrecise ? 1000 : 30_000,
+    fastestInterval: 1000,
+    // Android's defaults accept a cached fix of any age and report only moves over 100 m.
+    maximumAge: 0,
+    distanceFilter: 0,
+  };
+}
 
 function convertToFix(position: NativePosition): DeviceFix {
   return {
@@ -35,42 +50,63 @@ function convertToFix(position: NativePosition): DeviceFix {
     lng: position.coords.longitude,
     accuracyM: position.coords.accuracy,
     timestampMs: position.timestamp,
-    isMocked: position.mocked ?? position.coords.mocked ?? false,
+    isMocked: position.mocked ?? false,
   };
 }
 
+/** A watch that started with location services off does not recover by itself. */
+function isStalled({ hasFailed, latest }: NativeWatch): boolean {
+  const silenceMs = latest ? Date.now() - latest.receivedAtMs : 0;
+  return hasFailed || silenceMs > MAX_SILENCE_MS;
+}
+
 /**
- * All subscribers share one native watch. The library derives a watch id from the number of open
- * watches, so overlapping watches can receive the same id and cancel each other.
+ * All subscribers share one native watch, which is precise while any of them is. The library applies
+ * only the first watch's options, and overlapping watches can receive the same id.
  */
 export function createGeolocation(): Geolocation {
   const subscribers = new Set<Subscriber>();
-  let watchId: number | null = null;
-  let latestFix: DeviceFix | null = null;
-  let latestFixReceivedAtMs = 0;
-  let hasFailed = false;
-
-  function handlePosition(position: NativePosition) {
-    const fix = convertToFix(position);
-    latestFix = fix;
-    latestFixReceivedAtMs = Date.now();
-    hasFailed = false;
-    subscribers.forEach(subscriber => subscriber.onFix(fix));
-  }
-
-  function handleError({ code, message }: GeolocationError) {
-    hasFailed = true;
-    const error = new Error(`Geolocation failed with code ${code}: ${message}`);
-    subscribers.forEach(subscriber => subscriber.onError(error));
-  }
+  let watch: NativeWatch | null = null;
+  let lowPowerTimer: ReturnType<typeof setTimeout> | undefined;
 
   function stopWatch() {
-    if (watchId !== null) {
-      NativeGeolocation.clearWatch(watchId);
+    if (watch) {
+      NativeGeolocation.clearWatch(watch.id);
     }
-    watchId = null;
-    latestFix = null;
-    hasFailed = false;
+    watch = null;
+  }
+
+  function restartWatch(mode: WatchMode) {
+    stopWatch();
+    const newWatch: NativeWatch = {
+      mode,
+      id: NativeGeolocation.watchPosition(
+        position => {
+          const fix = convertToFix(position);
+          newWatch.latest = { fix, receivedAtMs: Date.now() };
+          newWatch.hasFailed = false;
+          subscribers.forEach(({ onFix }) => onFix(fix));
+        },
+        () => {
+          newWatch.hasFailed = true;
+        },
+        buildWatchOptions(mode),
+      ),
+    };
+    watch = newWatch;
+  }
+
+  function scheduleLowPower() {
+    clearTimeout(lowPowerTimer);
+    const needsPrecise = [...subscribers].some(
+      ({ mode }) => mode === 'precise',
+    );
+    if (watch?.mode === 'precise' && !needsPrecise) {
+      lowPowerTimer = setTimeout(
+        () => restartWatch('lowPower'),
+        LOW_POWER_DELAY_MS,
+      );
+    }
   }
 
   NativeGeolocation.setRNConfiguration({
@@ -82,25 +118,18 @@ export function createGeolocation(): Geolocation {
   });
 
   return {
-    watchPosition(onFix, onError) {
-      const subscriber = { onFix, onError };
+    watchPosition(mode, onFix) {
+      const subscriber = { mode, onFix };
       subscribers.add(subscriber);
-      const isSilent =
-        latestFix !== null &&
-        Date.now() - latestFixReceivedAtMs > MAX_SILENCE_MS;
-      // A watch that started with location services off does not recover by itself.
-      if (hasFailed || isSilent) {
-        stopWatch();
+      const needsUpgrade = mode === 'precise' && watch?.mode === 'lowPower';
+      if (!watch || needsUpgrade || isStalled(watch)) {
+        restartWatch('precise');
       }
-      watchId ??= NativeGeolocation.watchPosition(
-        handlePosition,
-        handleError,
-        WATCH_OPTIONS,
-      );
+      scheduleLowPower();
       // A stationary iPhone reports rarely, so a late subscriber starts from the latest fix.
       void Promise.resolve().then(() => {
-        if (latestFix && subscribers.has(subscriber)) {
-          onFix(latestFix);
+        if (watch?.latest && subscribers.has(subscriber)) {
+          onFix(watch.latest.fix);
         }
       });
       return () => {
@@ -108,6 +137,7 @@ export function createGeolocation(): Geolocation {
         if (subscribers.size === 0) {
           stopWatch();
         }
+        scheduleLowPower();
       };
     },
   };

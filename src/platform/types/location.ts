@@ -7,10 +7,10 @@ export interface DeviceFix extends Coordinate {
   isMocked: boolean;
 }
 
+/** `precise` keeps the GPS receiver on. `lowPower` fixes can be 30 s apart or 100 m off. */
+export type WatchMode = 'precise' | 'lowPower';
+
 export interface Geolocation {
-  /** Streams high-accuracy fixes until the returned function is called. Fixes can follow an error. */
-  watchPosition(
-    onFix: (fix: DeviceFix) => void,
-    onError: (error: Error) => void,
-  ): () => void;
+  /** Streams fixes until the returned function is called. A lost signal only pauses them. */
+  watchPosition(mode: WatchMode, onFix: (fix: DeviceFix) => void): () => void;
 }
