@@ -25,7 +25,7 @@ function roundDegrees(degrees: number): number {
 function toPinBase(
   type: PinType,
   coverId: string,
-  { cells, position }: CellGroup<MapCell>,
+  { cells, position }: CellGroup,
   view: MapView,
 ): PinBase {
   const bounds = encloseBounds(cells);

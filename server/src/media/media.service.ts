@@ -12,11 +12,11 @@ import { ApiError, createNotFoundError } from '../errors/api-error.js';
 import { type EnqueueJob, JobQueue } from '../jobs/job-queue.js';
 import { Ffmpeg } from './ffmpeg/ffmpeg.js';
 import {
-  FILE_TYPES,
   getFileKey,
   getMediaDirectoryKey,
   getStoredFile,
   getThumbnailKey,
+  type MediaLocator,
 } from './media-files.js';
 import type { MediaVariant } from './media-urls.js';
 import { MediaRepository, type MediaRow } from './media.repository.js';
@@ -64,18 +64,18 @@ export class MediaService {
     return getStoredFile(media, variant);
   }
 
-  /** Opens the main file without an access check. A stream in progress has none. */
-  async openFile(
-    id: string,
-  ): Promise<{ stream: Readable; fileExtension: string } | undefined> {
-    const media = await this.repository.findMedia(id);
-    if (!media || !(await this.storage.getFileSize(getFileKey(media)))) {
-      return undefined;
+  /**
+   * Opens the main file without an access check. A stream in progress has none.
+   * A rendition may have replaced its source since `media` was read.
+   */
+  async openFile(media: MediaLocator): Promise<Readable | undefined> {
+    const key = getFileKey(media);
+    if (await this.storage.getFileSize(key)) {
+      return this.storage.openFile(key);
     }
-    return {
-      stream: await this.storage.openFile(getFileKey(media)),
-      fileExtension: FILE_TYPES[media.kind].fileExtension,
-    };
+    return media.needsRendition
+      ? this.openFile({ ...media, needsRendition: false })
+      : undefined;
   }
 
   /** Takes an upload for one post or avatar. Call it in the transaction that references the row. */

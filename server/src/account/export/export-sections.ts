@@ -1,6 +1,7 @@
 import { type Kysely, type RawBuilder, sql } from 'kysely';
 
 import type { DB } from '../../database/tables.generated.js';
+import type { MediaLocator } from '../../media/media-files.js';
 import { IS_NOTIFICATION_VISIBLE } from '../../notifications/notification-visibility.js';
 import { selectVisiblePlaces } from '../../places/place.query.js';
 import { isCurrentEventVisible } from '../../visibility/event-visibility.js';
@@ -8,10 +9,10 @@ import { isLayerVisible } from '../../visibility/layer-visibility.js';
 import { isPostVisible } from '../../visibility/post-visibility.js';
 
 /** Selects one user's rows. Its `id` column is unique among them and is the pagination key. */
-export type SectionQuery = (
+export type SectionQuery<Row = { id: string }> = (
   userId: string,
   query: Kysely<DB>,
-) => RawBuilder<unknown>;
+) => RawBuilder<Row>;
 
 /**
  * One JSON file of the export per key. Columns are listed explicitly, and other people's content
@@ -31,6 +32,7 @@ export const EXPORT_SECTIONS: Record<string, SectionQuery> = {
   streams: userId => sql`
     SELECT id, post_id, state, end_reason, duration_ms, started_at, ended_at
     FROM live_streams WHERE host_id = ${userId}`,
+
   following: userId => sql`
     SELECT followee_id AS id, handle, state, user_follows.created_at
     FROM user_follows JOIN users ON users.id = followee_id WHERE follower_id = ${userId}`,
@@ -98,5 +100,5 @@ export const EXPORT_SECTIONS: Record<string, SectionQuery> = {
     WHERE recipient_id = ${userId} AND ${IS_NOTIFICATION_VISIBLE}`,
 };
 
-export const selectOwnedMedia: SectionQuery = userId => sql`
-  SELECT id FROM media WHERE owner_id = ${userId}`;
+export const selectOwnedMedia: SectionQuery<MediaLocator> = userId => sql`
+  SELECT id, kind, needs_rendition FROM media WHERE owner_id = ${userId}`;

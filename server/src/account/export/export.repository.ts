@@ -6,10 +6,6 @@ import type { SectionQuery } from './export-sections.js';
 
 export const EXPORT_BATCH_SIZE = 500;
 
-interface Row {
-  id: string;
-}
-
 @Injectable()
 export class ExportRepository {
   constructor(private readonly database: Database) {}
@@ -24,8 +20,8 @@ export class ExportRepository {
   }
 
   /** Reads in batches, so that a slow download holds neither a connection nor all of the rows. */
-  async *iterateRows(
-    selectRows: SectionQuery,
+  async *iterateRows<Row extends { id: string }>(
+    selectRows: SectionQuery<Row>,
     userId: string,
   ): AsyncGenerator<Row> {
     const source = selectRows(userId, this.database.query);

@@ -6,6 +6,7 @@ import { Clock, HOUR_MS, MINUTE_MS } from '../../common/clock.js';
 import { Signer } from '../../common/signer.js';
 import { CONFIG, type Config } from '../../config/config.js';
 import { ApiError, createNotFoundError } from '../../errors/api-error.js';
+import { FILE_TYPES } from '../../media/media-files.js';
 import { MediaService } from '../../media/media.service.js';
 import { RateLimiter } from '../../rate-limits/rate-limiter.js';
 import { EXPORT_SECTIONS, selectOwnedMedia } from './export-sections.js';
@@ -95,15 +96,15 @@ export class ExportService {
         isCompressible: true,
       };
     }
-    for await (const { id } of this.repository.iterateRows(
+    for await (const media of this.repository.iterateRows(
       selectOwnedMedia,
       userId,
     )) {
-      const file = await this.media.openFile(id);
-      if (file) {
+      const content = await this.media.openFile(media);
+      if (content) {
         yield {
-          path: `media/${id}.${file.fileExtension}`,
-          content: file.stream,
+          path: `media/${media.id}.${FILE_TYPES[media.kind].fileExtension}`,
+          content,
           isCompressible: false,
         };
       }

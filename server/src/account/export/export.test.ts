@@ -7,11 +7,17 @@ import yauzl from 'yauzl';
 import { createPopulatedAccount } from '../../../test/factories/accounts.js';
 import { finishStream, startLiveStream } from '../../../test/factories/live.js';
 import {
+  downloadFile,
+  generateVideo,
+  uploadFile,
+} from '../../../test/factories/media.js';
+import {
   createTestUser,
   type TestUser,
 } from '../../../test/factories/users.js';
 import { startTestServer } from '../../../test/test-server.js';
 import { SessionsService } from '../../auth/sessions.service.js';
+import { MediaService } from '../../media/media.service.js';
 import { EXPORT_BATCH_SIZE } from './export.repository.js';
 import { EXPORT_LINK_LIFETIME_MS } from './export.service.js';
 
@@ -93,6 +99,15 @@ describe('an export', () => {
     await finishStream(stream);
     const fileNames = [...(await downloadFiles(stream.host)).keys()];
     expect(fileNames).toContainEqual(expect.stringMatching(/^media\/.+\.mp4$/));
+  });
+
+  it('opens the rendition that replaced a video after its row was read', async () => {
+    const user = await createTestUser(server);
+    const { id, url } = await uploadFile(user, await generateVideo());
+    const content = await server.app
+      .get(MediaService)
+      .openFile({ id, kind: 'video', needsRendition: true });
+    expect(await buffer(content)).toEqual(await downloadFile(url));
   });
 
   it("has no other user's address", () => {
