@@ -89,19 +89,29 @@ describe('a block between two attendees', () => {
 });
 
 describe('attendee moderation', () => {
-  it('notifies a removed attendee, who may rejoin', async () => {
+  it('notifies a removed attendee', async () => {
     const { event, attendee, path } = await createAttendedEvent();
     await organizer.api.delete(`${path}/attendees/${attendee.id}`).expect(204);
     expect(await listEventNotificationTypes(server, event, attendee)).toEqual([
       'attendee_removed',
     ]);
+  });
+
+  it('lets a removed attendee rejoin', async () => {
+    const { attendee, path } = await createAttendedEvent();
+    await organizer.api.delete(`${path}/attendees/${attendee.id}`).expect(204);
     expect((await attendee.api.put(`${path}/attendance`)).status).toBe(204);
   });
 
-  it('lets a banned attendee open the event but not join it', async () => {
+  it('lets a banned attendee open the event', async () => {
     const { attendee, path } = await createAttendedEvent();
     await organizer.api.put(`${path}/bans/${attendee.id}`).expect(204);
     expect((await attendee.api.get(path)).body.attendanceState).toBe('banned');
+  });
+
+  it('does not let a banned attendee rejoin', async () => {
+    const { attendee, path } = await createAttendedEvent();
+    await organizer.api.put(`${path}/bans/${attendee.id}`).expect(204);
     expect((await attendee.api.put(`${path}/attendance`)).body.code).toBe(
       'attendee_banned',
     );

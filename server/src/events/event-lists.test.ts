@@ -1,6 +1,10 @@
 import { describe, expect, it } from 'vitest';
 
-import { insertAttendance, insertEvent } from '../../test/factories/events.js';
+import {
+  createTestAttendee,
+  insertAttendance,
+  insertEvent,
+} from '../../test/factories/events.js';
 import {
   createTestUser,
   insertBlock,
@@ -91,46 +95,59 @@ describe('GET /events/nearby', () => {
   });
 });
 
-describe('GET /events/joined', () => {
-  it('separates current from past events, and omits those the viewer left', async () => {
-    const user = await createTestUser(server);
-    const ongoingEvent = await insertEvent(server, organizer);
-    const endedEvent = await insertEvent(server, organizer, {
-      endAt: server.clock.now(),
-    });
-    await insertAttendance(server, ongoingEvent, user);
-    await insertAttendance(server, endedEvent, user);
-    await insertAttendance(
-      server,
-      await insertEvent(server, organizer),
-      user,
-      'left',
-    );
+describe('GET /events/joined', async () => {
+  const user = await createTestUser(server);
+  const ongoingEvent = await insertEvent(server, organizer);
+  const endedEvent = await insertEvent(server, organizer, {
+    endAt: server.clock.now(),
+  });
+  await insertAttendance(server, ongoingEvent, user);
+  await insertAttendance(server, endedEvent, user);
+
+  it('lists the current events by default', async () => {
     expect(await listIds(user, 'joined', {})).toEqual([ongoingEvent.id]);
+  });
+
+  it('lists the past events on request', async () => {
     expect(await listIds(user, 'joined', { period: 'past' })).toEqual([
       endedEvent.id,
     ]);
   });
+
+  it('omits an event that the viewer has left', async () => {
+    const formerAttendee = await createTestAttendee(
+      server,
+      ongoingEvent,
+      'left',
+    );
+    expect(await listIds(formerAttendee, 'joined', {})).toEqual([]);
+  });
 });
 
-describe('GET /events/postable', () => {
-  it('lists joined ongoing events by distance, and marks those within 500 m', async () => {
-    const user = await createTestUser(server);
-    const pin = { lat: 50, lng: 50 };
-    const distantEvent = await insertEvent(server, user, {
-      ...pin,
-      lat: 50.01,
-    });
-    const nearEvent = await insertEvent(server, user, pin);
-    await insertEvent(server, user, {
-      ...pin,
-      startAt: server.clock.getOffsetTime(HOUR_MS),
-    });
-    await insertEvent(server, organizer, pin);
+describe('GET /events/postable', async () => {
+  const user = await createTestUser(server);
+  const pin = { lat: 50, lng: 50 };
+  const distantEvent = await insertEvent(server, user, { ...pin, lat: 50.01 });
+  const nearEvent = await insertEvent(server, user, pin);
+  await insertEvent(server, user, {
+    ...pin,
+    startAt: server.clock.getOffsetTime(HOUR_MS),
+  });
+  await insertEvent(server, organizer, pin);
+
+  it('lists the joined ongoing events by distance', async () => {
     const response = await user.api.get('/events/postable').query(pin);
     expect(response.body.items).toMatchObject([
-      { event: { id: nearEvent.id }, isInRange: true },
-      { event: { id: distantEvent.id }, isInRange: false },
+      { event: { id: nearEvent.id } },
+      { event: { id: distantEvent.id } },
+    ]);
+  });
+
+  it('marks the events within 500 m', async () => {
+    const response = await user.api.get('/events/postable').query(pin);
+    expect(response.body.items).toMatchObject([
+      { isInRange: true },
+      { isInRange: false },
     ]);
   });
 });

@@ -97,45 +97,61 @@ describe('notifyFollowers', () => {
     });
     expect(await fetchNotifications(recipient)).toEqual([]);
   });
+});
 
-  it('reaches 3,000 followers, and the socket of one of them', async () => {
-    const { actor, recipient } = await createPair();
-    await insertFollow(server, recipient, actor);
-    await sql`
-      WITH followers AS (
-        INSERT INTO users (email, created_at)
-        SELECT number || '@example.com', now() FROM generate_series(1, 2999) AS number
-        RETURNING id
-      )
-      INSERT INTO user_follows (follower_id, followee_id, state, created_at)
-      SELECT id, ${actor.id}, 'active', now() FROM followers
-    `.execute(server.database.query);
-    const socket = await connectSocket(server, recipient);
+describe('notifyFollowers with 3,000 followers', async () => {
+  const { actor, recipient } = await createPair();
+  await insertFollow(server, recipient, actor);
+  await sql`
+    WITH followers AS (
+      INSERT INTO users (email, created_at)
+      SELECT number || '@example.com', now() FROM generate_series(1, 2999) AS number
+      RETURNING id
+    )
+    INSERT INTO user_follows (follower_id, followee_id, state, created_at)
+    SELECT id, ${actor.id}, 'active', now() FROM followers
+  `.execute(server.database.query);
+
+  /** Returns the id of the announced post. */
+  async function notifyOfStream(): Promise<string> {
     const { id: postId } = await insertPost(server, actor);
-
     await service.notifyFollowers({
       type: 'live_started',
       actorId: actor.id,
       postId,
     });
+    return postId;
+  }
 
-    await socket.waitForEvents('notifications:changed');
+  it('stores a notification for each', async () => {
     const { count } = await server.database.query
       .selectFrom('notifications')
       .select(ROW_COUNT.as('count'))
-      .where('postId', '=', postId)
+      .where('postId', '=', await notifyOfStream())
       .executeTakeFirstOrThrow();
     expect(count).toBe(3000);
+  });
+
+  it("tells a follower's open socket", async () => {
+    const socket = await connectSocket(server, recipient);
+    await notifyOfStream();
+    expect(await socket.waitForEvents('notifications:changed')).toHaveLength(1);
   });
 });
 
 describe('a stored notification', () => {
-  it('shows its actor and the thumbnail of its post', async () => {
+  it('shows its actor', async () => {
+    const { actor, recipient, notify } = await createPair();
+    await notify();
+    const [notification] = await fetchNotifications(recipient);
+    expect(notification?.actor?.handle).toBe(actor.handle);
+  });
+
+  it('shows the thumbnail of its post', async () => {
     const { actor, recipient, notify } = await createPair();
     const post = await insertPost(server, actor);
     await notify({ type: 'live_started', postId: post.id });
     const [notification] = await fetchNotifications(recipient);
-    expect(notification?.actor?.handle).toBe(actor.handle);
     expect(notification?.post?.thumbUrl).toContain(`${post.mediaId}/thumbnail`);
   });
 
