@@ -9,6 +9,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { formatDuration } from '../../utils/formatTime';
 import { useChatDraftField } from '../chatDraftStore';
+import { formatSlowModeInterval } from '../formatSlowModeInterval';
 import type { Chat } from '../useChatRoom';
 
 const COUNTER_START_LENGTH = 0.9 * LIMITS.maxChatMessageLength;
@@ -63,10 +64,7 @@ export function ComposerNotice({ chat, length, waitSec }: ComposerNoticeProps) {
   }
   if (slowModeSec > 0) {
     const key = chat.isModerator ? 'slowModeForOthers' : 'slowMode';
-    const interval =
-      slowModeSec % 60 === 0
-        ? t('common.units.minutes', { value: slowModeSec / 60 })
-        : t('chat.seconds', { value: slowModeSec });
+    const interval = formatSlowModeInterval(slowModeSec);
     return (
       <Notice
         icon="timer-outline"

@@ -206,7 +206,6 @@ export const events = {
     slowMode: 'Slow mode',
     slowModeHint: 'How long each attendee waits between chat messages.',
     slowModeOff: 'Off',
-    seconds: '{{value}}\u00A0s',
     saveRules: 'Save rules',
     rulesSaved: 'Rules saved',
   },

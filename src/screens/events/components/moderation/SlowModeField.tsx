@@ -6,11 +6,11 @@ import {
   useEventMutation,
   type EventDetails,
 } from '../../../../api/eventsApi';
+import { formatSlowModeInterval } from '../../../../chat/formatSlowModeInterval';
 import { AppText } from '../../../../components/common/AppText';
 import { Chip } from '../../../../components/common/Chip';
 import { showErrorToast } from '../../../../components/common/toast';
 import { spacing } from '../../../../styles/tokens';
-import { formatTimeSpan } from '../../../../utils/formatTime';
 
 const INTERVALS_SEC = [0, 10, 30, 60, 300];
 
@@ -19,15 +19,6 @@ export function SlowModeField({ event }: { event: EventDetails }) {
   const { mutate, isPending, variables } = useEventMutation(
     (slowModeSec: number) => updateEvent(event.id, { slowModeSec }),
   );
-
-  function formatInterval(intervalSec: number): string {
-    if (intervalSec === 0) {
-      return t('events.moderation.slowModeOff');
-    }
-    return intervalSec < 60
-      ? t('events.moderation.seconds', { value: intervalSec })
-      : formatTimeSpan(intervalSec * 1000);
-  }
 
   return (
     <View style={styles.field}>
@@ -41,7 +32,11 @@ export function SlowModeField({ event }: { event: EventDetails }) {
           <Chip
             key={intervalSec}
             role="radio"
-            label={formatInterval(intervalSec)}
+            label={
+              intervalSec === 0
+                ? t('events.moderation.slowModeOff')
+                : formatSlowModeInterval(intervalSec)
+            }
             isSelected={
               intervalSec === (isPending ? variables : event.slowModeSec)
             }
