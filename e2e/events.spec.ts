@@ -1,19 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { createAccount, postPhoto } from './support/api';
-import { getButton } from './support/controls';
+import { answerDialog, getButton, openTab } from './support/controls';
 import { dropPin } from './support/create';
 import type { Device } from './support/Device';
 import { createEvent, joinEvent } from './support/events';
 import { expect, test } from './support/fixtures';
 import { offsetLocation } from './support/testLocations';
-
-async function confirmDialog(page: Page, name: string) {
-  await page
-    .getByRole('alertdialog')
-    .getByRole('button', { name, exact: true })
-    .click();
-}
 
 async function shareInviteLink(device: Device): Promise<string> {
   const listUrls = async () =>
@@ -40,7 +31,7 @@ test('acceptance 9: a banned attendee cannot join, and the chat is read-only', a
   await getButton(organizerPage, 'Moderate').click();
   await getButton(organizerPage, `Actions for @${attendee.handle}`).click();
   await getButton(organizerPage, /^Ban from event/).click();
-  await confirmDialog(organizerPage, 'Ban');
+  await answerDialog(organizerPage, 'Ban');
   await expect(
     organizerPage.getByText(`@${attendee.handle} is banned`),
   ).toBeVisible();
@@ -71,7 +62,7 @@ test('a private event opens only through its current invite link', async ({
   const revokedLink = await shareInviteLink(organizer);
   await getButton(organizer.page, 'More options').click();
   await getButton(organizer.page, 'Reset invite link').click();
-  await confirmDialog(organizer.page, 'Reset invite link');
+  await answerDialog(organizer.page, 'Reset invite link');
   await expect(
     organizer.page.getByText('The old link no longer works'),
   ).toBeVisible();
@@ -169,14 +160,36 @@ test('an organizer removes a post, then ends the event', async ({
   await page.getByRole('tab', { name: 'Posts' }).click();
   await getButton(page, `Actions for @${attendee.handle}`).click();
   await getButton(page, /^Remove post from event/).click();
-  await confirmDialog(page, 'Remove');
+  await answerDialog(page, 'Remove');
   await page.getByRole('tab', { name: 'Settings' }).click();
   await getButton(page, 'End event').click();
-  await confirmDialog(page, 'End event');
+  await answerDialog(page, 'End event');
   await getButton(page, 'Back').click();
 
   await expect(page.getByText('Ended', { exact: true })).toBeVisible();
   await expect(
     page.getByRole('heading', { name: 'No posts', exact: true }),
   ).toBeVisible();
+});
+
+test('an attendee who restarts the app offline still gets directions', async ({
+  account,
+  location,
+  openDevice,
+}) => {
+  const event = await createEvent(await createAccount(), location);
+  await joinEvent(account, event);
+  const device = await openDevice({ account });
+  // The map's cache also holds the event's id and title, but not this field.
+  await device.waitUntilStored('attendeePreview');
+
+  await device.setOffline(true);
+  await device.launchApp();
+  await openTab(device.page, 'Events');
+  await getButton(device.page, /^Kite afternoon, Happening now/).click();
+  await getButton(device.page, 'Directions').click();
+
+  await expect
+    .poll(() => device.listActivities('directions'))
+    .toMatchObject([{ name: 'The east lawn' }]);
 });

@@ -12,6 +12,8 @@ export function buildEvent(
     handle: 'highflyer',
     displayName: 'High Flyer',
   });
+  const startMs =
+    Date.now() + (overrides.state === 'upcoming' ? HOUR_MS : -HOUR_MS);
   return {
     id: createId(),
     organizer,
@@ -20,8 +22,8 @@ export function buildEvent(
     ...DEFAULT_POSITION,
     placeName: 'The Panhandle',
     timeZone: 'America/Los_Angeles',
-    startAt: new Date(Date.now() - HOUR_MS).toISOString(),
-    endAt: new Date(Date.now() + HOUR_MS).toISOString(),
+    startAt: new Date(startMs).toISOString(),
+    endAt: new Date(startMs + 2 * HOUR_MS).toISOString(),
     rules: '',
     visibility: 'public',
     state: 'ongoing',

@@ -10,8 +10,9 @@ import {
 import type { Coordinate } from '../utils/geoTypes';
 import { isNotFoundError } from './ApiError';
 import { api } from './client';
-import { patchCachedEntity } from './entityCache';
+import { findCachedEntity, patchCachedEntity } from './entityCache';
 import { mapKeys } from './mapApi';
+import { persistedQueryOptions } from './queryPersistence';
 import type { Schemas } from './types';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -19,11 +20,15 @@ export type EventDetails = Schemas['Event'];
 export type EventState = Schemas['EventState'];
 type EventUpdate = Schemas['EventUpdate'];
 export type EventPostCategory = 'posts' | 'streams';
+export type JoinedPeriod = 'current' | 'past';
+
+/** Each event on the first page gets a reminder, and iOS schedules at most 64 notifications. */
+export const JOINED_EVENTS_PAGE_SIZE = 60;
 
 export const eventKeys = {
   all: ['events'] as const,
   lists: ['events', 'list'] as const,
-  reminders: ['events', 'reminders'] as const,
+  joined: (period: JoinedPeriod) => ['events', 'list', period] as const,
   /** Also the prefix of the event's posts, attendees and moderation lists. */
   detail: (eventId: string) => ['events', 'detail', eventId] as const,
 };
@@ -47,11 +52,21 @@ async function fetchEvent(
   }
 }
 
-/** `invite` is the token of an invite link, redeemed when the event is not otherwise visible. */
+function isEventDetails(entity: object): entity is EventDetails {
+  return 'attendeePreview' in entity;
+}
+
+/**
+ * Opens at once, and offline, with the copy from a list. `invite` is the token of an invite link,
+ * redeemed when the event is not otherwise visible.
+ */
 export function useEvent(eventId: string, invite?: string) {
+  const queryClient = useQueryClient();
   return useQuery({
     queryKey: eventKeys.detail(eventId),
     queryFn: ({ signal }) => fetchEvent(eventId, invite, signal),
+    initialData: () => findCachedEntity(queryClient, eventId, isEventDetails),
+    initialDataUpdatedAt: 0,
   });
 }
 
@@ -65,21 +80,16 @@ export function useNearbyEvents(position: Coordinate) {
   });
 }
 
-export function useJoinedEvents(period: 'current' | 'past') {
+/** The `current` list is stored, so that an attendee finds the time and place after a restart offline. */
+export function useJoinedEvents(period: JoinedPeriod) {
   return usePagedQuery({
-    queryKey: [...eventKeys.lists, period],
+    ...(period === 'current' && persistedQueryOptions),
+    queryKey: eventKeys.joined(period),
     fetchPage: ({ cursor, signal }) =>
-      api.get('/events/joined', { query: { period, cursor }, signal }),
-  });
-}
-
-/** The first `limit` joined events that have not ended, earliest first. */
-export function useRemindedEvents(limit: number) {
-  return useQuery({
-    queryKey: eventKeys.reminders,
-    queryFn: ({ signal }) =>
-      api.get('/events/joined', { query: { limit }, signal }),
-    select: ({ items }) => items,
+      api.get('/events/joined', {
+        query: { period, cursor, limit: JOINED_EVENTS_PAGE_SIZE },
+        signal,
+      }),
   });
 }
 
@@ -151,7 +161,6 @@ function cacheEvent(queryClient: QueryClient, event: EventDetails): void {
   patchCachedEntity(queryClient, event.id, event);
   queryClient.setQueryData(eventKeys.detail(event.id), event);
   void queryClient.invalidateQueries({ queryKey: eventKeys.lists });
-  void queryClient.invalidateQueries({ queryKey: eventKeys.reminders });
   void queryClient.invalidateQueries({ queryKey: mapKeys.all });
 }
 

@@ -104,6 +104,15 @@ it('asks for permission at the first join only', async () => {
   expect(platform.pushService.permissionRequestCount).toBe(1);
 });
 
+it('schedules again after the permission prompt, before which the system may refuse', async () => {
+  const { scheduledMessages, user } = await renderReminders([
+    buildEventStartingIn(90),
+  ]);
+  scheduledMessages.clear();
+  await user.press(screen.getByRole('button', { name: 'Join' }));
+  await waitFor(() => expect(scheduledMessages.size).toBe(1));
+});
+
 it('clears the reminders at sign-out', async () => {
   function SignedOutApp() {
     useClearNotificationsAtSignOut();

@@ -20,7 +20,9 @@ export function useEnableEventNotifications(): () => void {
       await pushService.requestPermission();
       await AsyncStorage.setItem(PERMISSION_REQUESTED_KEY, 'true');
     }
-    await queryClient.invalidateQueries({ queryKey: eventKeys.reminders });
+    await queryClient.invalidateQueries({
+      queryKey: eventKeys.joined('current'),
+    });
   }
 
   return () => void enableNotifications().catch(logError);

@@ -5,15 +5,20 @@ import { eventKeys, useEvent } from '../../api/eventsApi';
 import { CardsSkeleton, RowsSkeleton } from '../../components/common/Skeleton';
 import { Header } from '../../components/layout/Header';
 import { QueryScreen } from '../../components/layout/QueryScreen';
+import { useNow } from '../../hooks/useNow';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useActiveRefresh } from '../../navigation/useActiveRefresh';
 import { spacing } from '../../styles/tokens';
 import { EventView } from './components/detail/EventView';
+import { advanceEventState } from './eventRules';
+
+const CLOCK_INTERVAL_MS = 15_000;
 
 export function EventScreen({ route }: RootScreenProps<'Event'>) {
   const { t } = useTranslation();
   const { eventId, invite } = route.params;
   const eventQuery = useEvent(eventId, invite);
+  const nowMs = useNow(CLOCK_INTERVAL_MS);
   useActiveRefresh(eventKeys.detail(eventId));
 
   return (
@@ -27,7 +32,13 @@ export function EventScreen({ route }: RootScreenProps<'Event'>) {
         </View>
       }
     >
-      {event => <EventView event={event} onRefresh={eventQuery.refetch} />}
+      {event => (
+        <EventView
+          event={advanceEventState(event, nowMs)}
+          nowMs={nowMs}
+          onRefresh={eventQuery.refetch}
+        />
+      )}
     </QueryScreen>
   );
 }

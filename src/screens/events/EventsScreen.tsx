@@ -10,6 +10,7 @@ import { ChipRow } from '../../components/common/ChipRow';
 import { OfflineBar } from '../../components/common/OfflineBar';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useActiveRefresh } from '../../navigation/useActiveRefresh';
 import { spacing } from '../../styles/tokens';
 import { JoinedEvents } from './components/list/JoinedEvents';
@@ -20,8 +21,10 @@ const listNames = ['nearby', 'current', 'past'] as const;
 export function EventsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [listName, setListName] =
-    useState<(typeof listNames)[number]>('nearby');
+  // Only the joined events are stored on the device.
+  const [listName, setListName] = useState<(typeof listNames)[number]>(
+    useIsOnline() ? 'nearby' : 'current',
+  );
   useActiveRefresh(eventKeys.lists);
 
   return (

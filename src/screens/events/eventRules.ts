@@ -7,6 +7,18 @@ export function isEventOpen({ state }: Pick<EventDetails, 'state'>): boolean {
   return state === 'upcoming' || state === 'ongoing';
 }
 
+/** Applies a start or an end that has passed since the event was fetched, as it does offline. */
+export function advanceEventState(
+  event: EventDetails,
+  nowMs: number,
+): EventDetails {
+  if (!isEventOpen(event) || nowMs < Date.parse(event.startAt)) {
+    return event;
+  }
+  const hasEnded = event.endAt !== null && Date.parse(event.endAt) <= nowMs;
+  return { ...event, state: hasEnded ? 'ended' : 'ongoing' };
+}
+
 /** Why the viewer cannot post or go live in the event, or null when they can. */
 export function getPostingRestriction(
   event: EventDetails,

@@ -14,30 +14,28 @@ import {
   formatCountdown,
   formatSchedule,
 } from '../../../../components/event/eventTime';
-import { useNow } from '../../../../hooks/useNow';
 import { useDistanceText } from '../../../../location/position';
 import { usePlatform } from '../../../../platform/PlatformContext';
 import { sizes, spacing } from '../../../../styles/tokens';
 import { isEventOpen } from '../../eventRules';
 import { AttendeeSummary, getAttendanceText } from '../AttendeeSummary';
 
-const CLOCK_INTERVAL_MS = 15_000;
-
 interface EventSummaryProps {
   event: EventDetails;
+  nowMs: number;
   onShowOnMap: () => void;
   onLeave: () => void;
 }
 
 export function EventSummary({
   event,
+  nowMs,
   onShowOnMap,
   onLeave,
 }: EventSummaryProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { deviceInfo } = usePlatform();
-  const nowMs = useNow(CLOCK_INTERVAL_MS);
   const distance = useDistanceText(event);
   const { id: eventId, organizer, visibility } = event;
   const isCancelled = event.state === 'cancelled';

@@ -28,10 +28,11 @@ const tabs = ['posts', 'streams', 'rules'] as const;
 
 interface EventViewProps {
   event: EventDetails;
+  nowMs: number;
   onRefresh: () => Promise<unknown>;
 }
 
-export function EventView({ event, onRefresh }: EventViewProps) {
+export function EventView({ event, nowMs, onRefresh }: EventViewProps) {
   const { t } = useTranslation();
   const openCreate = useOpenCreate();
   const showOnMap = useShowOnMap();
@@ -96,6 +97,7 @@ export function EventView({ event, onRefresh }: EventViewProps) {
               <AttendanceNotice event={event} />
               <EventSummary
                 event={event}
+                nowMs={nowMs}
                 onShowOnMap={showVenueOnMap}
                 onLeave={toggleAttendance}
               />

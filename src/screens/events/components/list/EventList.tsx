@@ -7,19 +7,19 @@ import { StyleSheet, View } from 'react-native';
 import type { EventDetails } from '../../../../api/eventsApi';
 import {
   PagedList,
-  type PagedQuery,
+  type PagedListQuery,
 } from '../../../../components/common/PagedList';
 import { SectionHeader } from '../../../../components/common/SectionHeader';
 import { CardsSkeleton } from '../../../../components/common/Skeleton';
 import { useNow } from '../../../../hooks/useNow';
 import { spacing } from '../../../../styles/tokens';
-import { isEventOpen } from '../../eventRules';
+import { advanceEventState, isEventOpen } from '../../eventRules';
 import { EVENT_COVER_HEIGHT, EventCard } from './EventCard';
 
 const CLOCK_INTERVAL_MS = 60_000;
 
 interface EventListProps {
-  query: PagedQuery<EventDetails>;
+  query: PagedListQuery<EventDetails>;
   emptyState: ReactNode;
 }
 
@@ -28,10 +28,11 @@ export function EventList({ query, emptyState }: EventListProps) {
   const nowMs = useNow(CLOCK_INTERVAL_MS);
   const listRef = useRef<FlashListRef<EventDetails>>(null);
   useScrollToTop(listRef);
+  const events = query.data?.map(event => advanceEventState(event, nowMs));
 
   function renderEvent(event: EventDetails, index: number) {
     const startsSection =
-      isEventOpen(event) && query.data?.[index - 1]?.state !== event.state;
+      isEventOpen(event) && events?.[index - 1]?.state !== event.state;
     return (
       <View style={styles.item}>
         {startsSection && (
@@ -45,7 +46,7 @@ export function EventList({ query, emptyState }: EventListProps) {
   return (
     <PagedList
       ref={listRef}
-      query={query}
+      query={{ ...query, data: events }}
       renderItem={renderEvent}
       getKey={event => event.id}
       skeleton={<CardsSkeleton coverHeight={EVENT_COVER_HEIGHT} />}

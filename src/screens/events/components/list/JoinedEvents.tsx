@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { useJoinedEvents } from '../../../../api/eventsApi';
+import { useJoinedEvents, type JoinedPeriod } from '../../../../api/eventsApi';
 import { EmptyState } from '../../../../components/common/EmptyState';
 import { EventList } from './EventList';
 
 interface JoinedEventsProps {
-  period: 'current' | 'past';
+  period: JoinedPeriod;
   onBrowse: () => void;
 }
 
