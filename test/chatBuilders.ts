@@ -75,6 +75,7 @@ export function buildNotification(
     post: null,
     layer: null,
     event: null,
+    removedEvent: null,
     isRead: false,
     createdAt: new Date().toISOString(),
     ...overrides,

@@ -120,6 +120,7 @@ it.each([
   ['follow_accepted', postKeys.byAuthor('user-1')],
   ['content_removed', layerKeys.lists],
   ['content_removed', eventKeys.lists],
+  ['event_cancelled', eventKeys.joined('current')],
 ])('a %s notification invalidates %j', async (type, queryKey) => {
   const { announceChange, queryClient } = await renderDelivery([]);
   queryClient.setQueryData(queryKey, []);

@@ -24,11 +24,11 @@ const VISIBILITY_TYPES: NotificationType[] = [
 ];
 
 /** The first element of the query keys that a notification makes out of date. */
-function getAffectedResource({ type, event, layer }: Notification): string {
+function getAffectedResource({ type, layer }: Notification): string {
   if (layer) {
     return 'layers';
   }
-  if (event || type.startsWith('attendee_')) {
+  if (type.startsWith('event_') || type.startsWith('attendee_')) {
     return 'events';
   }
   return type.startsWith('follow') ? 'users' : 'posts';
@@ -48,11 +48,13 @@ function invalidateAffectedQueries(
 
 /** Displays new notifications: as they arrive, and after the socket or the app was away. */
 export function NotificationDelivery() {
-  const { pushService } = usePlatform();
+  const { deviceInfo, pushService } = usePlatform();
   const queryClient = useQueryClient();
   const isConnected = useIsRealtimeConnected();
   const isForeground = useIsForeground();
-  const [display] = useState(() => new NotificationDisplay(pushService));
+  const [display] = useState(
+    () => new NotificationDisplay(pushService, deviceInfo),
+  );
 
   async function syncNotifications() {
     void queryClient.invalidateQueries({ queryKey: notificationKeys.inbox });

@@ -4,6 +4,7 @@ import {
   registerInstallation,
   type Notification,
 } from '../api/notificationsApi';
+import type { DeviceClock } from '../components/event/eventTime';
 import { i18n } from '../i18n';
 import { buildAppLink } from '../navigation/deepLinks';
 import type { PushMessage, PushService } from '../platform/types/push';
@@ -14,8 +15,11 @@ import { describeNotification } from './describeNotification';
 const MAX_SEPARATE_MESSAGE_COUNT = 5;
 const INBOX_PATH = 'notifications';
 
-function toPushMessage(notification: Notification): PushMessage {
-  const { title, body, path } = describeNotification(notification);
+function toPushMessage(
+  notification: Notification,
+  clock: DeviceClock,
+): PushMessage {
+  const { title, body, path } = describeNotification(notification, clock);
   return {
     id: notification.id,
     title,
@@ -40,18 +44,21 @@ export class NotificationDisplay {
   private unconfirmedIds: string[] = [];
   private isRegistered = false;
 
-  constructor(private readonly pushService: PushService) {}
+  constructor(
+    private readonly pushService: PushService,
+    private readonly clock: DeviceClock,
+  ) {}
 
   /** Resolves to the notifications that were new to this installation. */
   showNewNotifications(): Promise<Notification[]> {
     return this.enqueue(async () => {
-      await this.register();
+      await this.registerOnce();
       await this.confirmDisplayed();
       const notifications = await fetchUndisplayedNotifications();
       const messages =
         notifications.length > MAX_SEPARATE_MESSAGE_COUNT
           ? [buildSummary(notifications.length)]
-          : notifications.map(toPushMessage);
+          : notifications.map(item => toPushMessage(item, this.clock));
       for (const message of messages) {
         await this.pushService.show(message);
       }
@@ -61,7 +68,7 @@ export class NotificationDisplay {
     });
   }
 
-  private async register(): Promise<void> {
+  private async registerOnce(): Promise<void> {
     if (!this.isRegistered) {
       await registerInstallation(await this.pushService.registerToken());
       this.isRegistered = true;

@@ -2,6 +2,7 @@ import { buildNotification } from '../../test/chatBuilders';
 import { buildAppLink, parseLink } from '../navigation/deepLinks';
 import { describeNotification } from './describeNotification';
 
+const clock = { timeZone: 'Europe/Berlin', uses24HourClock: true };
 const layer = { id: 'layer-id', name: 'Street art' };
 const event = { id: 'event-id', title: 'Kites' };
 const post = { id: 'post-id', caption: '', thumbUrl: null, thumbhash: null };
@@ -15,21 +16,35 @@ it.each([
   ['LiveViewer', { type: 'live_started', post: { ...post, isLive: true } }],
   ['Post', { type: 'live_started', post: { ...post, isLive: false } }],
 ])('links to the %s screen', (screenName, overrides) => {
-  const { path } = describeNotification(buildNotification(overrides));
+  const { path } = describeNotification(buildNotification(overrides), clock);
   expect(parseLink(buildAppLink(path), 'https://api')?.name).toBe(screenName);
 });
 
 it('neither names nor links an event that the user may no longer see', () => {
   expect(
-    describeNotification(buildNotification({ type: 'attendee_removed' })),
+    describeNotification(
+      buildNotification({ type: 'attendee_removed' }),
+      clock,
+    ),
   ).toMatchObject({
     body: 'The organizer removed you from an event.',
     path: null,
   });
 });
 
+it('identifies a removed event by its start', () => {
+  const notification = buildNotification({
+    type: 'event_cancelled',
+    removedEvent: { startAt: '2099-07-10T18:00:00Z', timeZone: clock.timeZone },
+  });
+  expect(describeNotification(notification, clock).body).toBe(
+    'An event you joined (Fri, Jul 10, 2099, 20:00) is no longer on Hereabouts.',
+  );
+});
+
 it('describes a type from a newer server', () => {
   expect(
-    describeNotification(buildNotification({ type: 'future_type' })).body,
+    describeNotification(buildNotification({ type: 'future_type' }), clock)
+      .body,
   ).toBe('Update the app to read this notification.');
 });

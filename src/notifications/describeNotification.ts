@@ -1,7 +1,12 @@
 import type { Notification, NotificationType } from '../api/notificationsApi';
 import type { IconName } from '../components/common/Icon';
+import {
+  formatSchedule,
+  type DeviceClock,
+} from '../components/event/eventTime';
 import { i18n } from '../i18n';
 import type { Tone } from '../styles/tones';
+import { getServerTimeMs } from '../utils/serverClock';
 
 interface NotificationKind {
   icon: IconName;
@@ -75,31 +80,45 @@ interface NotificationDescription {
   path: string | null;
 }
 
+/** A type has a second wording for a target that has since ended or been removed. */
+function getTextKey({ type, post, removedEvent }: Notification) {
+  if (removedEvent) {
+    return 'event_removed';
+  }
+  return type === 'live_started' && !post?.isLive ? 'live_ended' : type;
+}
+
 /** The wording and target of a notification, for the inbox and for the system's display. */
 export function describeNotification(
   notification: Notification,
+  clock: DeviceClock,
 ): NotificationDescription {
-  const { actor, event, layer, post } = notification;
+  const { type, actor, event, layer, removedEvent } = notification;
   // A newer server can send a type that this version of the app does not know.
-  const type = notification.type in KINDS ? notification.type : null;
-  if (!type) {
+  if (!(type in KINDS)) {
     const body = i18n.t('notifications.unknown');
     const title = i18n.t('common.appName');
     return { icon: 'notifications', tone: 'neutral', title, body, path: null };
   }
   const { icon, tone, getPath } = KINDS[type];
-  const names = {
+  const values = {
     actor: actor ? `@${actor.handle}` : i18n.t('notifications.someone'),
     event: event?.title ?? i18n.t('notifications.anEvent'),
     layer: layer?.name ?? i18n.t('notifications.aLayer'),
+    start:
+      removedEvent &&
+      formatSchedule(
+        { ...removedEvent, endAt: null },
+        clock,
+        getServerTimeMs(),
+      ),
   };
-  const hasStreamEnded = type === 'live_started' && !post?.isLive;
-  const key = hasStreamEnded ? 'live_ended' : type;
+  const key = getTextKey(notification);
   return {
     icon,
     tone,
-    title: i18n.t(`notifications.types.${key}.title`, names),
-    body: i18n.t(`notifications.types.${key}.body`, names),
+    title: i18n.t(`notifications.types.${key}.title`, values),
+    body: i18n.t(`notifications.types.${key}.body`, values),
     path: getPath(notification),
   };
 }

@@ -46,12 +46,15 @@ export class AttendeesRepository {
     return row?.state;
   }
 
-  async listJoinedUserIds(eventId: string): Promise<string[]> {
+  /** Lists the ids of the joined attendees other than the organizer. */
+  async listNonOrganizerIds(eventId: string): Promise<string[]> {
     const rows = await this.database.query
       .selectFrom('attendances')
+      .innerJoin('events', 'events.id', 'attendances.eventId')
       .select('userId')
       .where('eventId', '=', eventId)
       .where('state', '=', 'joined')
+      .whereRef('userId', 'is distinct from', 'organizerId')
       .execute();
     return rows.map(row => row.userId);
   }

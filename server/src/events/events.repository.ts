@@ -3,7 +3,7 @@ import type { Insertable, Updateable } from 'kysely';
 
 import { Database } from '../database/database.js';
 import type { Events } from '../database/tables.generated.js';
-import { selectEventState } from './event-expressions.js';
+import { isEventOpen, selectEventState } from './event-expressions.js';
 import { type EventRow, selectVisibleEvents } from './event.query.js';
 
 @Injectable()
@@ -29,6 +29,16 @@ export class EventsRepository {
     return selectVisibleEvents(this.database.query, viewerId, now)
       .where('events.id', '=', id)
       .executeTakeFirst();
+  }
+
+  async isEventOpen(id: string, now: Date): Promise<boolean> {
+    const row = await this.database.query
+      .selectFrom('events')
+      .select('id')
+      .where('id', '=', id)
+      .where(isEventOpen(now))
+      .executeTakeFirst();
+    return row !== undefined;
   }
 
   /** Serializes the changes to an event and its attendances until the transaction ends. */

@@ -87,7 +87,12 @@ export class EventsService {
       if (hasScheduleOrPinChanged(event, updatedEvent)) {
         assertEventState(event, 'open');
         assertValidSchedule(updatedEvent, this.clock.now());
-        await this.notifyAttendees('event_changed', id, organizerId);
+        await this.notifications.notify({
+          type: 'event_changed',
+          recipientIds: await this.attendees.listNonOrganizerIds(id),
+          actorId: organizerId,
+          eventId: id,
+        });
       }
       await this.applyChange(id, {
         ...update,
@@ -101,7 +106,8 @@ export class EventsService {
     return this.database.runInTransaction(async () => {
       const event = await this.access.lockOrganizedEvent(id, organizerId);
       assertEventState(event, 'upcoming');
-      await this.applyCancellation(id, organizerId);
+      await this.notifyOfCancellation(id);
+      await this.applyChange(id, { cancelledAt: this.clock.now() });
       return this.getEvent(id, organizerId);
     });
   }
@@ -117,7 +123,12 @@ export class EventsService {
 
   /** Hides the event from everyone, on an editor's decision. Its posts stay on the map. */
   async removeEvent(eventId: string): Promise<void> {
-    await this.applyChange(eventId, { removedAt: this.clock.now() });
+    const now = this.clock.now();
+    if (await this.repository.isEventOpen(eventId, now)) {
+      // First, while the attendees can still see the event.
+      await this.notifyOfCancellation(eventId);
+    }
+    await this.applyChange(eventId, { removedAt: now });
   }
 
   @OnDomainEvent('account.deleting')
@@ -127,11 +138,12 @@ export class EventsService {
     const now = this.clock.now();
     const events = await this.repository.lockOrganizedEvents(userId, now);
     for (const { id, state } of events) {
-      if (state === 'upcoming') {
-        // Without an actor, the notification outlives the account.
-        await this.applyCancellation(id);
-      } else if (state === 'ongoing') {
-        await this.applyChange(id, { endAt: now });
+      if (state === 'upcoming' || state === 'ongoing') {
+        await this.notifyOfCancellation(id);
+        await this.applyChange(
+          id,
+          state === 'upcoming' ? { cancelledAt: now } : { endAt: now },
+        );
       }
     }
   }
@@ -148,11 +160,6 @@ export class EventsService {
     await this.attendees.leaveAllEvents(userId);
   }
 
-  private async applyCancellation(id: string, actorId?: string): Promise<void> {
-    await this.applyChange(id, { cancelledAt: this.clock.now() });
-    await this.notifyAttendees('event_cancelled', id, actorId);
-  }
-
   private async applyChange(
     eventId: string,
     update: Updateable<Events>,
@@ -161,12 +168,12 @@ export class EventsService {
     await this.domainEvents.publish('event.changed', { eventId });
   }
 
-  private async notifyAttendees(
-    type: 'event_changed' | 'event_cancelled',
-    eventId: string,
-    actorId?: string,
-  ): Promise<void> {
-    const recipientIds = await this.attendees.listJoinedUserIds(eventId);
-    await this.notifications.notify({ type, recipientIds, actorId, eventId });
+  /** The notification has no actor, so it outlives the organizer's suspension or deletion. */
+  private async notifyOfCancellation(eventId: string): Promise<void> {
+    await this.notifications.notify({
+      type: 'event_cancelled',
+      recipientIds: await this.attendees.listNonOrganizerIds(eventId),
+      eventId,
+    });
   }
 }

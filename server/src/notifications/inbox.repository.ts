@@ -11,6 +11,7 @@ import {
 } from '../users/user-summary.query.js';
 import {
   IS_NOTIFICATION_VISIBLE,
+  REMOVED_EVENT_SOURCE,
   VISIBLE_EVENT_SOURCE,
   VISIBLE_LAYER_SOURCE,
   VISIBLE_POST_SOURCE,
@@ -28,7 +29,10 @@ interface PostTargetRow {
   thumbhash: string | null;
 }
 
-export interface NotificationRow extends Pick<Notification, 'layer' | 'event'> {
+export interface NotificationRow extends Pick<
+  Notification,
+  'layer' | 'event' | 'removedEvent'
+> {
   id: string;
   type: NotificationType;
   actor: UserSummaryRow | null;
@@ -58,6 +62,10 @@ const NOTIFICATION_SELECTION = [
   sql<Notification['event']>`(
     SELECT json_build_object('id', events.id, 'title', events.title) ${VISIBLE_EVENT_SOURCE}
   )`.as('event'),
+  sql<Notification['removedEvent']>`(
+    SELECT json_build_object('startAt', events.start_at, 'timeZone', events.time_zone)
+    ${REMOVED_EVENT_SOURCE}
+  )`.as('removedEvent'),
 ] as const;
 
 const NEWEST_FIRST = {

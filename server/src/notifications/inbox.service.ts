@@ -57,7 +57,7 @@ export class InboxService {
   }
 
   private toNotification(row: NotificationRow, userId: string): Notification {
-    const { actor, post } = row;
+    const { actor, post, removedEvent } = row;
     return {
       ...row,
       actor: actor && this.userMapper.toUserSummary(actor, userId),
@@ -66,6 +66,11 @@ export class InboxService {
         thumbUrl:
           post.thumbhash &&
           this.mediaUrls.buildUrl(post.mediaId, 'thumbnail', userId),
+      },
+      removedEvent: removedEvent && {
+        ...removedEvent,
+        // JSON from PostgreSQL carries the session's UTC offset.
+        startAt: new Date(removedEvent.startAt).toISOString(),
       },
       createdAt: row.createdAt.toISOString(),
     };

@@ -24,6 +24,11 @@ export const VISIBLE_POST_SOURCE = sql`
 export const VISIBLE_EVENT_SOURCE = sql`
   FROM events WHERE events.id = notifications.event_id AND ${isCurrentEventVisible(RECIPIENT_ID)}`;
 
+/** A cancellation outlives the removal of its event, so that attendees do not travel to it. */
+export const REMOVED_EVENT_SOURCE = sql`
+  FROM events WHERE events.id = notifications.event_id
+    AND events.removed_at IS NOT NULL AND notifications.type = 'event_cancelled'`;
+
 export const VISIBLE_LAYER_SOURCE = sql`
   FROM layers WHERE layers.id = notifications.layer_id AND ${isLayerVisible(RECIPIENT_ID)}`;
 
@@ -35,6 +40,10 @@ export const IS_NOTIFICATION_VISIBLE: RawBuilder<boolean> = sql`(
     WHERE actors.id = notifications.actor_id AND actors.suspended_at IS NOT NULL
   )
   AND (notifications.type <> ALL(${POST_ANNOUNCEMENTS}) OR EXISTS (SELECT ${VISIBLE_POST_SOURCE}))
-  AND (notifications.type <> ALL(${EVENT_ANNOUNCEMENTS}) OR EXISTS (SELECT ${VISIBLE_EVENT_SOURCE}))
+  AND (
+    notifications.type <> ALL(${EVENT_ANNOUNCEMENTS})
+    OR EXISTS (SELECT ${VISIBLE_EVENT_SOURCE})
+    OR EXISTS (SELECT ${REMOVED_EVENT_SOURCE})
+  )
   AND (notifications.layer_id IS NULL OR EXISTS (SELECT ${VISIBLE_LAYER_SOURCE}))
 )`;

@@ -51,6 +51,12 @@ export const notificationSchema = z
       .nullable(),
     layer: z.object({ id: idSchema, name: z.string() }).nullable(),
     event: z.object({ id: idSchema, title: z.string() }).nullable(),
+    removedEvent: z
+      .object({ startAt: timestampSchema, timeZone: z.string() })
+      .nullable()
+      .describe(
+        'Replaces `event` in the cancellation of a removed event. It has no text and no location.',
+      ),
     isRead: z.boolean(),
     createdAt: timestampSchema,
   })

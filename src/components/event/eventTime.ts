@@ -11,7 +11,7 @@ import {
 } from '../../utils/formatTime';
 
 type Schedule = Pick<EventDetails, 'startAt' | 'endAt' | 'timeZone'>;
-type DeviceClock = Pick<DeviceInfo, 'timeZone' | 'uses24HourClock'>;
+export type DeviceClock = Pick<DeviceInfo, 'timeZone' | 'uses24HourClock'>;
 
 /** The venue's zone, such as "CEST" or "GMT+04". Null when its clocks show the device's time. */
 export function getZoneLabel(

@@ -61,6 +61,10 @@ export const notifications = {
       title: 'Event cancelled',
       body: '{{event}} isn’t going ahead.',
     },
+    event_removed: {
+      title: 'Event removed',
+      body: 'An event you joined ({{start}}) is no longer on Hereabouts.',
+    },
     event_reminder: {
       title: 'Starting soon',
       body: '{{event}} is about to begin.',

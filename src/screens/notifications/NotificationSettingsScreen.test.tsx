@@ -22,7 +22,7 @@ it('has a switch for every type of notification', () => {
     topics.flatMap(topic => topic.types),
   );
   const describedTypes = Object.keys(notifications.types).filter(
-    key => key !== 'live_ended',
+    key => key !== 'live_ended' && key !== 'event_removed',
   );
   expect(types.sort()).toEqual(describedTypes.sort());
 });

@@ -10,6 +10,7 @@ import { Touchable } from '../../../components/common/Touchable';
 import { buildAppLink } from '../../../navigation/deepLinks';
 import { openLink } from '../../../navigation/pendingLink';
 import { describeNotification } from '../../../notifications/describeNotification';
+import { usePlatform } from '../../../platform/PlatformContext';
 import { createThemedStyles } from '../../../styles/theme';
 import { formatAge, formatRelativeTime } from '../../../utils/formatTime';
 
@@ -24,8 +25,12 @@ interface NotificationRowProps {
 export function NotificationRow({ notification, isNew }: NotificationRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { deviceInfo } = usePlatform();
   const { actor, post, createdAt } = notification;
-  const { icon, tone, title, body, path } = describeNotification(notification);
+  const { icon, tone, title, body, path } = describeNotification(
+    notification,
+    deviceInfo,
+  );
   const label = [
     isNew && t('notifications.unread'),
     title,
