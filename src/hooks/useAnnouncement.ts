@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-function announceMessage(message: string): void {
+export function announceMessage(message: string): void {
   if (Platform.OS === 'ios') {
     // Without `queue`, a message competes with the control or screen that VoiceOver is reading.
     AccessibilityInfo.announceForAccessibilityWithOptions(message, {

@@ -105,13 +105,13 @@ export function describeNotification(
     actor: actor ? `@${actor.handle}` : i18n.t('notifications.someone'),
     event: event?.title ?? i18n.t('notifications.anEvent'),
     layer: layer?.name ?? i18n.t('notifications.aLayer'),
-    start:
-      removedEvent &&
-      formatSchedule(
-        { ...removedEvent, endAt: null },
-        clock,
-        getServerTimeMs(),
-      ),
+    start: removedEvent
+      ? formatSchedule(
+          { ...removedEvent, endAt: null },
+          clock,
+          getServerTimeMs(),
+        )
+      : '',
   };
   const key = getTextKey(notification);
   return {

@@ -1,7 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
-import { createId } from '../../../test/builders';
+import { buildCurrentUser, createId } from '../../../test/builders';
 import { buildChatMessage, mockChat } from '../../../test/chatBuilders';
 import { mockApi } from '../../../test/mockApi';
 import { renderComponent } from '../../../test/render';
@@ -17,12 +18,18 @@ function LiveChat() {
 }
 
 describe('the live overlay', () => {
-  async function renderLiveChat(element = <LiveChat />) {
+  const currentUser = buildCurrentUser();
+
+  async function renderLiveChat({
+    element = <LiveChat />,
+    hostId = createId(),
+  } = {}) {
     const messages = [
       buildChatMessage(room, { text: 'Which corner is this?' }),
     ];
     const result = await renderComponent(element, {
-      realtime: mockChat({ messages }),
+      currentUser,
+      realtime: mockChat({ messages, status: { moderatorId: hostId } }),
     });
     await screen.findAllByText('Which corner is this?');
     await waitFor(() => expect(result.queryClient.isFetching()).toBe(0));
@@ -57,6 +64,25 @@ describe('the live overlay', () => {
     expect(screen.queryByText('Elsewhere')).toBeNull();
   });
 
+  it.each([
+    ['a viewer', createId(), 1],
+    ['the host', currentUser.id, 0],
+  ])(
+    'decides whether to announce a new message to %s',
+    async (_role, hostId, expectedCount) => {
+      const { realtime } = await renderLiveChat({ hostId });
+      const announce = jest
+        .mocked(AccessibilityInfo.announceForAccessibilityWithOptions)
+        .mockClear();
+      jest.useFakeTimers();
+      realtime.receive('chat:message', buildChatMessage(room, { sequence: 2 }));
+      await screen.findByText('Hello');
+      act(() => jest.runOnlyPendingTimers());
+      jest.useRealTimers();
+      expect(announce).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
+
   it('stays in the room while another screen shows it', async () => {
     function TwoChats() {
       const [hasSecond, setHasSecond] = useState(true);
@@ -68,7 +94,7 @@ describe('the live overlay', () => {
         </>
       );
     }
-    const { user, realtime } = await renderLiveChat(<TwoChats />);
+    const { user, realtime } = await renderLiveChat({ element: <TwoChats /> });
     await user.press(screen.getByRole('button', { name: 'Close second' }));
     expect(realtime.emittedEvents.map(({ event }) => event)).not.toContain(
       'chat:leave',

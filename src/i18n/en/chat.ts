@@ -6,6 +6,8 @@ export const chat = {
   unavailable: 'This chat isn’t available',
   organizer: 'Organizer',
   seconds: '{{value}}\u00A0s',
+  announcement_one: '{{handle}}: {{text}}',
+  announcement_other: '{{count}} new messages. {{handle}}: {{text}}',
   jumpToLatest: 'Latest messages',
   olderFailed: 'We couldn’t load earlier messages. Tap to retry.',
   empty: {

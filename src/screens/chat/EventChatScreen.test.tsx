@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   buildCurrentUser,
@@ -88,6 +89,21 @@ describe('the messages', () => {
   it('name the organizer', async () => {
     await openChat({ status: { moderatorId: sender.id } });
     expect(screen.getByText('highflyer · Organizer')).toBeOnTheScreen();
+  });
+
+  it('are announced to a screen reader as they arrive', async () => {
+    const { realtime } = await openChat();
+    const message = buildChatMessage(room, {
+      sequence: 2,
+      sender,
+      text: 'Wind!',
+    });
+    act(() => realtime.receive('chat:message', message));
+    await waitFor(() =>
+      expect(
+        AccessibilityInfo.announceForAccessibilityWithOptions,
+      ).toHaveBeenCalledWith('highflyer: Wind!', { queue: true }),
+    );
   });
 
   it('lose a message that is deleted', async () => {

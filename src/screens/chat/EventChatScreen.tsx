@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isNotFoundError } from '../../api/ApiError';
 import { useEvent } from '../../api/eventsApi';
 import { ChatComposer } from '../../chat/components/ChatComposer';
+import { MessageAnnouncer } from '../../chat/components/MessageAnnouncer';
 import { useChatRoom } from '../../chat/useChatRoom';
 import { EmptyState } from '../../components/common/EmptyState';
 import { IconButton } from '../../components/common/IconButton';
@@ -58,11 +59,14 @@ export function EventChatScreen({
       footer={<ChatComposer chat={chat} />}
     >
       <QueryState query={chat.query} skeleton={<ChatSkeleton />}>
-        {() => (
-          <MessageList
-            chat={chat}
-            organizerId={chat.status?.moderatorId ?? event?.organizer?.id}
-          />
+        {({ messages }) => (
+          <>
+            <MessageList
+              chat={chat}
+              organizerId={chat.status?.moderatorId ?? event?.organizer?.id}
+            />
+            <MessageAnnouncer messages={messages} />
+          </>
         )}
       </QueryState>
     </Screen>
