@@ -69,3 +69,13 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   await page.emulateMedia({ colorScheme: 'light' });
   await page.setViewportSize(PHONE_SIZES.standard);
 }
+
+/** Captures the screen once it shows `text`, which may take as long as a stream's timeout. */
+export async function captureWhenShown(
+  page: Page,
+  text: string,
+  name: string,
+): Promise<void> {
+  await expect(page.getByText(text)).toBeVisible({ timeout: 40_000 });
+  await captureScreen(page, name);
+}
