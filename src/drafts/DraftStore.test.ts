@@ -12,7 +12,7 @@ const DIRECTORY = `/documents/drafts/${DRAFT_OWNER_ID}`;
 
 afterEach(() => jest.restoreAllMocks());
 
-async function setUp() {
+async function storePhotoDraft() {
   const fileSystem = new FakeFileSystem();
   const store = await loadStore(fileSystem);
   const id = await addPhotoDraft(store, fileSystem, { caption: 'Figs' });
@@ -25,27 +25,27 @@ function failWrites() {
 }
 
 it('restores a draft after a restart', async () => {
-  const { fileSystem, store } = await setUp();
+  const { fileSystem, store } = await storePhotoDraft();
   expect((await loadStore(fileSystem)).listDrafts()).toEqual(
     store.listDrafts(),
   );
 });
 
 it('moves captured media out of the cache', async () => {
-  const { fileSystem, id } = await setUp();
+  const { fileSystem, id } = await storePhotoDraft();
   expect(fileSystem.filePaths).toEqual([
     expect.stringMatching(`^${DIRECTORY}/${id}/.+\\.jpg$`),
   ]);
 });
 
 it('stores no absolute path', async () => {
-  const { id } = await setUp();
+  const { id } = await storePhotoDraft();
   const entry = await AsyncStorage.getItem(`drafts/${DRAFT_OWNER_ID}/${id}`);
   expect(entry).not.toContain('/documents');
 });
 
 it('stores the last of many quick edits', async () => {
-  const { fileSystem, store, id } = await setUp();
+  const { fileSystem, store, id } = await storePhotoDraft();
   await Promise.all(
     ['F', 'Fi', 'Fig'].map(caption => store.updateDraft(id, { caption })),
   );
@@ -61,7 +61,7 @@ it('does not store a draft without content', async () => {
 });
 
 it('deletes the previous file after a retake', async () => {
-  const { fileSystem, store, id } = await setUp();
+  const { fileSystem, store, id } = await storePhotoDraft();
   const photo = fileSystem.createTemporaryFile('jpg', 'image/jpeg');
   const media = await store.attachMedia(id, photo);
   await store.updateDraft(id, {});
@@ -69,7 +69,7 @@ it('deletes the previous file after a retake', async () => {
 });
 
 it('keeps the previous file when a retake cannot be written', async () => {
-  const { fileSystem, store, id } = await setUp();
+  const { fileSystem, store, id } = await storePhotoDraft();
   const [previousPath] = fileSystem.filePaths;
   failWrites();
   const photo = fileSystem.createTemporaryFile('jpg', 'image/jpeg');
@@ -79,7 +79,7 @@ it('keeps the previous file when a retake cannot be written', async () => {
 });
 
 it('reports a failed write and keeps the change in memory', async () => {
-  const { store, id } = await setUp();
+  const { store, id } = await storePhotoDraft();
   failWrites();
   await store.updateDraft(id, { caption: 'Plums' });
   expect(store.state.getState().hasWriteFailed).toBe(true);
@@ -87,21 +87,21 @@ it('reports a failed write and keeps the change in memory', async () => {
 });
 
 it('deletes the entry and the file of a discarded draft', async () => {
-  const { fileSystem, store, id } = await setUp();
+  const { fileSystem, store, id } = await storePhotoDraft();
   await store.discardDraft(id);
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
   expect(fileSystem.filePaths).toEqual([]);
 });
 
 it('does not revive a discarded draft with a late change', async () => {
-  const { fileSystem, store, id } = await setUp();
+  const { fileSystem, store, id } = await storePhotoDraft();
   await store.discardDraft(id);
   await store.updateDraft(id, { status: 'queued' });
   expect((await loadStore(fileSystem)).listDrafts()).toEqual([]);
 });
 
 it('deletes orphaned files at launch', async () => {
-  const { fileSystem, id } = await setUp();
+  const { fileSystem, id } = await storePhotoDraft();
   const expectedPaths = fileSystem.filePaths;
   fileSystem.writeFile(`${DIRECTORY}/no-entry/photo.jpg`);
   fileSystem.writeFile(`${DIRECTORY}/${id}/replaced.jpg`);
@@ -110,7 +110,7 @@ it('deletes orphaned files at launch', async () => {
 });
 
 it('deletes no file when the entries cannot be read', async () => {
-  const { fileSystem } = await setUp();
+  const { fileSystem } = await storePhotoDraft();
   jest.spyOn(console, 'error').mockImplementation(() => {});
   jest.spyOn(AsyncStorage, 'getAllKeys').mockRejectedValue(new Error('Locked'));
   const store = await loadStore(fileSystem);
@@ -140,12 +140,12 @@ it.each([
 });
 
 it('hides a draft from another account', async () => {
-  const { fileSystem } = await setUp();
+  const { fileSystem } = await storePhotoDraft();
   expect((await loadStore(fileSystem, 'stranger')).listDrafts()).toEqual([]);
 });
 
 it('erases one account’s drafts and leaves the other’s', async () => {
-  const { fileSystem, store } = await setUp();
+  const { fileSystem, store } = await storePhotoDraft();
   await store.rememberVisibility('followers');
   const strangerStore = await loadStore(fileSystem, 'stranger');
   const strangerDraftId = await addPhotoDraft(strangerStore, fileSystem);
@@ -159,7 +159,7 @@ it('erases one account’s drafts and leaves the other’s', async () => {
 });
 
 it('remembers the last visibility across a restart', async () => {
-  const { fileSystem, store } = await setUp();
+  const { fileSystem, store } = await storePhotoDraft();
   await store.rememberVisibility('followers');
   const { lastVisibility } = (await loadStore(fileSystem)).state.getState();
   expect(lastVisibility).toBe('followers');

@@ -3,6 +3,7 @@ import { createStore } from 'zustand';
 import type { Visibility } from '../api/types';
 import type { Origin } from '../location/fixRules';
 import type { LocalFile } from '../platform/types/files';
+import { createTaskQueue } from '../utils/createTaskQueue';
 import { logError } from '../utils/logError';
 import {
   findRefusingDestination,
@@ -45,12 +46,12 @@ export class DraftStore {
     hasWriteFailed: false,
     openDraftId: null,
   }));
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  private readonly runInOrder = createTaskQueue();
 
   constructor(private readonly storage: DraftStorage) {}
 
   loadDrafts(): Promise<void> {
-    return this.runExclusively(async () => {
+    return this.runInOrder(async () => {
       const stored = await this.storage.readDrafts();
       // After a failed load, a draft in memory can own a file that no entry names.
       if (this.listDrafts().length === 0) {
@@ -102,7 +103,7 @@ export class DraftStore {
 
   /** Moves the captured file into the draft. The previous media is deleted only after the new entry is written. */
   attachMedia(id: string, capture: Capture): Promise<DraftMedia> {
-    return this.runExclusively(async () => {
+    return this.runInOrder(async () => {
       const media: DraftMedia = {
         ...(await this.storage.importMediaFile(id, capture)),
         durationSec: capture.durationSec ?? null,
@@ -159,7 +160,7 @@ export class DraftStore {
   /** For account deletion. Unreadable entries go too. */
   eraseDrafts(): Promise<void> {
     this.listDrafts().forEach(({ id }) => void this.discardDraft(id));
-    return this.runExclusively(() => this.storage.eraseAll());
+    return this.runInOrder(() => this.storage.eraseAll());
   }
 
   private replaceMedia(id: string, changes: Partial<Draft>): Promise<void> {
@@ -180,22 +181,13 @@ export class DraftStore {
 
   /** A failure leaves the draft usable in memory, so that it can still be posted. */
   private runWrite(write: () => Promise<unknown>): Promise<void> {
-    return this.runExclusively(write).then(
+    return this.runInOrder(write).then(
       () => this.state.setState({ hasWriteFailed: false }),
       (error: unknown) => {
         logError(error);
         this.state.setState({ hasWriteFailed: true });
       },
     );
-  }
-
-  private runExclusively<Result>(
-    operation: () => Promise<Result>,
-  ): Promise<Result> {
-    const result = this.lastOperation.then(operation);
-    // The caller handles the failure. Later operations run regardless.
-    this.lastOperation = result.catch(() => {});
-    return result;
   }
 }
 

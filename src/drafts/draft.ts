@@ -13,7 +13,7 @@ const DURATION_TOLERANCE_SEC = 3;
 
 export type DestinationType = 'layer' | 'event';
 
-const refusingDestinations: Partial<Record<ApiErrorCode, DestinationType>> = {
+const REFUSING_DESTINATIONS: Partial<Record<ApiErrorCode, DestinationType>> = {
   post_outside_layer: 'layer',
   layer_not_found: 'layer',
   event_not_found: 'event',
@@ -106,7 +106,7 @@ export function findDraftProblem(draft: Draft) {
 export function findRefusingDestination(
   code: ApiErrorCode | null,
 ): DestinationType | null {
-  return (code && refusingDestinations[code]) ?? null;
+  return (code && REFUSING_DESTINATIONS[code]) ?? null;
 }
 
 /** True when sending the same file again cannot succeed. */

@@ -37,7 +37,7 @@ export class Broadcast {
       firstSequenceNumber: stream.segmentCount,
       fileSystem,
       onPendingCountChange: pendingCount => setState({ pendingCount }),
-      onStreamLost: () => this.abort(),
+      onStreamStopped: () => this.abort(),
     });
     this.recorder = new SegmentRecorder({
       recordFile,

@@ -18,7 +18,7 @@ interface SegmentUploaderOptions {
   fileSystem: FileSystem;
   onPendingCountChange: (pendingCount: number) => void;
   /** The server has ended the stream, or has been unreachable for longer than its timeout. */
-  onStreamLost: () => void;
+  onStreamStopped: () => void;
 }
 
 /** Buffers segments on disk and uploads them one at a time, in order. */
@@ -95,7 +95,7 @@ export class SegmentUploader {
           await waitForDelay(UPLOAD_RETRY_DELAY_MS);
         } else if (isTransient || isStreamRefusal(error)) {
           this.cancel();
-          this.options.onStreamLost();
+          this.options.onStreamStopped();
         } else {
           return;
         }

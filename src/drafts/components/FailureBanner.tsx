@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/common/Banner';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { MAX_ORIGIN_DISTANCE_M } from '../../location/fixRules';
 import { usePlatform } from '../../platform/PlatformContext';
 import { formatDistance } from '../../utils/formatDistance';
@@ -12,6 +13,7 @@ export function FailureBanner({ draftId }: { draftId: string }) {
   const { usesMetricSystem } = usePlatform().deviceInfo;
   const isExpired = useDraftValue(draftId, draft => draft.status === 'expired');
   const refusalCode = useDraftValue(draftId, draft => draft.refusalCode);
+  useAnnouncement(isExpired ? t('create.status.expired') : null);
 
   if (isExpired) {
     return (

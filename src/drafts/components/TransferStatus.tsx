@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
 import { ProgressBar } from '../../components/common/ProgressBar';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../styles/tokens';
 import { useTransfer } from '../useDrafts';
 
-const phaseIcons = {
+const PHASE_ICONS = {
   offline: 'cloud-offline-outline',
   uploading: 'cloud-upload-outline',
   publishing: 'location-outline',
@@ -19,12 +20,13 @@ export function TransferStatus({ draftId }: { draftId: string }) {
   const { t } = useTranslation();
   const { phase = 'offline', progress = 0 } = useTransfer(draftId) ?? {};
   const label = t(`create.status.${phase}`);
+  useAnnouncement(label);
 
   return (
     <View style={styles.status}>
       <View style={styles.row}>
-        <Icon name={phaseIcons[phase]} size={18} />
-        <AppText aria-live="polite" variant="label" style={styles.label}>
+        <Icon name={PHASE_ICONS[phase]} size={18} />
+        <AppText variant="label" style={styles.label}>
           {label}
         </AppText>
         {phase === 'uploading' && (

@@ -116,6 +116,13 @@ export const create = {
   },
   submit: {
     post: 'Drop pin here',
+    addMedia: {
+      photo: 'Add a photo to post',
+      voice: 'Add a voice note to post',
+      video: 'Add a video to post',
+    },
+    finishRecording: 'Finish recording to post',
+    shortenCaption: 'Shorten the caption',
     reverify: 'Confirm location and post',
     live: 'Go live',
     verifying: 'Confirming your location…',

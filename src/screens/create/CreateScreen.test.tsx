@@ -75,6 +75,25 @@ describe('posting', () => {
   it('cannot post without media', async () => {
     await renderComposer();
     expect(
+      screen.getByRole('button', { name: 'Add a photo to post' }),
+    ).toBeDisabled();
+  });
+
+  it('cannot post a caption over 500 characters', async () => {
+    await (await renderComposer()).takePhoto();
+    await enterCaption('a'.repeat(501));
+    expect(
+      screen.getByRole('button', { name: 'Shorten the caption' }),
+    ).toBeDisabled();
+  });
+
+  it('cannot send a refused file again', async () => {
+    mockApiError('post', '/media', 'media_corrupt');
+    const { press, takePhoto } = await renderComposer();
+    await takePhoto();
+    await press('Drop pin here');
+    await screen.findByText(/That file is damaged/);
+    expect(
       screen.getByRole('button', { name: 'Drop pin here' }),
     ).toBeDisabled();
   });
@@ -274,6 +293,18 @@ describe('going live', () => {
         },
       ]),
     );
+  });
+
+  it('starts no stream once another screen covers Create', async () => {
+    const streamRequests = mockPendingApi('post', '/live');
+    const { press, platform, navigationRef } = await renderComposer({
+      kind: 'live',
+    });
+    act(() => platform.geolocation.setFix({ accuracyM: 300 }));
+    await press('Go live');
+    act(() => navigationRef.navigate('LocationPrompt'));
+    await act(async () => platform.geolocation.setFix({ accuracyM: 8 }));
+    expect(streamRequests).toEqual([]);
   });
 
   it('is unavailable offline', async () => {

@@ -25,6 +25,8 @@ beforeEach(() => {
   requests = mockPublishing();
 });
 
+afterEach(() => jest.restoreAllMocks());
+
 async function renderDrafts(
   fields: Partial<Draft>,
   { userId = DRAFT_OWNER_ID, platform = createFakePlatform() } = {},
@@ -130,4 +132,20 @@ it('says that an unreadable draft was kept', async () => {
   await AsyncStorage.setItem(`drafts/${DRAFT_OWNER_ID}/newer`, '{"version":9}');
   await renderDrafts({});
   expect(await screen.findByText('1 draft can’t be opened')).toBeOnTheScreen();
+});
+
+it('loads the drafts again after a failed load', async () => {
+  const platform = createFakePlatform();
+  const { fileSystem } = platform;
+  await addPhotoDraft(await loadStore(fileSystem), fileSystem, {
+    caption: 'Figs',
+  });
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest.spyOn(AsyncStorage, 'getAllKeys').mockRejectedValueOnce(new Error());
+  const { user } = await renderWithUploader(DraftsScreen, {
+    name: 'Drafts',
+    platform,
+  });
+  await user.press(await screen.findByRole('button', { name: 'Try again' }));
+  expect(await screen.findByText('Figs')).toBeOnTheScreen();
 });

@@ -33,7 +33,7 @@ export function DraftsScreen() {
         keyExtractor={id => id}
         // The key stops a recycled row from inheriting another draft's verification.
         renderItem={({ item }) => <DraftRow key={item} draftId={item} />}
-        ListHeaderComponent={UnreadableDraftsBanner}
+        ListHeaderComponent={StorageProblem}
         ListEmptyComponent={EmptyDrafts}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
@@ -46,9 +46,28 @@ function DraftRow({ draftId }: { draftId: string }) {
   return <DraftCard draft={useDraftValue(draftId, draft => draft)} />;
 }
 
-function UnreadableDraftsBanner() {
+/** Above the list, because a draft made after a failed load is listed without the stored ones. */
+function StorageProblem() {
   const { t } = useTranslation();
+  const { store } = useDraftServices();
+  const hasLoadFailed = useDraftsState(state => state.loadStatus === 'failed');
   const count = useDraftsState(state => state.unreadableCount);
+
+  if (hasLoadFailed) {
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="danger"
+        title={t('create.drafts.loadFailedTitle')}
+        message={t('create.drafts.loadFailedMessage')}
+        action={{
+          label: t('common.retry'),
+          onPress: () => void store.loadDrafts(),
+        }}
+        style={styles.empty}
+      />
+    );
+  }
   return (
     count > 0 && (
       <Banner
@@ -64,26 +83,13 @@ function UnreadableDraftsBanner() {
 function EmptyDrafts() {
   const { t } = useTranslation();
   const openCreate = useOpenCreate();
-  const { store } = useDraftServices();
   const loadStatus = useDraftsState(state => state.loadStatus);
 
   if (loadStatus === 'loading') {
     return <RowsSkeleton rowCount={3} />;
   }
   if (loadStatus === 'failed') {
-    return (
-      <EmptyState
-        icon="alert-circle-outline"
-        tone="danger"
-        title={t('create.drafts.loadFailedTitle')}
-        message={t('create.drafts.loadFailedMessage')}
-        action={{
-          label: t('common.retry'),
-          onPress: () => void store.loadDrafts(),
-        }}
-        style={styles.empty}
-      />
-    );
+    return null;
   }
   return (
     <EmptyState

@@ -56,7 +56,8 @@ export function Composer({ draftId, isNew, header }: ComposerProps) {
         <ComposerFooter
           draftId={draftId}
           submission={submission}
-          isCapturing={capture.isCapturing || capture.isRecording}
+          isCapturing={capture.isCapturing}
+          isRecording={capture.isRecording}
         />
       }
     >

@@ -7,7 +7,9 @@ import { TransferStatus } from '../../../drafts/components/TransferStatus';
 import {
   findDraftProblem,
   findRefusingDestination,
+  isMediaRefused,
 } from '../../../drafts/draft';
+import type { Draft } from '../../../drafts/draftSchema';
 import { useDraftValue } from '../../../drafts/useDrafts';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { Submission } from '../hooks/useSubmission';
@@ -17,6 +19,7 @@ interface ComposerFooterProps {
   draftId: string;
   submission: Submission;
   isCapturing: boolean;
+  isRecording: boolean;
 }
 
 export function ComposerFooter(props: ComposerFooterProps) {
@@ -62,23 +65,42 @@ export function ComposerFooter(props: ComposerFooterProps) {
   );
 }
 
+/** A disabled button names its cause, unless `SubmissionNotice` does. */
+function getSubmitLabelKey(draft: Draft) {
+  const problem = findDraftProblem(draft);
+  if (problem === 'captionTooLong') {
+    return 'shortenCaption';
+  }
+  if (draft.kind === 'live') {
+    return 'live';
+  }
+  if (problem === 'noMedia') {
+    return `addMedia.${draft.kind}` as const;
+  }
+  return draft.status === 'expired' ? 'reverify' : 'post';
+}
+
 function SubmitButtons({
   draftId,
   submission,
   isCapturing,
+  isRecording,
 }: ComposerFooterProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isLive = useDraftValue(draftId, draft => draft.kind === 'live');
-  const isExpired = useDraftValue(draftId, draft => draft.status === 'expired');
-  const isComplete = useDraftValue(draftId, draft => !findDraftProblem(draft));
+  const labelKey = useDraftValue(draftId, getSubmitLabelKey);
+  const isPostable = useDraftValue(
+    draftId,
+    draft => !findDraftProblem(draft) && !isMediaRefused(draft),
+  );
   const refusalCode = useDraftValue(draftId, draft => draft.refusalCode);
   const { streamError, isStartingStream } = submission;
   const refusingDestination = findRefusingDestination(
     streamError instanceof ApiError ? streamError.code : refusalCode,
   );
-  const isDisabled = !isComplete || isCapturing || (isLive && !isOnline);
-  const postLabel = isExpired ? 'reverify' : 'post';
+  const isDisabled =
+    !isPostable || isCapturing || isRecording || (isLive && !isOnline);
 
   return (
     <>
@@ -92,7 +114,7 @@ function SubmitButtons({
       )}
       <Button
         icon={isLive ? 'radio' : 'location'}
-        label={t(`create.submit.${isLive ? 'live' : postLabel}`)}
+        label={t(`create.submit.${isRecording ? 'finishRecording' : labelKey}`)}
         isLoading={isStartingStream}
         isDisabled={isDisabled}
         onPress={submission.submitDraft}

@@ -36,13 +36,13 @@ export function ExitGuard({ draftId, isNew, capture }: ExitGuardProps) {
   const status = useDraftValue(draftId, draft => draft.status);
   const needsDecision = useDraftValue(draftId, isUndecided);
   const exitAction = useRef<NavigationAction>(CommonActions.goBack());
-  const [isAsking, setIsAsking] = useState(false);
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
 
   async function handleExit(action: NavigationAction) {
     await capture.recorder.stopRecording();
     if (isUndecided(store.getDraft(draftId))) {
       exitAction.current = action;
-      setIsAsking(true);
+      setIsMenuVisible(true);
     } else {
       navigation.dispatch(action);
     }
@@ -64,8 +64,8 @@ export function ExitGuard({ draftId, isNew, capture }: ExitGuardProps) {
   return (
     <ActionMenu
       title={t('create.leave.title')}
-      isVisible={isAsking}
-      onClose={() => setIsAsking(false)}
+      isVisible={isMenuVisible}
+      onClose={() => setIsMenuVisible(false)}
       actions={[
         {
           icon: 'bookmark-outline',

@@ -41,7 +41,7 @@ export function MediaPreview({
           uri={playerUri}
           durationSec={media.durationSec}
           resizeMode="cover"
-          style={StyleSheet.absoluteFill}
+          style={styles.video}
         />
       )}
       {playerUri && isVoice && (
@@ -91,6 +91,8 @@ function PhotoPreview({ uri }: { uri: string }) {
 }
 
 const styles = StyleSheet.create({
+  // Tall enough that a playback error clears the Retake button.
+  video: { flexGrow: 1, minHeight: 210 },
   voice: { flexGrow: 1, paddingTop: 60, paddingBottom: spacing.lg },
   retake: { position: 'absolute', right: spacing.md },
   top: { top: spacing.md },

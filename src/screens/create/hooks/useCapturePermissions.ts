@@ -7,7 +7,7 @@ import { logError } from '../../../utils/logError';
 
 type CapturePermission = 'camera' | 'microphone';
 
-const requiredPermissions: Record<PostKind, CapturePermission[]> = {
+const REQUIRED_PERMISSIONS: Record<PostKind, CapturePermission[]> = {
   photo: ['camera'],
   voice: ['microphone'],
   video: ['camera', 'microphone'],
@@ -32,7 +32,7 @@ export function useCapturePermissions(kind: PostKind) {
 
   /** Resolves to true when everything that `kind` needs is granted. */
   async function requestPermissions(): Promise<boolean> {
-    for (const name of requiredPermissions[kind]) {
+    for (const name of REQUIRED_PERMISSIONS[kind]) {
       if ((await permissions.requestPermission(name)) !== 'granted') {
         setDenied(name);
         return false;
@@ -42,6 +42,6 @@ export function useCapturePermissions(kind: PostKind) {
     return true;
   }
 
-  const isRelevant = denied && requiredPermissions[kind].includes(denied);
+  const isRelevant = denied && REQUIRED_PERMISSIONS[kind].includes(denied);
   return { deniedPermission: isRelevant ? denied : null, requestPermissions };
 }

@@ -31,30 +31,31 @@ export function useSubmission(
       return;
     }
     await enqueueDraft(store, draftId, fix);
-    if (!onlineManager.isOnline()) {
+    if (!onlineManager.isOnline() && navigation.isFocused()) {
       showSavedToast(store, t('create.submit.queuedOffline'));
       navigation.goBack();
+    }
+  }
+
+  function openBroadcaster(postId: string): void {
+    if (navigation.isFocused()) {
+      void store.updateDraft(draftId, { status: 'posted' });
+      navigation.dispatch(StackActions.replace('LiveBroadcast', { postId }));
     }
   }
 
   async function goLive(): Promise<void> {
     const fix =
       (await requestPermissions()) && (await verification.verifyLocation());
-    if (!fix) {
+    // A link can cover Create during verification, and the broadcaster would replace the link's screen.
+    if (!fix || !navigation.isFocused()) {
       return;
     }
     // A repeat would keep the first attempt's visibility. An abandoned stream fails by itself and leaves no post.
     const postId = createUuid();
     startStream.mutate(
       { ...buildPostFields(store.getDraft(draftId), fix), id: postId },
-      {
-        onSuccess: () => {
-          void store.updateDraft(draftId, { status: 'posted' });
-          navigation.dispatch(
-            StackActions.replace('LiveBroadcast', { postId }),
-          );
-        },
-      },
+      { onSuccess: () => openBroadcaster(postId) },
     );
   }
 

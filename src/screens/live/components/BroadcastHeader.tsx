@@ -25,7 +25,7 @@ export function BroadcastHeader({
     <View style={styles.header}>
       <View style={styles.badges}>
         <StreamBadges stream={stream} />
-        <View role="timer">
+        <View accessible role="timer">
           <StreamBadge label={formatDuration(elapsedSec)} />
         </View>
       </View>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Stream } from '../../../api/liveApi';
 import { Banner } from '../../../components/common/Banner';
 import { LIMITS } from '../../../config/limits';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useNow } from '../../../hooks/useNow';
 
@@ -11,7 +12,7 @@ const WEAK_CONNECTION_PENDING_COUNT = 3;
 const TIME_LIMIT_WARNING_MIN = 5;
 const MINUTE_MS = 60_000;
 
-const ICONS = {
+const WARNING_ICONS = {
   offline: 'cloud-offline-outline',
   weakConnection: 'cellular-outline',
   camera: 'videocam-off-outline',
@@ -42,13 +43,17 @@ export function BroadcastWarning({
     ['timeLimit', remainingMin <= TIME_LIMIT_WARNING_MIN],
   ] as const;
   const warning = isActiveByWarning.find(([, isActive]) => isActive)?.[0];
+  const title =
+    warning && t(`live.broadcaster.warning.${warning}.title`, { remainingMin });
+  useAnnouncement(title);
 
   return (
-    warning && (
+    warning &&
+    title && (
       <Banner
         tone="warning"
-        icon={ICONS[warning]}
-        title={t(`live.broadcaster.warning.${warning}.title`, { remainingMin })}
+        icon={WARNING_ICONS[warning]}
+        title={title}
         message={t(`live.broadcaster.warning.${warning}.message`, {
           timeoutSec: LIMITS.streamTimeoutSec,
         })}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import type { Stream } from '../../../api/liveApi';
 import type { Post } from '../../../api/types';
 import { ChatOverlay } from '../../../chat/components/ChatOverlay';
-import { EmptyState } from '../../../components/common/EmptyState';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useStreamRoom } from '../../../live/useStreamRoom';
 import { useLivePlayback } from '../hooks/useLivePlayback';
@@ -13,6 +12,7 @@ import { HostHeader } from './HostHeader';
 import { LiveVideo } from './LiveVideo';
 import { NoticeFrame } from './NoticeFrame';
 import { ShareStreamButton } from './ShareStreamButton';
+import { StoppedNotice } from './StoppedNotice';
 import { StreamBadges } from './StreamBadges';
 import { StreamDetails } from './StreamDetails';
 import { StreamFrame } from './StreamFrame';
@@ -40,7 +40,7 @@ export function LiveView({ stream, post, onWatchReplay }: LiveViewProps) {
     } as const;
     return (
       <NoticeFrame background={<DimmedPoster post={post} />}>
-        <EmptyState
+        <StoppedNotice
           icon="radio-outline"
           tone="translucent"
           title={t('live.viewer.ended.title')}

@@ -7,6 +7,7 @@ import { DotMarker } from '../../../components/map/DotMarker';
 import { MiniMap } from '../../../components/map/MiniMap';
 import { useShowOnMap } from '../../../navigation/useShowOnMap';
 import { ColorSchemeContext, createThemedStyles } from '../../../styles/theme';
+import { COMPACT_MAX_FONT_SCALE } from '../../../styles/tokens';
 import { StreamMenu } from './StreamMenu';
 
 const MAP_SIZE = 96;
@@ -20,10 +21,18 @@ export function StreamDetails({ post }: { post: Post }) {
   const { id: postId, lat, lng } = post;
   return (
     <View pointerEvents="box-none" style={styles.details}>
-      <AppText color="onFill" numberOfLines={3} style={styles.caption}>
-        {post.caption}
-      </AppText>
-      <View pointerEvents="box-none" style={styles.rail}>
+      {post.caption !== '' && (
+        <View style={styles.caption}>
+          <AppText
+            color="onFill"
+            numberOfLines={3}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
+            {post.caption}
+          </AppText>
+        </View>
+      )}
+      <View pointerEvents="box-none" style={styles.sideColumn}>
         {/* A dark map would vanish against the scrim. */}
         <ColorSchemeContext value="light">
           <MiniMap
@@ -47,10 +56,18 @@ export function StreamDetails({ post }: { post: Post }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   details: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  caption: { flex: 1 },
-  rail: { alignItems: 'flex-end', gap: spacing.sm },
+  // The edge scrim has faded out at this height, so the caption has its own.
+  caption: {
+    flexShrink: 1,
+    marginTop: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.scrim,
+  },
+  sideColumn: { alignItems: 'flex-end', gap: spacing.sm, marginLeft: 'auto' },
   map: {
     width: MAP_SIZE,
     minHeight: MAP_SIZE,
