@@ -61,6 +61,8 @@ test('voice and live', async ({ account, openDevice }) => {
   await page.getByRole('radio', { name: 'Live' }).click();
   await captureScreen(page, 'create/switch-kind');
   await getButton(page, 'Delete and switch').click();
+  await expect(page.getByRole('alertdialog')).toBeHidden();
+  await captureScreen(page, 'create/live');
   await device.setOffline(true);
   await expect(page.getByText('Going live needs a connection.')).toBeVisible();
   await captureScreen(page, 'create/live-offline');
@@ -78,6 +80,18 @@ test('video', async ({ account, location, openDevice }) => {
   await dropPin(page);
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'create/too-far');
+});
+
+test('oversized video', async ({ account, openDevice }) => {
+  const device = await openDevice({ account });
+  const { page } = device;
+  // Every file reports this size. Moving 120 MB into the page would take minutes.
+  await page.evaluate(() =>
+    Object.defineProperty(Blob.prototype, 'size', { value: 120_000_000 }),
+  );
+  await composeVideo(page, 'Boats coming in');
+  await expect(page.getByText(/over 100 MB/)).toBeVisible();
+  await captureScreen(page, 'create/video-too-large');
 });
 
 test('weak signal', async ({ account, openDevice }) => {
@@ -126,6 +140,8 @@ test('privacy zone', async ({ location, openDevice }) => {
 test('long text', async ({ account, openDevice }) => {
   const { page } = await openDevice({ account, textScale: 2 });
   await composePhoto(page, `${CAPTION}. `.repeat(14));
+  await getButton(page, 'Retake').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'create/large-text');
   await page.getByText(/too long/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'create/long-text');
 });

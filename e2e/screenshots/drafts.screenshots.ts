@@ -52,3 +52,50 @@ test('every state', async ({ openDevice }) => {
   await expect(getButton(page, 'Confirm location')).toBeVisible();
   await captureScreen(page, 'drafts/expired');
 });
+
+test('unreadable draft and long text', async ({ openDevice }) => {
+  const account = await createAccount();
+  const device = await openDevice({ account });
+  const { page } = device;
+  await composePhoto(page, 'Last light before they pulled in. '.repeat(14));
+  await device.waitUntilStored('Last light');
+  await page.evaluate(
+    key => localStorage.setItem(key, '{"version":2}'),
+    `drafts/${account.id}/newer`,
+  );
+  await device.launchApp('hereabouts://drafts');
+  await expect(page.getByText('1 draft can’t be opened')).toBeVisible();
+  await captureScreen(page, 'drafts/unreadable');
+
+  await device.updateState({ textScale: 2 });
+  await captureScreen(page, 'drafts/large-text');
+});
+
+test('loading', async ({ account, openDevice }) => {
+  const device = await openDevice({ account });
+  // The preview keeps its files in IndexedDB, whose open request now never completes.
+  await device.page.addInitScript(() => {
+    indexedDB.open = () => new EventTarget() as IDBOpenDBRequest;
+  });
+  await device.launchApp('hereabouts://drafts');
+  await expect(device.page.getByText('Drafts', { exact: true })).toBeVisible();
+  await captureScreen(device.page, 'drafts/loading');
+});
+
+test('failed load', async ({ account, openDevice }) => {
+  const device = await openDevice({ account });
+  await device.page.addInitScript(() => {
+    const getItem = localStorage.getItem.bind(localStorage);
+    Storage.prototype.getItem = key => {
+      if (key.startsWith('lastVisibility/')) {
+        throw new Error(`The key ${key} is unreadable`);
+      }
+      return getItem(key);
+    };
+    // The app logs the failure, which would fail this test.
+    console.error = () => {};
+  });
+  await device.launchApp('hereabouts://drafts');
+  await expect(device.page.getByText(/couldn’t open your/)).toBeVisible();
+  await captureScreen(device.page, 'drafts/failed');
+});

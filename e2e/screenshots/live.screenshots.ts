@@ -1,22 +1,24 @@
-import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 
-import { createAccount, signInAsTestLogin } from '../support/api';
-import { sendChatMessage } from '../support/chat';
-import { openCreate } from '../support/create';
 import {
-  countPlayedFrames,
-  endStream,
-  goLive,
-  startStream,
-} from '../support/live';
-import { captureScreen, expect, test } from '../support/screenshots';
+  createAccount,
+  createUniqueHandle,
+  signInAsTestLogin,
+} from '../support/api';
+import { sendChatMessage } from '../support/chat';
+import { getButton } from '../support/controls';
+import { countPlayedFrames, startStream } from '../support/live';
+import {
+  captureScreen,
+  captureWhenShown,
+  expect,
+  REMOTE_LOCATION,
+  test,
+} from '../support/screenshots';
 
 const LOWER_HAIGHT = { lat: 37.7717, lng: -122.4334 };
-
-async function captureWhenShown(page: Page, text: string, name: string) {
-  await expect(page.getByText(text)).toBeVisible({ timeout: 40_000 });
-  await captureScreen(page, `live/${name}`);
-}
+const LONG_TEXT =
+  'We started at the north gate and are following the murals all the way to the river. ';
 
 test('viewer', async ({ account, openDevice }) => {
   test.slow();
@@ -28,7 +30,7 @@ test('viewer', async ({ account, openDevice }) => {
     placeName: 'Lower Haight',
   });
   await device.openLink(stream.link);
-  await captureWhenShown(page, 'Starting soon', 'viewer-starting');
+  await captureWhenShown(page, 'Starting soon', 'live/viewer-starting');
 
   await stream.uploadSegments(3);
   await expect.poll(() => countPlayedFrames(page)).toBeGreaterThan(0);
@@ -38,15 +40,74 @@ test('viewer', async ({ account, openDevice }) => {
   await captureScreen(page, 'live/viewer');
   await stream.uploadSegments(1);
   await page.getByRole('button', { name: 'More options' }).click();
-  await captureWhenShown(page, 'View post', 'viewer-menu');
+  await captureWhenShown(page, 'View post', 'live/viewer-menu');
   await device.pressBackButton();
 
   await stream.uploadSegments(1);
-  await captureWhenShown(page, 'Reconnecting', 'viewer-reconnecting');
+  await captureWhenShown(page, 'Reconnecting', 'live/viewer-reconnecting');
   await host.api.post(`/live/${stream.id}/end`);
-  await captureWhenShown(page, 'Watch replay', 'viewer-ended');
+  await captureWhenShown(page, 'Watch replay', 'live/viewer-ended');
   await host.api.delete(`/posts/${stream.id}`);
-  await captureWhenShown(page, 'This isn’t available', 'viewer-unavailable');
+  await captureWhenShown(
+    page,
+    'This isn’t available',
+    'live/viewer-unavailable',
+  );
+});
+
+test('viewer without a connection', async ({ account, openDevice }) => {
+  const device = await openDevice({ account });
+  const { page } = device;
+  await getButton(page, 'Create').waitFor();
+  const openViewer = () => device.openLink(`hereabouts://live/${randomUUID()}`);
+
+  await device.stallRequests('/live/');
+  await device.stallRequests('/posts/');
+  await openViewer();
+  await expect(getButton(page, 'Close')).toBeVisible();
+  await captureScreen(page, 'live/viewer-loading');
+
+  await device.failRequests('/live/');
+  await openViewer();
+  await captureWhenShown(page, 'Try again', 'live/viewer-error');
+
+  await device.setOffline(true);
+  await openViewer();
+  await captureScreen(page, 'live/viewer-offline');
+});
+
+test('viewer of a failed stream', async ({ account, openDevice }) => {
+  const host = await createAccount();
+  const stream = await startStream(host, REMOTE_LOCATION);
+  const { page } = await openDevice({ account, link: stream.link });
+  await expect(page.getByText('Starting soon')).toBeVisible();
+  await host.api.post(`/live/${stream.id}/end`);
+  await captureWhenShown(page, 'didn’t start', 'live/viewer-failed');
+});
+
+test('viewer with long text', async ({ account, openDevice }) => {
+  const host = await createAccount({
+    handle: createUniqueHandle('wandering_mmw'),
+  });
+  const device = await openDevice({ account });
+  const { page } = device;
+  const stream = await startStream(host, REMOTE_LOCATION, {
+    caption: LONG_TEXT.repeat(5),
+    placeName: 'Northeastern Nevada Museum and Historical Society Gardens',
+  });
+  await stream.uploadSegments(10);
+  await device.openLink(stream.link);
+  await expect.poll(() => countPlayedFrames(page)).toBeGreaterThan(0);
+  await sendChatMessage(page, LONG_TEXT.repeat(4));
+  await stream.uploadSegments(1);
+  await captureScreen(page, 'live/viewer-long-text');
+
+  await stream.uploadSegments(1);
+  await device.setOffline(true);
+  await captureWhenShown(page, 'Reconnecting', 'live/viewer-disconnected');
+  await device.updateState({ textScale: 2 });
+  await captureScreen(page, 'live/viewer-large-text');
+  await host.api.delete('/me');
 });
 
 test('replay', async ({ account, openDevice }) => {
@@ -59,25 +120,5 @@ test('replay', async ({ account, openDevice }) => {
     account,
     link: `hereabouts://live/${String(replay?.id)}`,
   });
-  await captureWhenShown(page, 'Walking over now', 'replay');
-});
-
-test('broadcaster', async ({ openDevice }) => {
-  test.slow();
-  const account = await createAccount();
-  const device = await openDevice({ account, photoName: 'kite.jpg' });
-  const { page } = device;
-  await openCreate(page, 'Live');
-  await goLive(page, 'The big one is finally up');
-  await sendChatMessage(page, 'Ninety metres of line and climbing');
-  await captureScreen(page, 'live/broadcaster');
-
-  await device.failRequests('/live/');
-  await captureWhenShown(page, 'Weak connection', 'broadcaster-weak');
-  await endStream(page);
-  await captureWhenShown(page, 'Sending the last', 'broadcaster-finishing');
-  await page.getByRole('button', { name: 'End without them' }).click();
-  await captureWhenShown(page, 'We can’t reach', 'broadcaster-unreachable');
-  await device.restoreRequests();
-  await account.api.delete('/me');
+  await captureWhenShown(page, 'Walking over now', 'live/replay');
 });
