@@ -8,6 +8,7 @@ import { ViewerTokens } from './common/viewer-tokens.js';
 import { CONFIG, type Config } from './config/config.js';
 import { Database } from './database/database.js';
 import { DomainEvents } from './domain-events/domain-events.js';
+import { JobLeasesRepository } from './jobs/job-leases.repository.js';
 import { JobQueue } from './jobs/job-queue.js';
 import { MediaUrls } from './media/media-urls.js';
 import { RateLimiter } from './rate-limits/rate-limiter.js';
@@ -45,7 +46,7 @@ export class CoreModule {
       module: CoreModule,
       global: true,
       imports: [EventEmitterModule.forRoot()],
-      providers: [...providers, RateLimitsRepository],
+      providers: [...providers, JobLeasesRepository, RateLimitsRepository],
       exports: providers,
     };
   }

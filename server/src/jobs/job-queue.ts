@@ -1,5 +1,3 @@
-import { setImmediate, setTimeout } from 'node:timers/promises';
-
 import {
   Injectable,
   Logger,
@@ -7,15 +5,17 @@ import {
   type OnModuleDestroy,
 } from '@nestjs/common';
 import { CompiledQuery } from 'kysely';
-import type pg from 'pg';
 import PgBoss from 'pg-boss';
 
-import { SECOND_MS } from '../common/clock.js';
-import { isTransientDatabaseError } from '../database/database-errors.js';
+import { PeriodicTask } from '../common/periodic-task.js';
 import { Database } from '../database/database.js';
+import {
+  JobLeasesRepository,
+  LEASE_RENEWAL_INTERVAL_MS,
+} from './job-leases.repository.js';
+import { JobQueueConnection } from './job-queue-connection.js';
 
 const RETRY_OPTIONS = { retryLimit: 10, retryDelay: 2, retryBackoff: true };
-const RECONNECT_DELAY_MS = SECOND_MS;
 
 type WorkerOptions = Pick<PgBoss.Queue, 'expireInSeconds' | 'retryLimit'>;
 
@@ -33,18 +33,28 @@ export type EnqueueJob<Data> = (data: Data) => Promise<void>;
 @Injectable()
 export class JobQueue implements OnApplicationBootstrap, OnModuleDestroy {
   private readonly boss: PgBoss;
+  private readonly connection: JobQueueConnection;
   private readonly workers = new Map<string, Worker>();
   private readonly logger = new Logger(JobQueue.name);
-  private readonly pendingQueries = new Set<Promise<unknown>>();
-  private isStopping = false;
+  private readonly leaseMaintenance = new PeriodicTask(
+    'Job lease maintenance',
+    LEASE_RENEWAL_INTERVAL_MS,
+    () => this.maintainLeases(),
+  );
+  /** Makes a pg-boss call part of the current transaction. */
+  private readonly inTransaction: PgBoss.ConnectionOptions = {
+    db: {
+      executeSql: (text, values) =>
+        this.database.query.executeQuery(CompiledQuery.raw(text, values)),
+    },
+  };
 
-  constructor(private readonly database: Database) {
-    this.boss = new PgBoss({
-      db: {
-        executeSql: (text, values) =>
-          this.trackQuery(this.executeWithRetry(text, values)),
-      },
-    });
+  constructor(
+    private readonly database: Database,
+    private readonly leases: JobLeasesRepository,
+  ) {
+    this.connection = new JobQueueConnection(database.pool);
+    this.boss = new PgBoss({ db: this.connection });
     this.boss.on('error', error => {
       this.logger.warn(`Job queue error: ${error.message}`);
     });
@@ -70,66 +80,44 @@ export class JobQueue implements OnApplicationBootstrap, OnModuleDestroy {
     for (const [name, worker] of this.workers) {
       await this.startWorker(name, worker);
     }
+    this.leaseMaintenance.start();
   }
 
   /** pg-boss waits for running jobs, but not for the queries that fetch a job or record its outcome. */
   async onModuleDestroy(): Promise<void> {
-    this.isStopping = true;
     for (const name of this.workers.keys()) {
       await this.boss.offWork(name);
     }
-    await this.waitForPendingQueries();
+    await this.connection.drain();
     await this.boss.stop({ graceful: true, wait: true });
-    await this.waitForPendingQueries();
+    await this.leaseMaintenance.stop();
+    await this.connection.close();
   }
 
-  private async trackQuery<Result>(query: Promise<Result>): Promise<Result> {
-    this.pendingQueries.add(query);
-    try {
-      return await query;
-    } finally {
-      this.pendingQueries.delete(query);
-    }
-  }
-
-  private async waitForPendingQueries(): Promise<void> {
-    while (this.pendingQueries.size > 0) {
-      await Promise.allSettled(this.pendingQueries);
-      // Lets pg-boss act on the results, which can start further queries.
-      await setImmediate();
-    }
-  }
-
-  /**
-   * Waits out a database outage. pg-boss does not await the query that records a job's outcome,
-   * so its rejection would end the process and leave the job active until it expires.
-   */
-  private async executeWithRetry(
-    text: string,
-    values: unknown[],
-  ): Promise<pg.QueryResult> {
-    for (;;) {
-      try {
-        return await this.database.pool.query(text, values);
-      } catch (error) {
-        if (this.isStopping || !isTransientDatabaseError(error)) {
-          throw error;
-        }
+  /** Keeps this process's running jobs, and returns those of dead processes to the queue. */
+  async maintainLeases(): Promise<void> {
+    await this.leases.renewOwnLeases();
+    await this.database.runInTransaction(async () => {
+      for (const {
+        jobId,
+        jobName,
+      } of await this.leases.deleteExpiredLeases()) {
+        const message = `The process that ran job ${jobName} stopped renewing its lease`;
+        this.logger.warn(message);
+        await this.boss.fail(jobName, jobId, { message }, this.inTransaction);
       }
-      await setTimeout(RECONNECT_DELAY_MS);
-    }
+    });
   }
 
   private async startWorker(name: string, worker: Worker): Promise<void> {
-    await this.boss.createQueue(name, {
-      name,
-      ...RETRY_OPTIONS,
-      ...worker.options,
-    });
+    const queue = { name, ...RETRY_OPTIONS, ...worker.options };
+    await this.boss.createQueue(name, queue);
+    // `createQueue` leaves an existing queue with the options of an earlier release.
+    await this.boss.updateQueue(name, queue);
     worker.id = await this.boss.work<never>(name, async jobs => {
       try {
         for (const job of jobs) {
-          await worker.run(job.data);
+          await this.runJob(worker, job);
         }
       } catch (error) {
         this.logger.error(new Error(`Job ${name} failed`, { cause: error }));
@@ -144,13 +132,17 @@ export class JobQueue implements OnApplicationBootstrap, OnModuleDestroy {
     }
   }
 
+  private async runJob(worker: Worker, job: PgBoss.Job<never>): Promise<void> {
+    await this.leases.acquireLease(job.id, job.name);
+    try {
+      await worker.run(job.data);
+    } finally {
+      await this.leases.releaseLease(job.id);
+    }
+  }
+
   private async enqueueJob(name: string, data: object): Promise<void> {
-    await this.boss.send(name, data, {
-      db: {
-        executeSql: (text, values) =>
-          this.database.query.executeQuery(CompiledQuery.raw(text, values)),
-      },
-    });
+    await this.boss.send(name, data, this.inTransaction);
     await this.database.runAfterCommit(() => {
       this.wakeWorker(name);
     });

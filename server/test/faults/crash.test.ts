@@ -5,15 +5,17 @@ import {
   finishStream,
   generateSegment,
   sendSegment,
+  startLiveStream,
   startStream,
   uploadSegments,
+  waitForReplay,
 } from '../factories/live.js';
 import { generatePhoto, getResponseStatus } from '../factories/media.js';
 import { listItemIds } from '../factories/people.js';
 import { buildPostCreation, publishPost } from '../factories/posts.js';
 import { createTestUser } from '../factories/users.js';
 import { createTestDeployment } from '../test-deployment.js';
-import { interruptWrite } from './inject-faults.js';
+import { expireJobLeases, interruptWrite } from './inject-faults.js';
 import { listUploadDirectories, startPartialUpload } from './partial-upload.js';
 
 vi.setConfig({ testTimeout: 120_000 });
@@ -57,6 +59,16 @@ describe('a server that is killed', () => {
     expect(await listItemIds(author, `/users/${author.id}/posts`)).toEqual([
       creation.id,
     ]);
+  });
+
+  it('has its interrupted job run again when the lease expires', async () => {
+    const stream = await startLiveStream(server);
+    const request = stream.host.api.post(`/live/${stream.id}/end`);
+    await interruptWrite(server, 'media', request, () => primary.kill());
+    await expireJobLeases(server);
+    await primary.start();
+    const { mediaUrl } = await waitForReplay(stream);
+    expect(await decodeMarkers(mediaUrl)).toEqual([0]);
   });
 
   it('loses and repeats no segment of a stream', async () => {

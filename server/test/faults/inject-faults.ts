@@ -69,6 +69,14 @@ export async function listJobStates(
   return rows.map(row => row.state);
 }
 
+/** Stands for the time that a lease takes to expire. */
+export async function expireJobLeases(server: TestServer): Promise<void> {
+  await server.database.query
+    .updateTable('jobLeases')
+    .set({ expiresAt: new Date(0) })
+    .execute();
+}
+
 export async function waitForJobRetry(
   server: TestServer,
   name: string,

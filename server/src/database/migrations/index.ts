@@ -12,6 +12,7 @@ import * as chat from './0009-chat.js';
 import * as moderation from './0010-moderation.js';
 import * as notifications from './0011-notifications.js';
 import * as map from './0012-map.js';
+import * as jobLeases from './0013-job-leases.js';
 
 export const MIGRATIONS: Record<string, Migration> = {
   '0001-accounts': accounts,
@@ -26,4 +27,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0010-moderation': moderation,
   '0011-notifications': notifications,
   '0012-map': map,
+  '0013-job-leases': jobLeases,
 };
