@@ -8,8 +8,13 @@ import { isCurrentEventVisible } from '../../visibility/event-visibility.js';
 import { isLayerVisible } from '../../visibility/layer-visibility.js';
 import { isPostVisible } from '../../visibility/post-visibility.js';
 
-/** Selects one user's rows. Its `id` column is unique among them and is the pagination key. */
-export type SectionQuery<Row = { id: string }> = (
+export interface ExportRow {
+  /** Unique in its section, and the pagination key. */
+  id: string;
+}
+
+/** Selects one user's rows. */
+export type SectionQuery<Row = ExportRow> = (
   userId: string,
   query: Kysely<DB>,
 ) => RawBuilder<Row>;

@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 
 import { Inject, Injectable } from '@nestjs/common';
+import pLimit from 'p-limit';
 
 import { Clock, HOUR_MS, MINUTE_MS } from '../../common/clock.js';
 import { Signer } from '../../common/signer.js';
@@ -9,13 +10,19 @@ import { ApiError, createNotFoundError } from '../../errors/api-error.js';
 import { FILE_TYPES } from '../../media/media-files.js';
 import { MediaService } from '../../media/media.service.js';
 import { RateLimiter } from '../../rate-limits/rate-limiter.js';
-import { EXPORT_SECTIONS, selectOwnedMedia } from './export-sections.js';
+import {
+  EXPORT_SECTIONS,
+  type SectionQuery,
+  selectOwnedMedia,
+} from './export-sections.js';
 import { ExportRepository } from './export.repository.js';
 import type { ExportLink, ExportQuery } from './export.schemas.js';
 import type { ZipEntry } from './write-zip.js';
 
 const SIGNATURE_PURPOSE = 'export-link';
 export const EXPORT_LINK_LIFETIME_MS = 10 * MINUTE_MS;
+/** Leaves a connection free in the smallest pool. */
+const MAX_CONCURRENT_QUERY_COUNT = 3;
 const DOWNLOAD_RATE_LIMIT = {
   name: 'export downloads',
   maxCount: 10,
@@ -23,15 +30,15 @@ const DOWNLOAD_RATE_LIMIT = {
 };
 
 async function* serializeJsonArray(
-  rows: AsyncIterable<object>,
+  batches: AsyncIterable<object[]>,
 ): AsyncGenerator<string> {
-  yield '[';
-  let separator = '\n';
-  for await (const row of rows) {
-    yield separator + JSON.stringify(row, null, 2);
-    separator = ',\n';
+  let isEmpty = true;
+  for await (const rows of batches) {
+    const items = rows.map(row => JSON.stringify(row, null, 2));
+    yield `${isEmpty ? '[' : ','}\n${items.join(',\n')}`;
+    isEmpty = false;
   }
-  yield '\n]\n';
+  yield isEmpty ? '[]\n' : '\n]\n';
 }
 
 @Injectable()
@@ -88,25 +95,38 @@ export class ExportService {
 
   /** Yields a JSON file per section, then each media file under the `mediaId` that the JSON names. */
   async *generateEntries(userId: string): AsyncGenerator<ZipEntry> {
-    for (const [name, selectRows] of Object.entries(EXPORT_SECTIONS)) {
-      const rows = this.repository.iterateRows(selectRows, userId);
-      yield {
-        path: `${name}.json`,
-        content: Readable.from(serializeJsonArray(rows)),
-        isCompressible: true,
-      };
-    }
-    for await (const media of this.repository.iterateRows(
-      selectOwnedMedia,
-      userId,
-    )) {
-      const content = await this.media.openFile(media);
-      if (content) {
-        yield {
-          path: `media/${media.id}.${FILE_TYPES[media.kind].fileExtension}`,
-          content,
-          isCompressible: false,
-        };
+    const limit = pLimit(MAX_CONCURRENT_QUERY_COUNT);
+    yield* await Promise.all(
+      Object.entries(EXPORT_SECTIONS).map(([name, selectRows]) =>
+        limit(() => this.openSection(name, selectRows, userId)),
+      ),
+    );
+    yield* this.generateMediaEntries(userId);
+  }
+
+  private async openSection(
+    name: string,
+    selectRows: SectionQuery,
+    userId: string,
+  ): Promise<ZipEntry> {
+    const batches = await this.repository.openBatches(selectRows, userId);
+    return {
+      path: `${name}.json`,
+      content: Readable.from(serializeJsonArray(batches)),
+    };
+  }
+
+  private async *generateMediaEntries(
+    userId: string,
+  ): AsyncGenerator<ZipEntry> {
+    const batches = await this.repository.openBatches(selectOwnedMedia, userId);
+    for await (const batch of batches) {
+      for (const media of batch) {
+        const content = await this.media.openFile(media);
+        if (content) {
+          const path = `media/${media.id}.${FILE_TYPES[media.kind].fileExtension}`;
+          yield { path, content };
+        }
       }
     }
   }

@@ -9,7 +9,7 @@ import { writeZip } from './write-zip.js';
 async function startArchive() {
   const content = new PassThrough();
   const destination = new PassThrough();
-  const entry = { path: 'entry.txt', content, isCompressible: false };
+  const entry = { path: 'entry.txt', content };
   const completion = writeZip(Readable.from([entry]), destination);
   await once(destination, 'data');
   return { content, destination, completion };

@@ -6,7 +6,6 @@ import { ZipFile } from 'yazl';
 export interface ZipEntry {
   path: string;
   content: Readable;
-  isCompressible: boolean;
 }
 
 async function addEntries(
@@ -14,8 +13,9 @@ async function addEntries(
   entries: AsyncIterable<ZipEntry>,
   signal: AbortSignal,
 ): Promise<void> {
-  for await (const { path, content, isCompressible } of entries) {
-    zipFile.addReadStream(content, path, { compress: isCompressible });
+  for await (const { path, content } of entries) {
+    // Nearly all of an export's bytes are media, which is already compressed.
+    zipFile.addReadStream(content, path, { compress: false });
     // yazl neither reports nor destroys a failed input stream.
     await finished(addAbortSignal(signal, content));
   }
