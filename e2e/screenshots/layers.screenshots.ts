@@ -28,7 +28,7 @@ test('Layer lists', async ({ account, openDevice }) => {
   await captureScreen(page, 'layers/list-nearby');
   await pressRadio(page, 'Mine');
   await captureScreen(page, 'layers/list-mine');
-  await page.getByRole('checkbox', { name: 'Theme' }).click();
+  await pressButton(page, 'Theme');
   await captureScreen(page, 'layers/list-themes');
   await pressRadio(page, 'Music');
   await waitForHeading(page, 'Nothing under Music');
@@ -144,6 +144,58 @@ test('Layer moderation', async ({ openDevice }) => {
   await captureScreen(page, 'layers/approved');
   await openTab(page, 'Team');
   await captureScreen(page, 'layers/team');
+});
+
+test('Layer loading, error and offline states', async ({ openDevice }) => {
+  const account = await createAccount();
+  const layer = await createLayer(account);
+  await submitPost(account, layer, await postPhoto(account, DISTANT_POSITION));
+  const device = await openDevice({ account });
+  const { page } = device;
+  await device.stallRequests('/layers');
+  await device.launchApp(layer.link);
+  await captureScreen(page, 'layers/detail-loading');
+  await device.failRequests('/layers');
+  await device.launchApp(layer.link);
+  await waitForHeading(page, 'We couldn’t load this');
+  await captureScreen(page, 'layers/detail-error');
+  await device.restoreRequests();
+  await pressButton(page, 'Try again');
+  await pressButton(page, /^Moderate, /);
+  await expect(page.getByRole('button', { name: 'Select' })).toBeVisible();
+  await device.setOffline(true);
+  await captureScreen(page, 'layers/queue-offline');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'layers/detail-offline');
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Edit Layer');
+  await pressButton(page, 'Save changes');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'layers/form-save-error');
+
+  const visitor = await openDevice({
+    account: await createAccount(),
+    link: `${layer.link}/moderation`,
+  });
+  await waitForHeading(visitor.page, 'For moderators only');
+  await captureScreen(visitor.page, 'layers/queue-forbidden');
+});
+
+test('Layers in large text', async ({ openDevice }) => {
+  const { page } = await openDevice({
+    account: await signInAsTestLogin('wallflower'),
+    textScale: 2,
+  });
+  await openTab(page, 'Layers');
+  await pressRadio(page, 'Mine');
+  await captureScreen(page, 'layers/list-large-text');
+  await pressButton(page, /^Walls of the Haight, /);
+  await captureScreen(page, 'layers/detail-large-text');
+  await pressButton(page, /^Moderate, /);
+  await openTab(page, 'Team');
+  await captureScreen(page, 'layers/team-large-text');
+  await pressButton(page, 'Edit Layer');
+  await captureScreen(page, 'layers/form-large-text');
 });
 
 test('new Layer with long text', async ({ openDevice }) => {

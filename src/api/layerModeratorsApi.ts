@@ -9,7 +9,7 @@ export type LayerModerator = Schemas['LayerModerator'];
 
 export function useLayerModerators(id: string) {
   return useQuery({
-    queryKey: [...layerKeys.detail(id), 'moderators'],
+    queryKey: layerKeys.moderators(id),
     queryFn: ({ signal }) =>
       api.get('/layers/{id}/moderators', { path: { id }, signal }),
     select: ({ items }) => items,

@@ -28,6 +28,8 @@ export const layerKeys = {
   /** Also the prefix of the Layer's posts and moderators. */
   detail: (layerId: string | undefined) =>
     ['layers', 'detail', layerId] as const,
+  moderators: (layerId: string) =>
+    ['layers', 'detail', layerId, 'moderators'] as const,
   memberships: ['layers', 'memberships'] as const,
 };
 

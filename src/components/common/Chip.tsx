@@ -9,8 +9,8 @@ interface ChipProps {
   icon?: IconName;
   isSelected: boolean;
   onPress: () => void;
-  /** `checkbox` for chips that combine, `radio` for one choice of several. */
-  role?: 'checkbox' | 'radio';
+  /** `checkbox` for chips that combine, `radio` for one choice of several, `button` for one that opens a sheet. */
+  role?: 'checkbox' | 'radio' | 'button';
   isFloating?: boolean;
 }
 
@@ -28,7 +28,9 @@ export function Chip({
     <Touchable
       role={role}
       aria-label={label}
-      aria-checked={isSelected}
+      {...(role === 'button'
+        ? { 'aria-selected': isSelected }
+        : { 'aria-checked': isSelected })}
       hitSlop={(sizes.touchTarget - sizes.chip) / 2}
       onPress={() => onPress()}
       style={[

@@ -199,6 +199,7 @@ export const layers = {
     unknownSubmitter: 'Someone',
     select: 'Select',
     selectAll: 'Select all',
+    selectNone: 'Select none',
     selectOldest: 'Oldest {{count}}',
     selectedCount: '{{count}} selected',
     selectionLimit: 'You can decide on {{count}} posts at a time.',

@@ -41,13 +41,15 @@ async function drawBoundary(...points: [lat: number, lng: number][]) {
 
 const drawBowTie = () => drawBoundary([10, 10], [11, 11], [10, 11], [11, 10]);
 
-it('names each missing field', async () => {
+it.each([
+  ['name', 'Give your Layer a name.'],
+  ['theme', /^Pick a theme/],
+  ['boundary', /draw at least three points/],
+])('says that the %s is missing', async (_fieldName, expectedMessage) => {
   const { pressButton, pressRadio } = await renderForm();
   await pressRadio('Regional');
   await pressButton('Create Layer');
-  expect(screen.getByText('Give your Layer a name.')).toBeOnTheScreen();
-  expect(screen.getByText(/^Pick a theme/)).toBeOnTheScreen();
-  expect(screen.getByText(/draw at least three points/)).toBeOnTheScreen();
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
 
 it('creates a regional Layer with the drawn boundary', async () => {
@@ -79,6 +81,10 @@ it('creates a regional Layer with the drawn boundary', async () => {
 it('flags crossing edges while drawing', async () => {
   await drawBowTie();
   expect(screen.getByRole('alert')).toHaveTextContent(/Two edges cross/);
+});
+
+it('does not accept a boundary with crossing edges', async () => {
+  await drawBowTie();
   expect(getButton('Use this boundary')).toBeDisabled();
 });
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPage, buildUserSummary } from '../../../test/builders';
 import { buildLayer, buildQueueItem } from '../../../test/layerBuilders';
@@ -60,6 +60,8 @@ async function renderModeration(
 }
 
 describe('the pending queue', () => {
+  afterEach(() => jest.spyOn(Date, 'now').mockRestore());
+
   it('hides an item while its decision is in flight', async () => {
     mockPendingApi('post', '/layers/{id}/decisions');
     const { pressButton } = await renderModeration(buildItems(2));
@@ -67,16 +69,52 @@ describe('the pending queue', () => {
     expect(screen.queryByText('Wall 1')).toBeNull();
   });
 
-  it('counts down without refetching the queue', async () => {
+  it('counts down after a decision', async () => {
+    mockDecisions();
+    const { pressButton } = await renderModeration(buildItems(3));
+    await pressButton('Reject: Wall 1');
+    expect(
+      await screen.findByText('2 waiting, oldest first'),
+    ).toBeOnTheScreen();
+  });
+
+  it('does not refetch after a decision', async () => {
     mockDecisions();
     const { pressButton, queueRequests } = await renderModeration(
       buildItems(3),
     );
     await pressButton('Reject: Wall 1');
-    expect(
-      await screen.findByText('2 waiting, oldest first'),
-    ).toBeOnTheScreen();
+    await screen.findByText('Post rejected.');
     expect(queueRequests).toHaveLength(1);
+  });
+
+  it('decides one row on a double tap', async () => {
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+    const requests = mockDecisions();
+    const { pressButton } = await renderModeration(buildItems(3));
+    await pressButton('Reject: Wall 1');
+    await pressButton('Reject: Wall 2');
+    await screen.findByText('Post rejected.');
+    expect(requests).toHaveLength(1);
+  });
+
+  it('decides one previewed item on a double tap', async () => {
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+    const requests = mockDecisions();
+    const { pressButton } = await renderModeration(buildItems(3));
+    await pressButton(/^Wall 1, /);
+    await pressButton('Approve');
+    await pressButton('Approve');
+    await screen.findByText('Post approved.');
+    expect(requests).toHaveLength(1);
+  });
+
+  it('empties a complete selection', async () => {
+    const { pressButton } = await renderModeration(buildItems(2));
+    await pressButton('Select');
+    await pressButton('Select all');
+    await pressButton('Select none');
+    expect(screen.getByText('0 selected')).toBeOnTheScreen();
   });
 
   it('brings an item back when its decision fails', async () => {
@@ -148,7 +186,7 @@ it('removes an approved post after a confirmation', async () => {
   expect(requests[0]?.body.state).toBe('removed');
 });
 
-it('turns away someone who is not a moderator', async () => {
+it('shows no queue to someone who is not a moderator', async () => {
   await renderModeration([], null);
   expect(await screen.findByText('For moderators only')).toBeOnTheScreen();
 });
@@ -172,6 +210,26 @@ describe('the team', () => {
     mockApiError('post', '/layers/{id}/moderators', 'invitee_not_found');
     await inviteHandle('nobody');
     expect(await screen.findByText(/couldn’t find anyone/)).toBeOnTheScreen();
+  });
+
+  it('sends one invitation when the Send key is pressed again', async () => {
+    const requests = mockPendingApi('post', '/layers/{id}/moderators');
+    await inviteHandle('earlybird');
+    fireEvent(screen.getByLabelText('Invite a co-moderator'), 'submitEditing');
+    await act(async () => undefined);
+    expect(requests).toHaveLength(1);
+  });
+
+  it('reloads the moderators when its tab reopens', async () => {
+    const { openTab } = await renderModeration([]);
+    await openTab('Team');
+    await screen.findByText('@fogline · Co-moderator');
+    mockApi('get', '/layers/{id}/moderators', {
+      items: [{ user: coModerator, role: 'owner', state: 'active' }],
+    });
+    await openTab('Pending');
+    await openTab('Team');
+    expect(await screen.findByText('@fogline · Owner')).toBeOnTheScreen();
   });
 
   it('transfers the Layer to a co-moderator', async () => {

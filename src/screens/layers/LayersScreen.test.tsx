@@ -45,7 +45,7 @@ it('leads a moderator from the card to the queue', async () => {
 it('filters by a theme that a listed Layer has', async () => {
   const requests = mockLayers([buildLayer({ theme: 'Benches' })]);
   const { user } = await renderComponent(<LayersScreen />);
-  await user.press(screen.getByRole('checkbox', { name: 'Theme' }));
+  await user.press(await findButton('Theme'));
   await user.press(await screen.findByRole('radio', { name: 'Benches' }));
   await waitFor(() =>
     expect(requests.at(-1)?.query).toMatchObject({

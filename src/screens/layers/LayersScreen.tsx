@@ -8,6 +8,7 @@ import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { useActiveRefresh } from '../../navigation/useActiveRefresh';
+import { useBackAction } from '../../navigation/useBackAction';
 import { LayerBrowser } from './components/list/LayerBrowser';
 import { LayerSearch } from './components/list/LayerSearch';
 
@@ -16,6 +17,7 @@ export function LayersScreen() {
   const navigation = useNavigation();
   const [isSearching, setIsSearching] = useState(false);
   useActiveRefresh(layerKeys.lists);
+  useBackAction(isSearching, () => setIsSearching(false));
 
   const actions = (
     <>

@@ -54,7 +54,8 @@ export function useQueueSelection(queue: ReturnType<typeof useLayerQueue>) {
     selectedIds,
     toggleItem,
     selectAll,
-    startEmpty: () => setChosenIds([]),
-    finish: () => setChosenIds(null),
+    /** Starts a selection, or empties the current one. */
+    selectNone: () => setChosenIds([]),
+    endSelection: () => setChosenIds(null),
   };
 }

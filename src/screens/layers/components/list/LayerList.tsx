@@ -15,7 +15,7 @@ type LayerListProps = Pick<
 export function LayerList(listProps: LayerListProps) {
   return (
     <>
-      <OfflineBar />
+      {listProps.query.data && <OfflineBar />}
       <PagedList
         {...listProps}
         gap={14}

@@ -32,6 +32,7 @@ export function ThemeFilter({ filters, theme, onChange }: ThemeFilterProps) {
   return (
     <>
       <Chip
+        role="button"
         icon="pricetag-outline"
         label={theme ?? t('layers.theme.label')}
         isSelected={theme !== undefined}

@@ -28,6 +28,10 @@ export function InviteField({ layerId }: { layerId: string }) {
   }
 
   function sendInvitation() {
+    // The keyboard's Send key stays enabled when the button is not.
+    if (handle === '' || invitation.isPending) {
+      return;
+    }
     if (findHandleProblem(handle)) {
       setError(t('layers.team.invalidHandle'));
       return;

@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayerModerators } from '../../../../api/layerModeratorsApi';
-import type { Layer } from '../../../../api/layersApi';
+import { layerKeys, type Layer } from '../../../../api/layersApi';
 import { FormScrollView } from '../../../../components/common/FormScrollView';
 import { ListRow } from '../../../../components/common/ListRow';
 import { QueryState } from '../../../../components/common/QueryState';
 import { SectionHeader } from '../../../../components/common/SectionHeader';
 import { RowsSkeleton } from '../../../../components/common/Skeleton';
+import { useActiveRefresh } from '../../../../navigation/useActiveRefresh';
 import { spacing } from '../../../../styles/tokens';
 import { useLayerActions } from '../../hooks/useLayerActions';
 import { InviteField } from './InviteField';
@@ -17,6 +18,8 @@ export function ModeratorTeam({ layer }: { layer: Layer }) {
   const { t } = useTranslation();
   const moderatorsQuery = useLayerModerators(layer.id);
   const actions = useLayerActions(layer);
+  // No notification tells the owner that an invitation was answered.
+  useActiveRefresh(layerKeys.moderators(layer.id));
 
   return (
     <FormScrollView contentContainerStyle={styles.content}>

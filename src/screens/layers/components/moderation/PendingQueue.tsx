@@ -7,6 +7,7 @@ import type { Layer } from '../../../../api/layersApi';
 import { confirmAction } from '../../../../components/common/confirmAction';
 import { EmptyState } from '../../../../components/common/EmptyState';
 import { PagedList } from '../../../../components/common/PagedList';
+import { useDoubleTapGuard } from '../../../../hooks/useDoubleTapGuard';
 import { useBackAction } from '../../../../navigation/useBackAction';
 import { createThemedStyles } from '../../../../styles/theme';
 import { useDecisions } from '../../hooks/useDecisions';
@@ -14,7 +15,7 @@ import { useQueueSelection } from '../../hooks/useQueueSelection';
 import { PendingRow } from './PendingRow';
 import { PreviewSheet } from './PreviewSheet';
 import { QueueToolbar } from './QueueToolbar';
-import { VerdictButtons, type Verdict } from './VerdictButtons';
+import { ApprovalButtons, type ApprovalState } from './ApprovalButtons';
 
 interface PendingQueueProps {
   layer: Layer;
@@ -27,26 +28,27 @@ export function PendingQueue({ layer, onRefresh }: PendingQueueProps) {
   const queue = useLayerQueue(layer.id, 'pending');
   const sendDecision = useDecisions(layer.id, 'pending');
   const selection = useQueueSelection(queue);
+  const runSingleTap = useDoubleTapGuard();
   // The item outlives `isVisible`, so that the sheet keeps its content while it closes.
   const [preview, setPreview] = useState<{
     item?: QueueItem;
     isVisible: boolean;
   }>({ isVisible: false });
   const items = queue.data ?? [];
-  useBackAction(selection.isActive, selection.finish);
+  useBackAction(selection.isActive, selection.endSelection);
 
-  function decideItem({ postId }: QueueItem, state: Verdict) {
+  function decideItem({ postId }: QueueItem, state: ApprovalState) {
     void sendDecision({ postIds: [postId], state });
   }
 
-  function decideAndPreviewNext(item: QueueItem, state: Verdict) {
+  function decideAndPreviewNext(item: QueueItem, state: ApprovalState) {
     const nextItem =
       items[items.findIndex(({ postId }) => postId === item.postId) + 1];
     decideItem(item, state);
     setPreview({ item: nextItem ?? item, isVisible: nextItem !== undefined });
   }
 
-  async function decideSelection(state: Verdict) {
+  async function decideSelection(state: ApprovalState) {
     const postIds = selection.selectedIds;
     const isConfirmed =
       state === 'approved' ||
@@ -57,7 +59,7 @@ export function PendingQueue({ layer, onRefresh }: PendingQueueProps) {
         isDestructive: true,
       }));
     if (isConfirmed && (await sendDecision({ postIds, state }))) {
-      selection.finish();
+      selection.endSelection();
     }
   }
 
@@ -75,7 +77,7 @@ export function PendingQueue({ layer, onRefresh }: PendingQueueProps) {
             item={item}
             selection={selection}
             onPreview={() => setPreview({ item, isVisible: true })}
-            onDecide={state => decideItem(item, state)}
+            onDecide={state => runSingleTap(() => decideItem(item, state))}
           />
         )}
         emptyState={
@@ -89,7 +91,7 @@ export function PendingQueue({ layer, onRefresh }: PendingQueueProps) {
       />
       {selection.isActive && items.length > 0 && (
         <View style={styles.bulkActions}>
-          <VerdictButtons
+          <ApprovalButtons
             count={selection.selectedIds.length}
             onDecide={state => void decideSelection(state)}
           />
@@ -99,7 +101,9 @@ export function PendingQueue({ layer, onRefresh }: PendingQueueProps) {
         {...preview}
         pendingCount={layer.pendingCount}
         onClose={() => setPreview({ ...preview, isVisible: false })}
-        onDecide={decideAndPreviewNext}
+        onDecide={(item, state) =>
+          runSingleTap(() => decideAndPreviewNext(item, state))
+        }
       />
     </>
   );

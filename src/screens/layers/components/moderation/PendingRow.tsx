@@ -5,13 +5,13 @@ import { IconButton } from '../../../../components/common/IconButton';
 import type { QueueSelection } from '../../hooks/useQueueSelection';
 import { QueueRow } from './QueueRow';
 import { getQueueItemTitle } from './queueText';
-import { verdicts, type Verdict } from './VerdictButtons';
+import { approvalOptions, type ApprovalState } from './ApprovalButtons';
 
 interface PendingRowProps {
   item: QueueItem;
   selection: QueueSelection;
   onPreview: () => void;
-  onDecide: (state: Verdict) => void;
+  onDecide: (state: ApprovalState) => void;
 }
 
 export function PendingRow({
@@ -37,7 +37,7 @@ export function PendingRow({
       item={item}
       onPress={onPreview}
       onLongPress={toggleItem}
-      trailing={verdicts.map(({ state, icon }) => (
+      trailing={approvalOptions.map(({ state, icon }) => (
         <IconButton
           key={state}
           variant="soft"

@@ -9,15 +9,16 @@ import {
   type SheetControlProps,
 } from '../../../../components/common/Sheet';
 import { ReviewMedia } from '../../../../components/post/ReviewMedia';
+import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import { spacing } from '../../../../styles/tokens';
 import { joinMetadata } from '../../../../utils/text';
-import { formatSubmission } from './queueText';
-import { VerdictButtons, type Verdict } from './VerdictButtons';
+import { formatSubmission, getQueueItemTitle } from './queueText';
+import { ApprovalButtons, type ApprovalState } from './ApprovalButtons';
 
 interface PreviewSheetProps extends SheetControlProps {
   item?: QueueItem;
   pendingCount: number;
-  onDecide: (item: QueueItem, state: Verdict) => void;
+  onDecide: (item: QueueItem, state: ApprovalState) => void;
 }
 
 /** Has a fixed height, so that the buttons stay under the thumb from one item to the next. */
@@ -34,7 +35,7 @@ export function PreviewSheet({
       hasList
       title={t('layers.queue.waitingCount', { count: pendingCount })}
       footer={
-        item && <VerdictButtons onDecide={state => onDecide(item, state)} />
+        item && <ApprovalButtons onDecide={state => onDecide(item, state)} />
       }
     >
       {item && <PreviewContent key={item.postId} item={item} />}
@@ -45,6 +46,8 @@ export function PreviewSheet({
 function PreviewContent({ item }: { item: QueueItem }) {
   const { t } = useTranslation();
   const { post } = item;
+  // The focus stays on the buttons while one item replaces another.
+  useAnnouncement(`${getQueueItemTitle(item)}, ${formatSubmission(item)}`);
   return (
     <ScrollView
       alwaysBounceVertical={false}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { QueueItem } from '../../../../api/layerQueueApi';
 import { AppText } from '../../../../components/common/AppText';
@@ -13,6 +13,8 @@ import { createThemedStyles } from '../../../../styles/theme';
 import { formatSubmission, getQueueItemTitle } from './queueText';
 
 const THUMBNAIL_SIZE = 72;
+/** The text's minimum width at the default font size. With less room, `trailing` moves beneath it. */
+const MIN_TEXT_WIDTH = 96;
 
 interface QueueRowProps extends Pick<
   TouchableProps,
@@ -32,6 +34,7 @@ export function QueueRow({
   ...pressProps
 }: QueueRowProps) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const title = getQueueItemTitle(item);
   const submission = formatSubmission(item);
   const isCheckbox = isSelected !== undefined;
@@ -43,7 +46,10 @@ export function QueueRow({
         role={isCheckbox ? 'checkbox' : 'button'}
         aria-checked={isSelected}
         aria-label={`${title}, ${submission}`}
-        style={styles.content}
+        style={[
+          styles.content,
+          { flexBasis: THUMBNAIL_SIZE + MIN_TEXT_WIDTH * fontScale },
+        ]}
       >
         {item.post ? (
           <PostThumbnail post={item.post} style={styles.thumbnail} />
@@ -68,15 +74,23 @@ export function QueueRow({
           />
         )}
       </Touchable>
-      {trailing}
+      {Boolean(trailing) && <View style={styles.trailing}>{trailing}</View>}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  trailing: { flexDirection: 'row', gap: spacing.sm },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Button } from '../../../../components/common/Button';
 import { LIMITS } from '../../../../config/limits';
+import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import { spacing } from '../../../../styles/tokens';
 import type { QueueSelection } from '../../hooks/useQueueSelection';
 
@@ -20,27 +21,36 @@ export function QueueToolbar({ pendingCount, selection }: QueueToolbarProps) {
     pendingCount > maxCount
       ? t('layers.queue.selectOldest', { count: maxCount })
       : t('layers.queue.selectAll');
+  const isAllSelected = selectedCount >= Math.min(pendingCount, maxCount);
+  const selectionStatus = selection.isActive
+    ? t('layers.queue.selectedCount', { count: selectedCount })
+    : null;
+  useAnnouncement(selectionStatus);
 
   return (
     <View style={styles.toolbar}>
-      <AppText variant="metadata" aria-live="polite" style={styles.status}>
-        {selection.isActive
-          ? t('layers.queue.selectedCount', { count: selectedCount })
-          : t('layers.queue.status', { count: pendingCount })}
+      <AppText variant="metadata" style={styles.status}>
+        {selectionStatus ?? t('layers.queue.status', { count: pendingCount })}
       </AppText>
       {selection.isActive && (
         <Button
           variant="plain"
           size="small"
-          label={selectAllLabel}
-          onPress={() => void selection.selectAll()}
+          label={isAllSelected ? t('layers.queue.selectNone') : selectAllLabel}
+          onPress={
+            isAllSelected
+              ? selection.selectNone
+              : () => void selection.selectAll()
+          }
         />
       )}
       <Button
         variant="soft"
         size="small"
         label={t(selection.isActive ? 'common.cancel' : 'layers.queue.select')}
-        onPress={selection.isActive ? selection.finish : selection.startEmpty}
+        onPress={
+          selection.isActive ? selection.endSelection : selection.selectNone
+        }
       />
     </View>
   );

@@ -4,24 +4,24 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../../components/common/Button';
 import { spacing } from '../../../../styles/tokens';
 
-export const verdicts = [
+export const approvalOptions = [
   { state: 'rejected', icon: 'close', variant: 'soft' },
   { state: 'approved', icon: 'checkmark', variant: 'filled' },
 ] as const;
 
-export type Verdict = (typeof verdicts)[number]['state'];
+export type ApprovalState = (typeof approvalOptions)[number]['state'];
 
-interface VerdictButtonsProps {
+interface ApprovalButtonsProps {
   /** The number of selected items, for a bulk decision. */
   count?: number;
-  onDecide: (state: Verdict) => void;
+  onDecide: (state: ApprovalState) => void;
 }
 
-export function VerdictButtons({ count, onDecide }: VerdictButtonsProps) {
+export function ApprovalButtons({ count, onDecide }: ApprovalButtonsProps) {
   const { t } = useTranslation();
   return (
     <View style={styles.actions}>
-      {verdicts.map(({ state, icon, variant }) => (
+      {approvalOptions.map(({ state, icon, variant }) => (
         <Button
           key={state}
           icon={icon}
