@@ -1,7 +1,9 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { hasErrorCode } from './ApiError';
 import { api } from './client';
 import { mapKeys, removePostFromMap } from './mapApi';
+import { meKeys } from './meApi';
 import { invalidatePostLists } from './postsApi';
 import type { Post, Schemas } from './types';
 import { useOptimisticToggle } from './useOptimisticToggle';
@@ -61,6 +63,12 @@ export function useDecideReports() {
     onSuccess: (_, { decision, targetType, targetId }) => {
       if (decision === 'remove' && targetType === 'post') {
         removePostFromMap(queryClient, targetId);
+      }
+    },
+    onError: error => {
+      if (hasErrorCode(error, 'forbidden')) {
+        // An operator has revoked the editor flag.
+        void queryClient.invalidateQueries({ queryKey: meKeys.user });
       }
     },
     // Also after a failure: another editor may have decided first.

@@ -37,6 +37,12 @@ export const moderation = {
   },
   title: 'Moderation queue',
   tabs: { reports: 'Reports', picks: 'Picks', log: 'Log' },
+  forbidden: {
+    title: 'For editors only',
+    message: 'Your account isn’t an editor’s account.',
+  },
+  ownedTarget: '{{typeName}} by @{{handle}}',
+  actionLabel: '{{action}}: {{target}}',
   targets: {
     post: 'Post',
     user: 'Account',
@@ -49,6 +55,7 @@ export const moderation = {
     reportCount_other: '{{count}} reports',
     hidden: 'Hidden until reviewed',
     watchLive: 'Watch live',
+    openEvent: 'Open event',
     bio: 'Bio',
     noBio: 'No bio',
     eventChat: 'In the chat of {{title}}',
@@ -68,7 +75,7 @@ export const moderation = {
       message: 'Remove this message?',
       layer: 'Remove this Layer?',
       event: 'Remove this event?',
-      user: 'Suspend this account?',
+      user: 'Suspend {{target}}?',
     },
     content: {
       message:
@@ -78,7 +85,7 @@ export const moderation = {
     },
     user: {
       message:
-        'They’re signed out, and their profile, posts, messages and events disappear. This can’t be undone.',
+        'They’re signed out, and their profile, posts, messages and events disappear. Their Layers pass to a co-moderator, or disappear too. This can’t be undone.',
       confirm: 'Suspend',
       done: 'Account suspended',
     },
@@ -89,8 +96,6 @@ export const moderation = {
     suspend: 'Suspended',
     pick: 'Picked',
     unpick: 'Pick removed',
-    contentTarget: '{{typeName}} by @{{handle}}',
-    userTarget: '@{{handle}}',
     formerEditor: 'A former editor',
     emptyTitle: 'Nothing logged yet',
     emptyMessage: 'Every dismissal, removal and pick is recorded here.',

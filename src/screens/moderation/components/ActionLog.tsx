@@ -10,6 +10,7 @@ import { ListRow } from '../../../components/common/ListRow';
 import { PagedList } from '../../../components/common/PagedList';
 import { formatRelativeTime } from '../../../utils/formatTime';
 import { joinMetadata } from '../../../utils/text';
+import { formatTarget } from '../targetText';
 
 const actionTiles = {
   dismiss: { icon: 'checkmark', tone: 'verified' },
@@ -42,15 +43,9 @@ export function ActionLog() {
 function ActionRow({ action }: { action: ModerationAction }) {
   const { t } = useTranslation();
   const { targetType, targetOwner, editor, reportCount } = action;
-  const isUser = targetType === 'user';
-  const type = isUser && action.type === 'remove' ? 'suspend' : action.type;
-  const typeName = t(`moderation.targets.${targetType}`);
-  const target = targetOwner
-    ? t(`moderation.log.${isUser ? 'userTarget' : 'contentTarget'}`, {
-        typeName,
-        handle: targetOwner.handle,
-      })
-    : typeName;
+  const type =
+    targetType === 'user' && action.type === 'remove' ? 'suspend' : action.type;
+  const target = formatTarget(targetType, targetOwner);
 
   return (
     <ListRow

@@ -1,32 +1,48 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  useDecideReports,
-  type ReportTarget,
-} from '../../../api/moderationApi';
+import { useDecideReports, type QueueItem } from '../../../api/moderationApi';
 import { Button } from '../../../components/common/Button';
 import { ButtonPair } from '../../../components/common/ButtonPair';
 import { runConfirmedRequest } from '../../../components/common/runConfirmedRequest';
 import { showErrorToast, showToast } from '../../../components/common/toast';
+import type { DoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
+import { formatTarget } from '../targetText';
 
-export function DecisionButtons(target: ReportTarget) {
+interface DecisionButtonsProps {
+  item: QueueItem;
+  /** Shared by every card of the list. */
+  runSingleTap: DoubleTapGuard;
+}
+
+export function DecisionButtons({
+  item: { targetType, targetId, owner },
+  runSingleTap,
+}: DecisionButtonsProps) {
   const { t } = useTranslation();
-  const { mutateAsync: decide, isPending, variables } = useDecideReports();
+  const {
+    mutateAsync: decideReports,
+    isPending,
+    variables,
+  } = useDecideReports();
   const pendingDecision = isPending ? variables.decision : null;
-  const removalKind = target.targetType === 'user' ? 'user' : 'content';
+  const removalKind = targetType === 'user' ? 'user' : 'content';
+  const target = formatTarget(targetType, owner);
+  const dismissLabel = t('moderation.queue.dismiss');
+  const removeLabel = t('common.remove');
 
   async function dismissReports() {
-    await decide({ ...target, decision: 'dismiss' });
+    await decideReports({ targetType, targetId, decision: 'dismiss' });
     showToast(t('moderation.queue.dismissed'));
   }
 
   function confirmRemoval() {
     return runConfirmedRequest({
-      title: t(`moderation.removal.title.${target.targetType}`),
+      title: t(`moderation.removal.title.${targetType}`, { target }),
       message: t(`moderation.removal.${removalKind}.message`),
       confirmLabel: t(`moderation.removal.${removalKind}.confirm`),
       isDestructive: true,
-      sendRequest: () => decide({ ...target, decision: 'remove' }),
+      sendRequest: () =>
+        decideReports({ targetType, targetId, decision: 'remove' }),
       successMessage: t(`moderation.removal.${removalKind}.done`),
     });
   }
@@ -36,15 +52,25 @@ export function DecisionButtons(target: ReportTarget) {
       <Button
         variant="soft"
         size="medium"
-        label={t('moderation.queue.dismiss')}
+        label={dismissLabel}
+        accessibilityLabel={t('moderation.actionLabel', {
+          action: dismissLabel,
+          target,
+        })}
         isLoading={pendingDecision === 'dismiss'}
         isDisabled={pendingDecision === 'remove'}
-        onPress={() => void dismissReports().catch(showErrorToast)}
+        onPress={() =>
+          runSingleTap(() => void dismissReports().catch(showErrorToast))
+        }
       />
       <Button
         variant="dangerSoft"
         size="medium"
-        label={t('common.remove')}
+        label={removeLabel}
+        accessibilityLabel={t('moderation.actionLabel', {
+          action: removeLabel,
+          target,
+        })}
         isLoading={pendingDecision === 'remove'}
         isDisabled={pendingDecision === 'dismiss'}
         onPress={() => void confirmRemoval()}

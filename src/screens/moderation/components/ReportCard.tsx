@@ -5,16 +5,23 @@ import type { QueueItem } from '../../../api/moderationApi';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { UserRow } from '../../../components/common/UserRow';
+import type { DoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { spacing } from '../../../styles/tokens';
 import { formatRelativeTime } from '../../../utils/formatTime';
 import { joinMetadata } from '../../../utils/text';
 import { DecisionButtons } from './DecisionButtons';
+import { OpenTargetButton } from './OpenTargetButton';
 import { ReportedPost } from './ReportedPost';
 import { ReportedText } from './ReportedText';
 import { ReportReasons } from './ReportReasons';
 
+interface ReportCardProps {
+  item: QueueItem;
+  runSingleTap: DoubleTapGuard;
+}
+
 /** One target with its content and all of its open reports. */
-export function ReportCard({ item }: { item: QueueItem }) {
+export function ReportCard({ item, runSingleTap }: ReportCardProps) {
   const { t } = useTranslation();
   const { targetType, targetId, owner, content, reportCount } = item;
   return (
@@ -38,8 +45,9 @@ export function ReportCard({ item }: { item: QueueItem }) {
           <ReportedText content={content} />
         )}
       </View>
+      <OpenTargetButton item={item} />
       <ReportReasons reasons={item.reasons} notes={item.notes} />
-      <DecisionButtons targetType={targetType} targetId={targetId} />
+      <DecisionButtons item={item} runSingleTap={runSingleTap} />
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { moderationKeys, useModerationQueue } from '../../../api/moderationApi';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { PagedList } from '../../../components/common/PagedList';
 import { CardsSkeleton } from '../../../components/common/Skeleton';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { spacing } from '../../../styles/tokens';
 import { ReportCard } from './ReportCard';
 
@@ -12,13 +13,20 @@ export function ReportList() {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const query = useModerationQueue();
+  const runSingleTap = useDoubleTapGuard();
   return (
     <PagedList
       query={query}
       gap={spacing.lg}
       getKey={item => item.targetId}
       // The key keeps a recycled row from inheriting a player or a request in flight.
-      renderItem={item => <ReportCard key={item.targetId} item={item} />}
+      renderItem={item => (
+        <ReportCard
+          key={item.targetId}
+          item={item}
+          runSingleTap={runSingleTap}
+        />
+      )}
       onRefresh={() =>
         queryClient.invalidateQueries({ queryKey: moderationKeys.queueLength })
       }

@@ -18,15 +18,20 @@ export function ReportReasons({
     <View style={styles.section}>
       <View style={styles.badges}>
         {reasons.map(({ reason, reportCount }) => (
-          <Badge
+          <View
             key={reason}
-            tone="danger"
-            icon={reportReasonIcons[reason]}
-            label={joinMetadata(
-              t(`moderation.reasons.${reason}.title`),
-              String(reportCount),
-            )}
-          />
+            accessible
+            aria-label={`${t(`moderation.reasons.${reason}.title`)}, ${t('moderation.queue.reportCount', { count: reportCount })}`}
+          >
+            <Badge
+              tone="danger"
+              icon={reportReasonIcons[reason]}
+              label={joinMetadata(
+                t(`moderation.reasons.${reason}.title`),
+                String(reportCount),
+              )}
+            />
+          </View>
         ))}
       </View>
       {notes.map(({ id, note, reporterHandle, reason }) => (
