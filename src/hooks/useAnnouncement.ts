@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 export function announceMessage(message: string): void {
@@ -12,11 +13,12 @@ export function announceMessage(message: string): void {
   }
 }
 
-/** Has the screen reader speak `message` whenever it appears or changes. */
+/** Has the screen reader speak `message` whenever it appears or changes, unless another tab or screen covers it. */
 export function useAnnouncement(message: string | null | undefined): void {
+  const navigation = use(NavigationContext);
   useEffect(() => {
-    if (message) {
+    if (message && navigation?.isFocused() !== false) {
       announceMessage(message);
     }
-  }, [message]);
+  }, [message, navigation]);
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { isNotFoundError } from '../../api/ApiError';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { EmptyState } from './EmptyState';
 
@@ -13,13 +14,16 @@ interface ErrorStateProps {
 export function ErrorState({ error, onRetry }: ErrorStateProps) {
   const { t } = useTranslation();
   const message = getErrorMessage(error);
+  const isNotFound = isNotFoundError(error);
+  const title = t(`common.loadError.${isNotFound ? 'notFoundTitle' : 'title'}`);
+  useAnnouncement(title);
 
-  if (isNotFoundError(error)) {
+  if (isNotFound) {
     return (
       <EmptyState
         icon="eye-off-outline"
         tone="neutral"
-        title={t('common.loadError.notFoundTitle')}
+        title={title}
         message={message}
       />
     );
@@ -28,7 +32,7 @@ export function ErrorState({ error, onRetry }: ErrorStateProps) {
     <EmptyState
       icon="alert-circle-outline"
       tone="danger"
-      title={t('common.loadError.title')}
+      title={title}
       message={message}
       action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
     />

@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
-  StyleSheet,
+  Pressable,
   useWindowDimensions,
 } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -13,7 +13,7 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 
-import { useTheme } from '../../styles/theme';
+import { createThemedStyles } from '../../styles/theme';
 import { durationsMs, spacing } from '../../styles/tokens';
 import { useModalSlot } from './modalStack';
 import { ToastView } from './ToastView';
@@ -44,7 +44,7 @@ export function ModalFrame({
   onHidden,
   children,
 }: ModalFrameProps) {
-  const { colors } = useTheme();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   // On Android the window's height can exclude the system bars, which the modal covers.
   const deviceHeight = Math.max(
@@ -81,13 +81,21 @@ export function ModalFrame({
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
-      backdropColor={colors.backdrop}
+      // The default backdrop is a screen-reader stop without a name.
+      customBackdrop={
+        <Pressable
+          testID="backdrop"
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={styles.backdrop}
+        />
+      }
       backdropOpacity={0.5}
       deviceHeight={deviceHeight}
       statusBarTranslucent
       useNativeDriver
       useNativeDriverForBackdrop
-      onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onModalWillShow={occupySlot}
       style={styles.modal}
@@ -111,9 +119,10 @@ export function ModalFrame({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
   layer: { flex: 1, pointerEvents: 'box-none' },
   bottom: { justifyContent: 'flex-end' },
   center: { justifyContent: 'center' },
-});
+}));

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { announceMessage } from '../../hooks/useAnnouncement';
 import { ConfirmationDialog } from './ConfirmationDialog';
 import { useModalStack } from './modalStack';
 import { hideToast, useToastStore } from './toast';
@@ -15,12 +15,12 @@ export function OverlayHost() {
   const toast = useToastStore(state => state.toast);
   // A modal covers this layer and draws the toast itself.
   const isModalOpen = useModalStack(state => state.requestedIds.length > 0);
-  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) {
       return undefined;
     }
+    announceMessage(toast.message);
     const timer = setTimeout(
       hideToast,
       toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,

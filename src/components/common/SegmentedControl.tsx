@@ -41,6 +41,8 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}
+            // Neither platform reads the name of a group that is not itself focusable.
+            accessibilityHint={label}
             hitSlop={{ top: 6, bottom: 6 }}
             onPress={() => onChange(option.value)}
             style={[

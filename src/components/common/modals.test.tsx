@@ -75,6 +75,13 @@ it('closes a sheet on the Android back button', async () => {
   expect(onClose).toHaveBeenCalled();
 });
 
+it('closes a sheet on a press of its backdrop', async () => {
+  const onClose = jest.fn();
+  const { user } = await renderSheet(onClose);
+  await user.press(screen.getByTestId('backdrop'));
+  expect(onClose).toHaveBeenCalled();
+});
+
 it('shows a toast once while a sheet is open', async () => {
   await renderSheet();
   act(() => showToast('Saved'));
