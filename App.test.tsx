@@ -69,6 +69,9 @@ function CreateProbe({ navigation }: RootScreenProps<'Create'>) {
 }
 
 function PostProbe({ route }: RootScreenProps<'Post'>) {
+  if (route.params.postId === 'malformed') {
+    throw new Error('Render failure');
+  }
   return <Text>Post {route.params.postId}</Text>;
 }
 
@@ -236,6 +239,21 @@ describe('session', () => {
       platform.tokenStorage.token,
       await AsyncStorage.getItem('queryCache'),
     ]).toEqual([null, null]);
+  });
+});
+
+describe('a crash', () => {
+  it('lets the user go back to the screen beneath', async () => {
+    const platform = createSignedInPlatform();
+    render(<App platform={platform} />);
+    await findMapTab();
+    act(() => platform.links.emitUrl('hereabouts://p/abc'));
+    const consoleError = jest.spyOn(console, 'error').mockImplementation();
+    act(() => platform.links.emitUrl('hereabouts://p/malformed'));
+    await screen.findByText('Something went wrong');
+    consoleError.mockRestore();
+    await user.press(screen.getByRole('button', { name: 'Back' }));
+    expect(await screen.findByText('Post abc')).toBeOnTheScreen();
   });
 });
 

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { Query } from '@tanstack/react-query';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 
 const STORAGE_KEY = 'queryCache';
@@ -9,6 +10,10 @@ export const persistedQueryOptions = {
   meta: { isPersisted: true },
   gcTime: Infinity,
 };
+
+export function isPersistedQuery({ meta }: Query): boolean {
+  return meta?.isPersisted === true;
+}
 
 /** `cacheVersion` discards a stored cache that another version of the app wrote. */
 export function createPersistOptions(
@@ -34,10 +39,10 @@ export function createPersistOptions(
     maxAge: Infinity,
     dehydrateOptions: {
       // Data outlives a failed refresh, so the query's status is not checked.
-      shouldDehydrateQuery: ({ meta, state }) =>
-        meta?.isPersisted === true &&
-        state.data !== undefined &&
-        state.status !== 'pending',
+      shouldDehydrateQuery: query =>
+        isPersistedQuery(query) &&
+        query.state.data !== undefined &&
+        query.state.status !== 'pending',
       shouldDehydrateMutation: () => false,
     },
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },

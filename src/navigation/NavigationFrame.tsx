@@ -2,11 +2,15 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  useNavigation,
 } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { CrashBoundary } from '../components/layout/CrashBoundary';
+import { Header } from '../components/layout/Header';
 import { useTheme } from '../styles/theme';
+import { getScreenOptions } from './screenOptions';
 import { Stack } from './Stack';
 
 interface NavigationFrameProps {
@@ -15,10 +19,19 @@ interface NavigationFrameProps {
   services?: ReactNode;
 }
 
+/** A crash stays within its screen, so the screens beneath it and the upload queue keep their state. */
+function renderScreenBoundary({ children }: { children: ReactNode }) {
+  return <CrashBoundary header={<BackHeader />}>{children}</CrashBoundary>;
+}
+
+function BackHeader() {
+  return useNavigation().canGoBack() && <Header />;
+}
+
 /** The themed container and the stack. Screens draw their own headers. */
 export function NavigationFrame({ children, services }: NavigationFrameProps) {
   const { scheme, colors } = useTheme();
-  const animation = useReducedMotion() ? 'none' : 'default';
+  const isMotionReduced = useReducedMotion();
   const theme = useMemo(() => {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return {
@@ -30,12 +43,10 @@ export function NavigationFrame({ children, services }: NavigationFrameProps) {
   return (
     <NavigationContainer theme={theme}>
       <Stack.Navigator
-        screenOptions={{
-          headerShown: false,
-          animation,
-          // iOS 26 otherwise goes back on any rightward drag, including one on a map, slider or zoomed photo.
-          fullScreenGestureEnabled: false,
-        }}
+        screenOptions={({ route }) =>
+          getScreenOptions(route.name, isMotionReduced)
+        }
+        screenLayout={renderScreenBoundary}
       >
         {children}
       </Stack.Navigator>

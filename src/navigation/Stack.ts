@@ -1,7 +1,4 @@
-import {
-  createNativeStackNavigator,
-  type NativeStackNavigationOptions,
-} from '@react-navigation/native-stack';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import type { RootParamList } from './routes';
 
@@ -14,12 +11,3 @@ declare module '@react-navigation/core' {
   // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging needs an interface.
   interface RootNavigator extends RootStack {}
 }
-
-/**
- * For composers and full-screen players. It is not a native modal presentation, which on iOS would
- * cover the app's dialog and toast.
- */
-export const slideUpOptions: NativeStackNavigationOptions = {
-  animation: 'slide_from_bottom',
-  gestureEnabled: false,
-};

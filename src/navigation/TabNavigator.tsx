@@ -13,6 +13,7 @@ import {
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CrashBoundary } from '../components/layout/CrashBoundary';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
 
@@ -61,7 +62,9 @@ function TabNavigator(props: TabNavigatorProps) {
               index === state.index ? styles.activeTab : styles.hiddenTab,
             ]}
           >
-            {visitedIndexes.includes(index) && descriptors[key]?.render()}
+            <CrashBoundary>
+              {visitedIndexes.includes(index) && descriptors[key]?.render()}
+            </CrashBoundary>
           </View>
         ))}
       </View>

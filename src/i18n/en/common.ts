@@ -20,6 +20,7 @@ export const common = {
   share: 'Share',
   tabPosition: '{{label}}, tab, {{position}} of {{tabCount}}',
   characterCount: '{{length}} / {{maxLength}}',
+  characterCountLabel: '{{length}} of {{maxLength}} characters',
   tooLong_one: 'That’s {{count}} character too long.',
   tooLong_other: 'That’s {{count}} characters too long.',
   offline: {
@@ -34,8 +35,7 @@ export const common = {
   },
   crash: {
     title: 'Something went wrong',
-    message:
-      'Your posts and drafts are safe. Try again to pick up where you were.',
+    message: 'Your posts and drafts are safe. Try again to reload this screen.',
   },
   discardChanges: {
     title: 'Discard your changes?',

@@ -4,18 +4,14 @@ import { EventModerationScreen } from '../../screens/events/EventModerationScree
 import { EventScreen } from '../../screens/events/EventScreen';
 import { EventsScreen } from '../../screens/events/EventsScreen';
 import type { TabArea } from '../Area';
-import { slideUpOptions, Stack } from '../Stack';
+import { Stack } from '../Stack';
 
 export const eventsArea: TabArea = {
   TabScreen: EventsScreen,
   screens: (
     <>
       <Stack.Screen name="Event" component={EventScreen} />
-      <Stack.Screen
-        name="EditEvent"
-        component={EditEventScreen}
-        options={slideUpOptions}
-      />
+      <Stack.Screen name="EditEvent" component={EditEventScreen} />
       <Stack.Screen name="EventAttendees" component={EventAttendeesScreen} />
       <Stack.Screen name="EventModeration" component={EventModerationScreen} />
     </>

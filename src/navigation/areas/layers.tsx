@@ -3,18 +3,14 @@ import { LayerModerationScreen } from '../../screens/layers/LayerModerationScree
 import { LayerScreen } from '../../screens/layers/LayerScreen';
 import { LayersScreen } from '../../screens/layers/LayersScreen';
 import type { TabArea } from '../Area';
-import { slideUpOptions, Stack } from '../Stack';
+import { Stack } from '../Stack';
 
 export const layersArea: TabArea = {
   TabScreen: LayersScreen,
   screens: (
     <>
       <Stack.Screen name="Layer" component={LayerScreen} />
-      <Stack.Screen
-        name="EditLayer"
-        component={EditLayerScreen}
-        options={slideUpOptions}
-      />
+      <Stack.Screen name="EditLayer" component={EditLayerScreen} />
       <Stack.Screen name="LayerModeration" component={LayerModerationScreen} />
     </>
   ),

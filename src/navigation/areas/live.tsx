@@ -1,21 +1,13 @@
 import { LiveBroadcastScreen } from '../../screens/live/LiveBroadcastScreen';
 import { LiveViewerScreen } from '../../screens/live/LiveViewerScreen';
 import type { Area } from '../Area';
-import { slideUpOptions, Stack } from '../Stack';
+import { Stack } from '../Stack';
 
 export const liveArea: Area = {
   screens: (
     <>
-      <Stack.Screen
-        name="LiveBroadcast"
-        component={LiveBroadcastScreen}
-        options={slideUpOptions}
-      />
-      <Stack.Screen
-        name="LiveViewer"
-        component={LiveViewerScreen}
-        options={slideUpOptions}
-      />
+      <Stack.Screen name="LiveBroadcast" component={LiveBroadcastScreen} />
+      <Stack.Screen name="LiveViewer" component={LiveViewerScreen} />
     </>
   ),
 };

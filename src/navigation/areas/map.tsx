@@ -1,7 +1,6 @@
 import { MapScreen } from '../../screens/map/MapScreen';
 import { PlaceScreen } from '../../screens/place/PlaceScreen';
 import { SearchScreen } from '../../screens/search/SearchScreen';
-import { durationsMs } from '../../styles/tokens';
 import type { TabArea } from '../Area';
 import { Stack } from '../Stack';
 
@@ -9,11 +8,7 @@ export const mapArea: TabArea = {
   TabScreen: MapScreen,
   screens: (
     <>
-      <Stack.Screen
-        name="Search"
-        component={SearchScreen}
-        options={{ animation: 'fade', animationDuration: durationsMs.short }}
-      />
+      <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="Place" component={PlaceScreen} />
     </>
   ),

@@ -6,7 +6,7 @@ import { EditPrivacyZoneScreen } from '../../screens/settings/EditPrivacyZoneScr
 import { PrivacyZonesScreen } from '../../screens/settings/PrivacyZonesScreen';
 import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 import type { Area } from '../Area';
-import { slideUpOptions, Stack } from '../Stack';
+import { Stack } from '../Stack';
 
 export const settingsArea: Area = {
   screens: (
@@ -14,11 +14,7 @@ export const settingsArea: Area = {
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="BlockedAccounts" component={BlockedAccountsScreen} />
       <Stack.Screen name="PrivacyZones" component={PrivacyZonesScreen} />
-      <Stack.Screen
-        name="EditPrivacyZone"
-        component={EditPrivacyZoneScreen}
-        options={slideUpOptions}
-      />
+      <Stack.Screen name="EditPrivacyZone" component={EditPrivacyZoneScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="Credits" component={CreditsScreen} />
     </>
