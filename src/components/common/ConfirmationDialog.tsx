@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -11,6 +12,7 @@ import { ModalFrame } from './ModalFrame';
 export function ConfirmationDialog() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
   const confirmation = useConfirmationStore(state => state.confirmation);
 
   if (!confirmation) {
@@ -35,7 +37,11 @@ export function ConfirmationDialog() {
         style={styles.dialog}
       >
         <ScrollView
+          ref={scrollRef}
           alwaysBounceVertical={false}
+          // With large text the message scrolls, which only the indicator shows.
+          persistentScrollbar
+          onContentSizeChange={() => scrollRef.current?.flashScrollIndicators()}
           contentContainerStyle={styles.group}
         >
           <AppText role="heading" variant="subtitle" align="center">

@@ -1,5 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../styles/tokens';
 import type { Tone } from '../../styles/tones';
 import { AppText } from './AppText';
@@ -27,9 +28,13 @@ export function EmptyState({
   isCompact = false,
   style,
 }: EmptyStateProps) {
+  // The icon is decorative, and large text needs its height on a small phone.
+  const hasIcon = !useIsLargeText();
   return (
     <View style={[styles.state, !isCompact && styles.spacious, style]}>
-      <IconTile icon={icon} tone={tone} size={isCompact ? 52 : 64} isRound />
+      {hasIcon && (
+        <IconTile icon={icon} tone={tone} size={isCompact ? 52 : 64} isRound />
+      )}
       <AppText
         role="heading"
         variant={isCompact ? 'heading' : 'subtitle'}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../styles/tokens';
 import { Icon } from './Icon';
 import { getRowLabel, RowContent, type RowContentProps } from './RowContent';
@@ -24,14 +25,16 @@ export function ListRow({
   style,
   ...content
 }: ListRowProps) {
+  const canWrap = useIsLargeText() && Boolean(trailing);
+  const mainStyle = [styles.row, styles.main, canWrap && styles.wideMain];
   return (
-    <View style={[styles.row, style]}>
+    <View style={[styles.row, canWrap && styles.wrappingRow, style]}>
       {onPress ? (
         <Touchable
           aria-label={getRowLabel(content)}
           disabled={isDisabled}
           onPress={() => onPress()}
-          style={[styles.row, styles.pressable, isDisabled && styles.disabled]}
+          style={[mainStyle, isDisabled && styles.disabled]}
         >
           <RowContent {...content} />
           {hasChevron && (
@@ -39,7 +42,9 @@ export function ListRow({
           )}
         </Touchable>
       ) : (
-        <RowContent {...content} />
+        <View style={mainStyle}>
+          <RowContent {...content} />
+        </View>
       )}
       {trailing}
     </View>
@@ -48,6 +53,14 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  pressable: { flex: 1 },
+  main: { flex: 1 },
+  // With large text, a labelled button moves beneath the text and an icon button stays beside it.
+  wrappingRow: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    rowGap: 0,
+    paddingBottom: spacing.sm,
+  },
+  wideMain: { minWidth: '72%' },
   disabled: { opacity: 0.55 },
 });

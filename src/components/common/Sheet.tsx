@@ -11,7 +11,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { createThemedStyles } from '../../styles/theme';
-import { spacing } from '../../styles/tokens';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
@@ -102,6 +102,7 @@ function SheetPanel({
               role="heading"
               variant="subtitle"
               numberOfLines={2}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               style={styles.title}
             >
               {title}

@@ -2,6 +2,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles } from '../../styles/theme';
+import { COMPACT_MAX_FONT_SCALE } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
@@ -33,7 +34,12 @@ export function StatusPill({
       ) : (
         icon && <Icon name={icon} size={16} color="onInverse" />
       )}
-      <AppText variant="chip" color="onInverse" style={styles.label}>
+      <AppText
+        variant="chip"
+        color="onInverse"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </>

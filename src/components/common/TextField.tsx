@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 
 import { createThemedStyles } from '../../styles/theme';
+import { COMPACT_MAX_FONT_SCALE } from '../../styles/tokens';
 import { countGraphemes } from '../../utils/text';
 import { AppText } from './AppText';
 import { AppTextInput } from './AppTextInput';
@@ -71,6 +72,7 @@ export function TextField({
         {icon && <Icon name={icon} />}
         <AppTextInput
           aria-label={label}
+          accessibilityHint={errorMessage ?? hint}
           placeholder={isLabelHidden ? label : undefined}
           onFocus={event => {
             setIsFocused(true);
@@ -92,6 +94,11 @@ export function TextField({
             variant="metadata"
             color={excessCount > 0 ? 'dangerText' : 'textMuted'}
             align="right"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            aria-label={t('common.characterCountLabel', {
+              length,
+              maxLength: maxGraphemes,
+            })}
           >
             {t('common.characterCount', { length, maxLength: maxGraphemes })}
           </AppText>

@@ -43,6 +43,11 @@ it('says by how much a text is too long', async () => {
   );
 });
 
+it('gives a field its error as its hint', async () => {
+  await renderComponent(<TextField label="Name" value="" error="Required" />);
+  expect(screen.getByHintText('Required')).toHaveAccessibleName('Name');
+});
+
 it('clears a search', async () => {
   const onChangeText = jest.fn();
   const { user } = await renderComponent(

@@ -7,6 +7,7 @@ import { Button } from '../../../components/common/Button';
 import { ButtonPair } from '../../../components/common/ButtonPair';
 import { Card } from '../../../components/common/Card';
 import { FollowButton } from '../../../components/people/FollowButton';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { spacing } from '../../../styles/tokens';
 import { useShareProfile } from '../hooks/useShareProfile';
 import { RequestButtons } from './RequestButtons';
@@ -14,6 +15,7 @@ import { RequestButtons } from './RequestButtons';
 export function VisitorActions({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
   const shareProfile = useShareProfile(profile);
+  const isLargeText = useIsLargeText();
   const { handle, hasRequestedToFollowViewer } = profile;
   return (
     <>
@@ -33,7 +35,10 @@ export function VisitorActions({ profile }: { profile: Profile }) {
       </ButtonPair>
       {hasRequestedToFollowViewer && (
         <Card variant="outline" style={styles.request}>
-          <AppText variant="label" style={styles.prompt}>
+          <AppText
+            variant="label"
+            style={[styles.prompt, isLargeText && styles.fullWidth]}
+          >
             {t('profile.requests.prompt', { handle })}
           </AppText>
           <RequestButtons user={profile} />
@@ -46,10 +51,13 @@ export function VisitorActions({ profile }: { profile: Profile }) {
 const styles = StyleSheet.create({
   request: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.sm,
     paddingRight: spacing.sm,
   },
   prompt: { flex: 1 },
+  fullWidth: { minWidth: '100%' },
 });
