@@ -44,7 +44,10 @@ export function Header({
           {title}
         </AppText>
       )}
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View style={[styles.side, styles.trailing]}>
+        {/* Both sides grow from the same width, which centres the title. */}
+        <View style={styles.actions}>{trailing}</View>
+      </View>
     </View>
   );
 }
@@ -56,12 +59,13 @@ const styles = StyleSheet.create({
     minHeight: sizes.header,
     paddingHorizontal: spacing.xs,
   },
-  side: {
+  side: { flexDirection: 'row', flexGrow: 1 },
+  trailing: { justifyContent: 'flex-end' },
+  actions: {
     flexDirection: 'row',
     alignItems: 'center',
-    flexGrow: 1,
+    justifyContent: 'flex-end',
     minWidth: sizes.touchTarget,
   },
-  trailing: { justifyContent: 'flex-end' },
   title: { flexShrink: 1, marginHorizontal: spacing.sm },
 });
