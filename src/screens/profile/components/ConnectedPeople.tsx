@@ -12,9 +12,9 @@ import { EmptyState } from '../../../components/common/EmptyState';
 import { PagedList } from '../../../components/common/PagedList';
 import { UserRow } from '../../../components/common/UserRow';
 import { FollowButton } from '../../../components/people/FollowButton';
+import { FollowRequestsRow } from '../../../components/people/FollowRequestsRow';
 import { useRemoveFollowerAction } from '../hooks/useRemoveFollowerAction';
 import { useShareProfile } from '../hooks/useShareProfile';
-import { FollowRequestsRow } from '../../../components/people/FollowRequestsRow';
 
 interface ConnectedPeopleProps {
   userId: string;

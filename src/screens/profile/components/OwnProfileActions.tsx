@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/common/Button';
 import { ButtonPair } from '../../../components/common/ButtonPair';
+import { FollowRequestsRow } from '../../../components/people/FollowRequestsRow';
 import { useDraftCount } from '../../../drafts/useDrafts';
 import { joinMetadata } from '../../../utils/text';
-import { FollowRequestsRow } from '../../../components/people/FollowRequestsRow';
 
 export function OwnProfileActions({ requestCount }: { requestCount: number }) {
   const { t } = useTranslation();

@@ -3,6 +3,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useSavedPosts, useUserPosts } from '../../../api/postsApi';
 import type { Post, UserSummary } from '../../../api/types';
@@ -36,14 +37,15 @@ export function ProfilePosts({ user, onRefresh, children }: ProfilePostsProps) {
   const query = tab === 'saved' ? savedQuery : postsQuery;
   const listRef = useRef<FlashListRef<Post>>(null);
   useScrollToTop(listRef);
+  const isMotionReduced = useReducedMotion();
   const freeHeight = listHeight - headerHeight - spacing.xl;
   const mapHeight = Math.max(MIN_MAP_HEIGHT, freeHeight);
 
   /** On a small phone the map starts below the fold, and dragging it pans instead of scrolling. */
-  function revealMap() {
+  function scrollToMap() {
     listRef.current?.scrollToOffset({
       offset: mapHeight - freeHeight,
-      animated: true,
+      animated: !isMotionReduced,
     });
   }
 
@@ -79,7 +81,7 @@ export function ProfilePosts({ user, onRefresh, children }: ProfilePostsProps) {
         emptyState={<NoPosts user={user} isSavedList={tab === 'saved'} />}
         replacement={
           tab === 'map' ? (
-            <ProfileMap user={user} height={mapHeight} onLayout={revealMap} />
+            <ProfileMap user={user} height={mapHeight} onLayout={scrollToMap} />
           ) : undefined
         }
       />

@@ -10,6 +10,7 @@ import { Touchable } from '../../../components/common/Touchable';
 import { COMPACT_MAX_FONT_SCALE, sizes, spacing } from '../../../styles/tokens';
 import { formatCount } from '../../../utils/formatCount';
 import { joinMetadata } from '../../../utils/text';
+import { formatBio } from '../formatBio';
 
 export const PROFILE_AVATAR_SIZE = 74;
 
@@ -57,7 +58,7 @@ export function ProfileSummary({ user, counts }: ProfileSummaryProps) {
             )}
           </AppText>
         </View>
-        {user.bio !== '' && <AppText>{user.bio}</AppText>}
+        {user.bio !== '' && <AppText>{formatBio(user.bio)}</AppText>}
       </View>
     </>
   );
@@ -107,6 +108,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
+    paddingHorizontal: 3,
   },
   text: { gap: 2 },
   names: {
