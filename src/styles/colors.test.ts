@@ -27,9 +27,11 @@ const textColors = [
   'verifiedText',
   'warningText',
 ] as const;
-const grounds = ['background', 'surface', 'elevated'] as const;
+const backgrounds = ['background', 'surface', 'elevated'] as const;
 const pairs: ColorName[][] = [
-  ...textColors.flatMap(text => grounds.map(ground => [text, ground])),
+  ...textColors.flatMap(text =>
+    backgrounds.map(background => [text, background]),
+  ),
   ...Object.values(tones)
     .filter(({ fill }) => fill !== 'scrim')
     .map(({ content, fill }) => [content, fill]),
@@ -44,8 +46,8 @@ it.each([
   ['dark', darkColors],
 ])('gives every text colour of the %s scheme enough contrast', (_, colors) => {
   const failingPairs = pairs.filter(
-    ([text, ground]) =>
-      getContrast(colors[text], colors[ground]) < MIN_TEXT_CONTRAST,
+    ([text, background]) =>
+      getContrast(colors[text], colors[background]) < MIN_TEXT_CONTRAST,
   );
   expect(failingPairs).toEqual([]);
 });

@@ -67,7 +67,7 @@ export function VideoPlayer({
       {playback.hasFailed ? (
         <PlaybackError
           isLocalFile={playback.isLocalFile}
-          onRetry={playback.retry}
+          onRetry={playback.retryPlayback}
         />
       ) : (
         <>

@@ -41,7 +41,7 @@ export function VoicePlayer({ waveform, style, ...options }: VoicePlayerProps) {
       {playback.hasFailed ? (
         <PlaybackError
           isLocalFile={playback.isLocalFile}
-          onRetry={playback.retry}
+          onRetry={playback.retryPlayback}
         />
       ) : (
         <>

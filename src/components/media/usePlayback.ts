@@ -65,7 +65,7 @@ export function usePlayback({
     setStatus(isPlaying ? 'paused' : 'playing');
   }
 
-  function retry() {
+  function retryPlayback() {
     setLoadedDurationSec(null);
     setIsBuffering(false);
     setAttemptCount(attemptCount + 1);
@@ -94,7 +94,7 @@ export function usePlayback({
     durationSec,
     seekTo,
     togglePlaying,
-    retry,
+    retryPlayback,
     playerKey: attemptCount,
     playerProps: {
       ref: playerRef,

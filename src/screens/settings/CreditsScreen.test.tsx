@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { renderScreen } from '../../../test/render';
 import { CreditsScreen } from './CreditsScreen';
 
-test('a credit names its licence and opens its source', async () => {
+test('a credit opens its source', async () => {
   const { user, platform } = await renderScreen(CreditsScreen, {
     name: 'Credits',
   });

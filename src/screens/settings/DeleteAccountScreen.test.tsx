@@ -53,13 +53,21 @@ test('nothing can be deleted until the summary is shown', async () => {
   expect(getDeleteButton()).toBeDisabled();
 });
 
-test('deletion erases this phone’s drafts and signs out', async () => {
+test('deletion erases this phone’s drafts', async () => {
+  mockApi('delete', '/me');
+
+  await confirmDeletion();
+
+  await screen.findByText('Your account has been deleted');
+  expect(await AsyncStorage.getItem(DRAFT_KEY)).toBeNull();
+});
+
+test('deletion signs out', async () => {
   mockApi('delete', '/me');
 
   const session = await confirmDeletion();
 
   await screen.findByText('Your account has been deleted');
-  expect(await AsyncStorage.getItem(DRAFT_KEY)).toBeNull();
   expect(session.signOut).toHaveBeenCalledTimes(1);
 });
 
