@@ -133,9 +133,7 @@ test('long text, a ban and a redacted post', async ({ openDevice }) => {
   await captureScreen(page, 'events/moderation-large-text');
 });
 
-test('event loading, error, offline and empty states', async ({
-  openDevice,
-}) => {
+test('event loading, error and empty states', async ({ openDevice }) => {
   const device = await openDevice({
     account: await createAccount(),
     position: EMPTY_LOCATION,
@@ -144,11 +142,15 @@ test('event loading, error, offline and empty states', async ({
   await openTab(page, 'Events');
   await expect(page.getByText('Nothing planned nearby')).toBeVisible();
   await captureScreen(page, 'events/list-empty');
-  await device.stallRequests('/events/joined');
   await page.getByRole('radio', { name: 'Joined' }).click();
+  await captureScreen(page, 'events/list-empty-joined');
+  await device.stallRequests('/events/joined');
+  await page.getByRole('radio', { name: 'Past' }).click();
   await captureScreen(page, 'events/list-loading');
   await device.restoreRequests();
   await device.failRequests('/events/joined');
+  await device.launchApp();
+  await openTab(page, 'Events');
   await page.getByRole('radio', { name: 'Past' }).click();
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await captureScreen(page, 'events/list-error');
@@ -159,10 +161,28 @@ test('event loading, error, offline and empty states', async ({
   await device.stallRequests('/events/00000000-0000-4000-8000-000000000001');
   await device.openLink('hereabouts://e/00000000-0000-4000-8000-000000000001');
   await captureScreen(page, 'events/detail-loading');
-  await pressButton(page, 'Back');
+});
+
+test('events after a restart offline', async ({ account, openDevice }) => {
+  const device = await openDevice({ account });
+  const { page } = device;
+  await device.waitUntilStored('attendeePreview');
   await device.setOffline(true);
-  await page.getByRole('radio', { name: 'Joined' }).click();
+  await device.launchApp();
+  await openTab(page, 'Events');
   await captureScreen(page, 'events/list-offline');
+  await openEvent(page, 'Joined', 'Seedling and cutting swap');
+  await captureScreen(page, 'events/detail-offline');
+});
+
+test('event list and editor in large text', async ({ account, openDevice }) => {
+  const { page } = await openDevice({ account, textScale: 2 });
+  await openTab(page, 'Events');
+  await page.getByRole('radio', { name: 'Past' }).click();
+  await captureScreen(page, 'events/list-large-text');
+  await pressButton(page, 'New event');
+  await page.getByLabel('Start time', { exact: true }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'events/form-large-text');
 });
 
 test('events without location', async ({ account, openDevice }) => {

@@ -1,5 +1,11 @@
 import { createAccount } from '../support/api';
-import { captureScreen, expect, test } from '../support/screenshots';
+import { createEvent, getTimeInHours, joinEvent } from '../support/events';
+import {
+  captureScreen,
+  expect,
+  REMOTE_LOCATION,
+  test,
+} from '../support/screenshots';
 
 const link = 'hereabouts://notifications';
 
@@ -38,4 +44,22 @@ test('empty, loading and failure', async ({ openDevice }) => {
   await device.launchApp(link);
   await expect(page.getByText('We couldn’t load this')).toBeVisible();
   await captureScreen(page, 'notifications/error');
+});
+
+test('a removed event, offline', async ({ openDevice }) => {
+  const attendee = await createAccount();
+  const editor = await createAccount({ isEditor: true });
+  const event = await createEvent(await createAccount(), REMOTE_LOCATION, {
+    startAt: getTimeInHours(26),
+    endAt: null,
+  });
+  await joinEvent(attendee, event);
+  const target = { targetType: 'event', targetId: event.id };
+  await attendee.api.post('/reports', { ...target, reason: 'unsafe' });
+  await editor.api.post('/moderation/removals', target);
+
+  const device = await openDevice({ account: attendee, link });
+  await expect(device.page.getByText(/no longer on Hereabouts/)).toBeVisible();
+  await device.setOffline(true);
+  await captureScreen(device.page, 'notifications/event-removed-offline');
 });
