@@ -38,10 +38,26 @@ async function renderCompletedForm() {
   return result;
 }
 
+/** Completes the form with a searched venue in Berlin, at 20:00 on a day in July. */
+async function renderBerlinForm() {
+  mockApi('get', '/places/search', { items: [BERLIN] });
+  const result = await renderCompletedForm();
+  await result.pressButton('Search');
+  await result.user.paste(
+    await screen.findByLabelText('Search places'),
+    'Berlin',
+  );
+  await result.pressButton(/^Berlin/);
+  await screen.findByText(/^Times are local to the venue/);
+  pickTime('Start date', '2099-07-10T12:00:00+02:00');
+  pickTime('Start time', '2099-07-10T20:00:00+02:00');
+  return result;
+}
+
 describe('a new event', () => {
-  it("is created at the user's position, and opens", async () => {
+  it('opens after its creation', async () => {
     const event = buildEvent();
-    const requests = mockApi('post', '/events', event);
+    mockApi('post', '/events', event);
     const { pressButton, navigations } = await renderCompletedForm();
     await pressButton('Create event');
     await waitFor(() =>
@@ -49,6 +65,13 @@ describe('a new event', () => {
         { name: 'Event', params: { eventId: event.id } },
       ]),
     );
+  });
+
+  it("is created at the user's position", async () => {
+    const requests = mockApi('post', '/events', buildEvent());
+    const { pressButton } = await renderCompletedForm();
+    await pressButton('Create event');
+    await screen.findByText('Event created');
     expect(requests[0]?.body).toMatchObject({
       title: 'Sketch club',
       placeName: 'Haight-Ashbury',
@@ -70,20 +93,17 @@ describe('a new event', () => {
     expect(requests[0]?.body).toMatchObject({ lat: 37.77, lng: -122.447 });
   });
 
-  it("is timed in a searched venue's zone, which is labelled", async () => {
-    mockApi('get', '/places/search', { items: [BERLIN] });
+  it("is timed in a searched venue's zone", async () => {
     const requests = mockApi('post', '/events', buildEvent());
-    const { user, pressButton } = await renderCompletedForm();
-    await pressButton('Search');
-    await user.paste(await screen.findByLabelText('Search places'), 'Berlin');
-    await pressButton(/^Berlin/);
-    await screen.findByText(/^Times are local to the venue/);
-    pickTime('Start date', '2099-07-10T12:00:00+02:00');
-    pickTime('Start time', '2099-07-10T20:00:00+02:00');
-    expect(screen.getByText(/\(CEST\)/)).toBeOnTheScreen();
+    const { pressButton } = await renderBerlinForm();
     await pressButton('Create event');
     await screen.findByText('Event created');
     expect(requests[0]?.body.startAt).toBe('2099-07-10T18:00:00.000Z');
+  });
+
+  it("labels the venue's zone as it is on the event's date", async () => {
+    await renderBerlinForm();
+    expect(screen.getByText(/\(CEST\)/)).toBeOnTheScreen();
   });
 
   it('names each missing field', async () => {
