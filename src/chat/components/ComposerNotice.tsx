@@ -5,6 +5,7 @@ import { AppText } from '../../components/common/AppText';
 import { FieldError } from '../../components/common/FieldError';
 import { Icon, type IconName } from '../../components/common/Icon';
 import { LIMITS } from '../../config/limits';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { formatDuration } from '../../utils/formatTime';
@@ -27,6 +28,7 @@ export function ComposerNotice({ chat, length, waitSec }: ComposerNoticeProps) {
   const refusal = useChatDraftField(chat.draftKey, 'refusal');
   const maxLength = LIMITS.maxChatMessageLength;
   const slowModeSec = chat.status?.slowModeSec ?? 0;
+  useAnnouncement(isOnline ? null : t('chat.notice.offline'));
 
   if (length > maxLength) {
     return (

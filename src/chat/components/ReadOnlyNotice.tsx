@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ChatRoom, ChatStatus } from '../../api/chatApi';
 import { Banner } from '../../components/common/Banner';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 interface ReadOnlyNoticeProps {
   room: ChatRoom;
@@ -12,6 +13,10 @@ interface ReadOnlyNoticeProps {
 export function ReadOnlyNotice({ room, access }: ReadOnlyNoticeProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const title = t('chat.readOnly.title');
+  const message = t(`chat.readOnly.${access}`);
+  // A ban replaces the field while the user may be typing in it.
+  useAnnouncement(`${title}. ${message}`);
   const openEventAction = {
     label: t('chat.readOnly.viewEvent'),
     onPress: () =>
@@ -20,8 +25,8 @@ export function ReadOnlyNotice({ room, access }: ReadOnlyNoticeProps) {
   return (
     <Banner
       icon="lock-closed-outline"
-      title={t('chat.readOnly.title')}
-      message={t(`chat.readOnly.${access}`)}
+      title={title}
+      message={message}
       action={access === 'not_joined' ? openEventAction : undefined}
     />
   );

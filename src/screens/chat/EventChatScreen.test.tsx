@@ -70,7 +70,9 @@ async function openChat(options: Parameters<typeof mockChat>[0] = {}) {
   return { ...result, message, sendText, pressButtons, listPayloads };
 }
 
-function refuseWith(...errorArguments: ConstructorParameters<typeof ApiError>) {
+function createRefusal(
+  ...errorArguments: ConstructorParameters<typeof ApiError>
+) {
   return () => {
     throw new ApiError(...errorArguments);
   };
@@ -182,7 +184,7 @@ describe('sending', () => {
   it('retries a failed message with the same id', async () => {
     const onSend = jest
       .fn(acceptMessage)
-      .mockImplementationOnce(refuseWith('timeout', 'No answer'));
+      .mockImplementationOnce(createRefusal('timeout', 'No answer'));
     const { sendText, pressButtons, listPayloads } = await openChat({ onSend });
     await sendText('On my way');
     await screen.findByText(/Not sent/);
@@ -196,7 +198,7 @@ describe('sending', () => {
 
   it('discards a failed message', async () => {
     const { sendText, pressButtons } = await openChat({
-      onSend: refuseWith('network', 'Closed'),
+      onSend: createRefusal('network', 'Closed'),
     });
     await sendText('On my way');
     await pressButtons('figtree: On my way', 'Discard');
@@ -205,7 +207,7 @@ describe('sending', () => {
 
   it('returns refused text to the field, with the reason', async () => {
     const { sendText } = await openChat({
-      onSend: refuseWith('chat_read_only', 'Banned'),
+      onSend: createRefusal('chat_read_only', 'Banned'),
     });
     await sendText('On my way');
     await screen.findByText('This chat is read-only for you.');
@@ -214,7 +216,7 @@ describe('sending', () => {
 
   it('counts down the delay that the server names', async () => {
     const { sendText } = await openChat({
-      onSend: refuseWith('rate_limited', 'Too many', null, 600),
+      onSend: createRefusal('rate_limited', 'Too many', null, 600),
     });
     await sendText('On my way');
     await screen.findByText(/You can send again in (10:00|9:\d\d)/);
@@ -249,11 +251,21 @@ describe('sending', () => {
     expect(getSendButton()).toBeDisabled();
   });
 
-  it('gives way to a notice after a ban', async () => {
+  it('is replaced by a notice after a ban', async () => {
     const { realtime } = await openChat();
     act(() => realtime.receive('chat:status', { ...room, access: 'banned' }));
     expect(screen.getByText('This chat is read-only')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Message')).toBeNull();
+  });
+
+  it('announces a ban to a screen reader', async () => {
+    const { realtime } = await openChat();
+    act(() => realtime.receive('chat:status', { ...room, access: 'banned' }));
+    expect(
+      AccessibilityInfo.announceForAccessibilityWithOptions,
+    ).toHaveBeenLastCalledWith(expect.stringMatching(/banned you/), {
+      queue: true,
+    });
   });
 
   it('keeps typed text for the next visit', async () => {
