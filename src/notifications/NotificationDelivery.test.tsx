@@ -67,7 +67,7 @@ it('shows an announced notification with the link to its target', async () => {
     expect(shownMessages).toMatchObject([
       {
         title: 'Event cancelled',
-        body: 'Kites & <cake> isn’t going ahead.',
+        body: '“Kites & <cake>” isn’t going ahead.',
         url: 'hereabouts://e/event-id',
       },
     ]),

@@ -80,6 +80,10 @@ interface NotificationDescription {
   path: string | null;
 }
 
+function quoteName(name: string): string {
+  return i18n.t('notifications.quotedName', { name });
+}
+
 /** A type has a second wording for a target that has since ended or been removed. */
 function getTextKey({ type, post, removedEvent }: Notification) {
   if (removedEvent) {
@@ -103,8 +107,8 @@ export function describeNotification(
   const { icon, tone, getPath } = KINDS[type];
   const values = {
     actor: actor ? `@${actor.handle}` : i18n.t('notifications.someone'),
-    event: event?.title ?? i18n.t('notifications.anEvent'),
-    layer: layer?.name ?? i18n.t('notifications.aLayer'),
+    event: event ? quoteName(event.title) : i18n.t('notifications.anEvent'),
+    layer: layer ? quoteName(layer.name) : i18n.t('notifications.aLayer'),
     start: removedEvent
       ? formatSchedule(
           { ...removedEvent, endAt: null },

@@ -11,6 +11,7 @@ export const notifications = {
       'Follows, Layer decisions and changes to your events will show here.',
   },
   someone: 'Someone',
+  quotedName: '“{{name}}”',
   anEvent: 'an event',
   aLayer: 'a Layer',
   unknown: 'Update the app to read this notification.',

@@ -62,6 +62,17 @@ it("opens a notification's target", async () => {
   expect(usePendingLinkStore.getState().url).toBe('hereabouts://u/tidewalker');
 });
 
+it('shows a notification without a target as text instead of a button', async () => {
+  const notification = buildNotification({
+    type: 'content_removed',
+    isRead: true,
+  });
+  mockApi('get', '/notifications', buildPage([notification]));
+  await openInbox();
+  await screen.findByLabelText(/^Content removed/);
+  expect(screen.queryByRole('button', { name: /^Content removed/ })).toBeNull();
+});
+
 it('says what will appear in an empty inbox', async () => {
   mockApi('get', '/notifications', buildPage([]));
   await openInbox();

@@ -39,14 +39,9 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps) {
   ]
     .filter(Boolean)
     .join(', ');
-
-  return (
-    <Touchable
-      aria-label={label}
-      disabled={path === null}
-      onPress={() => openLink(path && buildAppLink(path))}
-      style={[styles.row, isNew && styles.newRow]}
-    >
+  const style = [styles.row, isNew && styles.newRow];
+  const content = (
+    <>
       {actor ? (
         <View>
           <Avatar user={actor} size={PICTURE_SIZE} />
@@ -62,7 +57,7 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps) {
           {title}
           <AppText variant="metadata">{` · ${formatAge(createdAt)}`}</AppText>
         </AppText>
-        <AppText color="textMuted" numberOfLines={3} style={styles.body}>
+        <AppText color="textMuted" style={styles.body}>
           {body}
         </AppText>
       </View>
@@ -73,6 +68,20 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps) {
           style={styles.thumbnail}
         />
       ) : null}
+    </>
+  );
+
+  return path === null ? (
+    <View accessible aria-label={label} style={style}>
+      {content}
+    </View>
+  ) : (
+    <Touchable
+      aria-label={label}
+      onPress={() => openLink(buildAppLink(path))}
+      style={style}
+    >
+      {content}
     </Touchable>
   );
 }

@@ -33,10 +33,8 @@ export function ActionTile({
 const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   tile: {
     flexGrow: 1,
-
     alignItems: 'center',
     gap: spacing.xs,
-
     paddingVertical: 11,
     borderRadius: radius.control,
     backgroundColor: colors.surface,

@@ -58,6 +58,7 @@ export function EventView({ event, nowMs, onRefresh }: EventViewProps) {
     if (isOpen && event.attendanceState !== 'joined') {
       return (
         <Button
+          variant={restriction === 'banned' ? 'soft' : 'filled'}
           icon="add"
           label={t('events.detail.join')}
           onPress={toggleAttendance}
