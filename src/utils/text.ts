@@ -6,3 +6,8 @@ export function joinMetadata(
 ): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Reduces each run of blank lines to one, so that a short text cannot fill the screen. */
+export function collapseBlankLines(text: string): string {
+  return text.replace(/\n\s*\n/g, '\n\n');
+}

@@ -108,6 +108,20 @@ describe('the messages', () => {
     );
   });
 
+  it('show a run of blank lines as one', async () => {
+    const { realtime } = await openChat();
+    const text = `Top${'\n '.repeat(400)}\nBottom`;
+    act(() =>
+      realtime.receive(
+        'chat:message',
+        buildChatMessage(room, { sequence: 2, text }),
+      ),
+    );
+    expect((await screen.findByText(/^Top/)).props.children).toBe(
+      'Top\n\nBottom',
+    );
+  });
+
   it('lose a message that is deleted', async () => {
     const { realtime, message } = await openChat();
     act(() =>

@@ -10,7 +10,7 @@ import { Avatar } from '../../../components/common/Avatar';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { createThemedStyles } from '../../../styles/theme';
 import { formatClockTime, formatDay } from '../../../utils/formatTime';
-import { joinMetadata } from '../../../utils/text';
+import { collapseBlankLines, joinMetadata } from '../../../utils/text';
 
 export const AVATAR_SIZE = 30;
 const JOINED_CORNER_RADIUS = 6;
@@ -66,7 +66,9 @@ function OwnMessage({ item, isFirstInGroup, onSelect }: MessageRowProps) {
           isPending && styles.unsentBubble,
         ]}
       >
-        <AppText color={isPending ? 'text' : 'onAction'}>{item.text}</AppText>
+        <AppText color={isPending ? 'text' : 'onAction'}>
+          {collapseBlankLines(item.text)}
+        </AppText>
       </MessageTouchable>
       {isPending && <UnsentState state={item.state} />}
     </View>
@@ -110,7 +112,7 @@ function ReceivedMessage({
             !isFirstInGroup && styles.joinedReceivedBubble,
           ]}
         >
-          <AppText>{item.text}</AppText>
+          <AppText>{collapseBlankLines(item.text)}</AppText>
         </MessageTouchable>
       </View>
     </>

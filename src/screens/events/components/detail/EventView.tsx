@@ -11,6 +11,7 @@ import { PostGrid } from '../../../../components/post/PostGrid';
 import { useOpenCreate } from '../../../../navigation/useOpenCreate';
 import { useShowOnMap } from '../../../../navigation/useShowOnMap';
 import { sizes, spacing } from '../../../../styles/tokens';
+import { collapseBlankLines } from '../../../../utils/text';
 import { isEventOpen } from '../../eventRules';
 import { useAttendance } from '../../hooks/useAttendance';
 import { usePostingRestriction } from '../../hooks/usePostingRestriction';
@@ -104,7 +105,9 @@ export function EventView({ event, nowMs, onRefresh }: EventViewProps) {
               />
               <EventActions event={event} restriction={restriction} />
               {event.description !== '' && (
-                <EventDescription text={event.description} />
+                <EventDescription
+                  text={collapseBlankLines(event.description)}
+                />
               )}
               <UnderlineTabs
                 options={tabs.map(value => ({
