@@ -33,6 +33,8 @@ p {
   box-shadow:
     0 0 0 8px light-dark(#1b1712, #33373f),
     0 20px 48px rgb(0 0 0 / 25%);
+  /* Composites the frame as one surface. Otherwise the status bar's blend mode makes Chromium paint past the corners. */
+  filter: opacity(1);
 }
 
 .phone.small {
