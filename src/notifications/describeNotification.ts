@@ -38,6 +38,12 @@ const KINDS: Record<NotificationType, NotificationKind> = {
   layer_invitation: { icon: 'layers', tone: 'action', getPath: getLayerPath },
   layer_submission: { icon: 'layers', tone: 'action', getPath: getQueuePath },
   layer_transferred: { icon: 'key', tone: 'action', getPath: getLayerPath },
+  layer_removed: { icon: 'layers', tone: 'neutral', getPath: () => null },
+  submission_cancelled: {
+    icon: 'layers',
+    tone: 'neutral',
+    getPath: () => null,
+  },
   submission_approved: {
     icon: 'layers',
     tone: 'verified',

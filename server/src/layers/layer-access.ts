@@ -4,7 +4,7 @@ import type { ModeratorRole } from '../database/tables.generated.js';
 import { ApiError, createNotFoundError } from '../errors/api-error.js';
 import { LayersRepository } from './layers.repository.js';
 
-/** Checks a viewer's standing in a Layer. Each method throws `not_found` for a hidden Layer. */
+/** Checks a viewer's role in a Layer. Each method throws `not_found` for a hidden Layer. */
 @Injectable()
 export class LayerAccess {
   constructor(private readonly repository: LayersRepository) {}
@@ -40,5 +40,11 @@ export class LayerAccess {
         `Only the owner of Layer ${layerId} may do this`,
       );
     }
+  }
+
+  /** Locks the Layer until the transaction ends, so that `viewerId` stays its owner. */
+  async lockOwnedLayer(layerId: string, viewerId: string): Promise<void> {
+    await this.repository.lockLayer(layerId);
+    await this.assertOwner(layerId, viewerId);
   }
 }

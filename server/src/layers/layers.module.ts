@@ -6,6 +6,7 @@ import { UsersModule } from '../users/users.module.js';
 import { BoundariesRepository } from './boundaries/boundaries.repository.js';
 import { BoundariesService } from './boundaries/boundaries.service.js';
 import { LayerAccess } from './layer-access.js';
+import { LayerRemovalNotifier } from './layer-removal-notifier.js';
 import { LayerMapper } from './layer.mapper.js';
 import { LayersController } from './layers.controller.js';
 import { LayersRepository } from './layers.repository.js';
@@ -13,6 +14,7 @@ import { LayersService } from './layers.service.js';
 import { ModeratorsController } from './moderators/moderators.controller.js';
 import { ModeratorsRepository } from './moderators/moderators.repository.js';
 import { ModeratorsService } from './moderators/moderators.service.js';
+import { OwnershipService } from './moderators/ownership.service.js';
 import { DecisionsService } from './submissions/decisions.service.js';
 import { SubmissionsController } from './submissions/submissions.controller.js';
 import { SubmissionsRepository } from './submissions/submissions.repository.js';
@@ -27,10 +29,12 @@ import { SubmissionsService } from './submissions/submissions.service.js';
     DecisionsService,
     LayerAccess,
     LayerMapper,
+    LayerRemovalNotifier,
     LayersRepository,
     LayersService,
     ModeratorsRepository,
     ModeratorsService,
+    OwnershipService,
     SubmissionsRepository,
     SubmissionsService,
   ],

@@ -129,4 +129,11 @@ export class LayersRepository {
       .where('followerId', '=', followerId)
       .execute();
   }
+
+  async deleteFollowsOfUser(followerId: string): Promise<void> {
+    await this.database.query
+      .deleteFrom('layerFollows')
+      .where('followerId', '=', followerId)
+      .execute();
+  }
 }

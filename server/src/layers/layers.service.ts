@@ -3,11 +3,16 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import { buildPage, type Page } from '../common/pagination.js';
 import { Database } from '../database/database.js';
+import {
+  type DomainEventMap,
+  OnDomainEvent,
+} from '../domain-events/domain-events.js';
 import { createNotFoundError } from '../errors/api-error.js';
 import { BoundariesService } from './boundaries/boundaries.service.js';
 import { getBoundaryBbox } from './boundaries/boundary-bbox.js';
 import type { BoundaryInput } from './boundaries/boundary.schemas.js';
 import { LayerAccess } from './layer-access.js';
+import { LayerRemovalNotifier } from './layer-removal-notifier.js';
 import { LayerMapper } from './layer.mapper.js';
 import { LayersRepository } from './layers.repository.js';
 import type {
@@ -27,6 +32,7 @@ export class LayersService {
     private readonly boundaries: BoundariesService,
     private readonly access: LayerAccess,
     private readonly mapper: LayerMapper,
+    private readonly removalNotifier: LayerRemovalNotifier,
     private readonly database: Database,
     private readonly clock: Clock,
   ) {}
@@ -101,7 +107,12 @@ export class LayersService {
 
   /** Deletes the Layer without an ownership check, for editors. Its posts stay on the map. */
   removeLayer(id: string): Promise<void> {
-    return this.repository.deleteLayer(id);
+    return this.database.runInTransaction(async () => {
+      // The lock makes a repeated request wait, and then find nobody to notify.
+      await this.repository.lockLayer(id);
+      await this.removalNotifier.notifyOfRemoval(id);
+      await this.repository.deleteLayer(id);
+    });
   }
 
   async followLayer(id: string, viewerId: string): Promise<void> {
@@ -111,6 +122,13 @@ export class LayersService {
 
   unfollowLayer(id: string, viewerId: string): Promise<void> {
     return this.repository.deleteFollow(id, viewerId);
+  }
+
+  @OnDomainEvent('account.suspended')
+  unfollowAllLayers({
+    userId,
+  }: DomainEventMap['account.suspended']): Promise<void> {
+    return this.repository.deleteFollowsOfUser(userId);
   }
 
   private async buildShape(boundary: BoundaryInput | null) {

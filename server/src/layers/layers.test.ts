@@ -103,13 +103,15 @@ describe('following a Layer', () => {
   });
 
   it('lists the Layer until it is unfollowed', async () => {
-    const kept = await createTestLayer(owner);
-    const dropped = await createTestLayer(owner);
+    const followedLayer = await createTestLayer(owner);
+    const unfollowedLayer = await createTestLayer(owner);
     const viewer = await createTestUser(server);
-    await viewer.api.put(`/layers/${kept.id}/follow`);
-    await viewer.api.put(`/layers/${dropped.id}/follow`);
-    await viewer.api.delete(`/layers/${dropped.id}/follow`);
-    expect(await listLayerIds(viewer, { list: 'followed' })).toEqual([kept.id]);
+    await viewer.api.put(`/layers/${followedLayer.id}/follow`);
+    await viewer.api.put(`/layers/${unfollowedLayer.id}/follow`);
+    await viewer.api.delete(`/layers/${unfollowedLayer.id}/follow`);
+    expect(await listLayerIds(viewer, { list: 'followed' })).toEqual([
+      followedLayer.id,
+    ]);
   });
 });
 

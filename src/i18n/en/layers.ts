@@ -275,7 +275,7 @@ export const layers = {
       label: 'Delete Layer',
       title: 'Delete {{name}}?',
       message:
-        'Its posts stay on the map. Its rules, followers and queue are gone for good.',
+        'Its posts stay on the map. Its rules, followers and queue are gone for good. Co-moderators and people with a post waiting are told.',
       confirm: 'Delete',
       done: '{{name}} was deleted.',
     },

@@ -42,6 +42,14 @@ export const notifications = {
       title: 'You’re the new owner',
       body: '{{layer}} is yours now.',
     },
+    layer_removed: {
+      title: 'Layer closed',
+      body: 'A Layer you helped run has closed. Its posts stay on the map.',
+    },
+    submission_cancelled: {
+      title: 'Layer closed',
+      body: 'A Layer closed before it reviewed what you submitted. The post stays on the map.',
+    },
     submission_approved: {
       title: 'Submission approved',
       body: 'What you submitted is now in {{layer}}.',
@@ -136,6 +144,10 @@ export const notifications = {
       layerDecisions: {
         title: 'Decisions',
         description: 'Your submission is approved, declined or removed',
+      },
+      layerRemovals: {
+        title: 'Closed Layers',
+        description: 'A Layer you help run or submitted to closes',
       },
       eventReminders: {
         title: 'Reminders',

@@ -69,6 +69,11 @@ export const TOPIC_SECTIONS: {
           'submission_removed',
         ],
       },
+      {
+        name: 'layerRemovals',
+        icon: 'close-circle-outline',
+        types: ['layer_removed', 'submission_cancelled'],
+      },
     ],
   },
   {

@@ -13,6 +13,7 @@ import * as moderation from './0010-moderation.js';
 import * as notifications from './0011-notifications.js';
 import * as map from './0012-map.js';
 import * as jobLeases from './0013-job-leases.js';
+import * as layerRemovalNotifications from './0014-layer-removal-notifications.js';
 
 export const MIGRATIONS: Record<string, Migration> = {
   '0001-accounts': accounts,
@@ -28,4 +29,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0011-notifications': notifications,
   '0012-map': map,
   '0013-job-leases': jobLeases,
+  '0014-layer-removal-notifications': layerRemovalNotifications,
 };

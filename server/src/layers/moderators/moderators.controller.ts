@@ -32,10 +32,14 @@ import {
   transferSchema,
 } from './moderators.schemas.js';
 import { ModeratorsService } from './moderators.service.js';
+import { OwnershipService } from './ownership.service.js';
 
 @Controller()
 export class ModeratorsController {
-  constructor(private readonly moderators: ModeratorsService) {}
+  constructor(
+    private readonly moderators: ModeratorsService,
+    private readonly ownership: OwnershipService,
+  ) {}
 
   @Get('layers/:id/moderators')
   @Responds(moderatorListSchema)
@@ -81,7 +85,7 @@ export class ModeratorsController {
     @Param({ schema: idParamsSchema }) { id }: IdParams,
     @Body({ schema: transferSchema }) { userId }: Transfer,
   ): Promise<void> {
-    return this.moderators.transferLayer(id, viewerId, userId);
+    return this.ownership.transferLayer(id, viewerId, userId);
   }
 
   @Get('me/layer-invitations')

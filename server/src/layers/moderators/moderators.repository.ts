@@ -37,6 +37,17 @@ export class ModeratorsRepository {
     return rows.map(({ userId }) => userId);
   }
 
+  async listActiveCoModeratorIds(layerId: string): Promise<string[]> {
+    const rows = await this.database.query
+      .selectFrom('layerModerators')
+      .select('userId')
+      .where(moderator =>
+        moderator.and({ layerId, role: 'co', state: 'active' }),
+      )
+      .execute();
+    return rows.map(({ userId }) => userId);
+  }
+
   listInvitations(userId: string, page: PageQuery) {
     const query = selectVisibleLayers(this.database.query, userId)
       .innerJoin('layerModerators as invites', 'invites.layerId', 'layers.id')

@@ -69,7 +69,8 @@ export class ModeratorsService {
     ownerId: string,
     handle: string,
   ): Promise<void> {
-    return this.runAsOwner(layerId, ownerId, async () => {
+    return this.database.runInTransaction(async () => {
+      await this.access.lockOwnedLayer(layerId, ownerId);
       const userId = await this.repository.findInviteeId(handle, ownerId);
       if (!userId) {
         throw new ApiError('invitee_not_found', `No user has handle ${handle}`);
@@ -84,7 +85,7 @@ export class ModeratorsService {
       if (moderators.length >= LIMITS.maxLayerModeratorCount) {
         throw new ApiError(
           'moderator_limit_reached',
-          `A Layer has at most ${LIMITS.maxLayerModeratorCount} moderators`,
+          `Layer ${layerId} has ${moderators.length} moderators; the maximum is ${LIMITS.maxLayerModeratorCount}`,
         );
       }
       await this.repository.insertModerator({
@@ -140,78 +141,12 @@ export class ModeratorsService {
     });
   }
 
-  /** The former owner stays as a co-moderator. */
-  transferLayer(
-    layerId: string,
-    ownerId: string,
-    newOwnerId: string,
-  ): Promise<void> {
-    return this.runAsOwner(layerId, ownerId, async () => {
-      const candidateIds = await this.listSuccessorIds(layerId, ownerId);
-      if (!candidateIds.includes(newOwnerId)) {
-        throw createNotFoundError('Active co-moderator', newOwnerId);
-      }
-      await this.changeOwner(layerId, newOwnerId);
-    });
-  }
-
-  /** A Layer without a successor is hidden, and then deleted, with its owner's account. */
-  @OnDomainEvent('account.suspended')
-  @OnDomainEvent('account.deleting')
-  async transferOwnedLayers({
-    userId,
-  }: DomainEventMap['account.deleting']): Promise<void> {
-    for (const layerId of await this.repository.listOwnedLayerIds(userId)) {
-      await this.database.runInTransaction(async () => {
-        await this.layers.lockLayer(layerId);
-        const [successorId] = await this.listSuccessorIds(layerId, userId);
-        if (successorId) {
-          await this.changeOwner(layerId, successorId);
-        }
-      });
-    }
-  }
-
   @OnDomainEvent('block.created')
-  async separateModerators({
+  async removeBlockedModerators({
     blockerId,
     blockedId,
   }: DomainEventMap['block.created']): Promise<void> {
     await this.repository.deleteFromOwnedLayers(blockerId, blockedId);
     await this.repository.deleteFromOwnedLayers(blockedId, blockerId);
-  }
-
-  private runAsOwner(
-    layerId: string,
-    viewerId: string,
-    operation: () => Promise<void>,
-  ): Promise<void> {
-    return this.database.runInTransaction(async () => {
-      await this.layers.lockLayer(layerId);
-      await this.access.assertOwner(layerId, viewerId);
-      await operation();
-    });
-  }
-
-  /** Lists the active co-moderators, longest-serving first. */
-  private async listSuccessorIds(
-    layerId: string,
-    ownerId: string,
-  ): Promise<string[]> {
-    const moderators = await this.repository.listModerators(layerId, ownerId);
-    return moderators
-      .filter(({ role, state }) => role === 'co' && state === 'active')
-      .map(({ user }) => user.id);
-  }
-
-  private async changeOwner(layerId: string, ownerId: string): Promise<void> {
-    await this.layers.updateLayer(layerId, { ownerId });
-    await this.repository.assignRoles(layerId, ownerId);
-    await this.repository.deleteBlockedModerators(layerId, ownerId);
-    await this.notifications.notify({
-      type: 'layer_transferred',
-      recipientIds: [ownerId],
-      layerId,
-    });
   }
 }

@@ -43,7 +43,7 @@ export class SubmissionsRepository {
   constructor(private readonly database: Database) {}
 
   /** Reads what decides whether a post at `coordinate` may enter the Layer. */
-  findAdmissionRules(
+  findSubmissionRules(
     layerId: string,
     viewerId: string,
     coordinate: Coordinate,
@@ -128,6 +128,22 @@ export class SubmissionsRepository {
       { ...SUBMISSION_ORDER, direction },
       page,
     ).execute();
+  }
+
+  /** Lists the users other than the Layer's owner who have a post in its pending queue. */
+  async listPendingSubmitterIds(layerId: string): Promise<string[]> {
+    const rows = await this.database.query
+      .selectFrom('layerSubmissions')
+      .innerJoin('layers', 'layers.id', 'layerSubmissions.layerId')
+      .innerJoin('posts', 'posts.id', 'layerSubmissions.postId')
+      .select('submitterId')
+      .distinct()
+      .where('layerId', '=', layerId)
+      .where('state', '=', 'pending')
+      .where('posts.status', '=', 'active')
+      .whereRef('submitterId', '<>', 'layers.ownerId')
+      .execute();
+    return rows.flatMap(({ submitterId }) => submitterId ?? []);
   }
 
   listVisiblePosts(postIds: string[], viewerId: string): Promise<PostRow[]> {

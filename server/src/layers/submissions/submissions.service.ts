@@ -122,7 +122,7 @@ export class SubmissionsService {
         `Only its author may submit a post with visibility ${post.visibility}`,
       );
     }
-    const rules = await this.repository.findAdmissionRules(
+    const rules = await this.repository.findSubmissionRules(
       layerId,
       userId,
       post,

@@ -25,11 +25,11 @@ async function submitNewPost(layer, fields = {}) {
   return post;
 }
 
-const decide = (moderator, layer, posts, state) =>
+const postDecision = (moderator, layer, posts, state) =>
   moderator.api
     .post(`/layers/${layer.id}/decisions`)
     .send({ postIds: posts.map(({ id }) => id), state });
-const withdraw = (user, layer, post) =>
+const deleteSubmission = (user, layer, post) =>
   user.api.delete(`/layers/${layer.id}/submissions/${post.id}`);
 const listPostIds = async layer =>
   (await owner.api.get(`/layers/${layer.id}/posts`)).body.items.map(
@@ -86,7 +86,7 @@ describe('submitting a post', () => {
   it('refuses a post that was rejected before', async () => {
     const layer = await createManualLayer();
     const post = await submitNewPost(layer);
-    await decide(owner, layer, [post], 'rejected');
+    await postDecision(owner, layer, [post], 'rejected');
     const response = await postSubmission(author, layer, post);
     expect(response.body.code).toBe('post_already_submitted');
   });
@@ -97,14 +97,14 @@ describe('withdrawing a post', () => {
     const layer = await createTestLayer(owner);
     const post = await insertPost(server, author);
     await postSubmission(follower, layer, post);
-    await withdraw(author, layer, post).expect(204);
+    await deleteSubmission(author, layer, post).expect(204);
     expect(await listPostIds(layer)).toEqual([]);
   });
 
   it('is closed to other users', async () => {
     const layer = await createTestLayer(owner);
     const post = await submitNewPost(layer);
-    expect((await withdraw(follower, layer, post)).status).toBe(404);
+    expect((await deleteSubmission(follower, layer, post)).status).toBe(404);
   });
 });
 
@@ -144,14 +144,14 @@ describe('a decision', () => {
   it('approves many posts at once', async () => {
     const layer = await createManualLayer();
     const posts = [await submitNewPost(layer), await submitNewPost(layer)];
-    await decide(owner, layer, posts, 'approved');
+    await postDecision(owner, layer, posts, 'approved');
     expect(await listPostIds(layer)).toEqual([posts[1].id, posts[0].id]);
   });
 
   it('is closed to other users', async () => {
     const layer = await createManualLayer();
     const post = await submitNewPost(layer);
-    const response = await decide(author, layer, [post], 'approved');
+    const response = await postDecision(author, layer, [post], 'approved');
     expect(response.body.code).toBe('forbidden');
   });
 
@@ -160,8 +160,8 @@ describe('a decision', () => {
     await addCoModerator(owner, layer, follower);
     const post = await submitNewPost(layer);
     const responses = await Promise.all([
-      decide(owner, layer, [post], 'approved'),
-      decide(follower, layer, [post], 'rejected'),
+      postDecision(owner, layer, [post], 'approved'),
+      postDecision(follower, layer, [post], 'rejected'),
     ]);
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
   });
@@ -169,8 +169,8 @@ describe('a decision', () => {
   it('reports the posts that were already decided', async () => {
     const layer = await createManualLayer();
     const posts = [await submitNewPost(layer), await submitNewPost(layer)];
-    await decide(owner, layer, [posts[0]], 'rejected');
-    expect((await decide(owner, layer, posts, 'approved')).body).toEqual({
+    await postDecision(owner, layer, [posts[0]], 'rejected');
+    expect((await postDecision(owner, layer, posts, 'approved')).body).toEqual({
       decidedPostIds: [posts[1].id],
       skippedPostIds: [posts[0].id],
     });
@@ -181,13 +181,13 @@ describe('a decision', () => {
     const post = await submitNewPost(layer);
     server.clock.advanceBy(1000);
     await postSubmission(author, await createTestLayer(owner), post);
-    await decide(owner, layer, [post], 'removed');
+    await postDecision(owner, layer, [post], 'removed');
     expect(await listStates(author, post)).toEqual(['removed', 'approved']);
   });
 
   it('notifies the submitter', async () => {
     const layer = await createManualLayer();
-    await decide(owner, layer, [await submitNewPost(layer)], 'rejected');
+    await postDecision(owner, layer, [await submitNewPost(layer)], 'rejected');
     const { body } = await author.api.get('/notifications');
     expect(body.items[0].type).toBe('submission_rejected');
   });
