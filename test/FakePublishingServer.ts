@@ -4,7 +4,7 @@ import { LIMITS } from '../src/config/limits';
 import type { PublishingClient } from '../src/drafts/UploadQueue';
 import { buildPost } from './builders';
 
-export const NETWORK_ERROR = new ApiError('network', 'No response arrived');
+const NETWORK_ERROR = new ApiError('network', 'No response arrived');
 
 function waitForTransfer(durationMs: number, signal: AbortSignal) {
   return new Promise<void>((resolve, reject) => {

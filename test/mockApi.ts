@@ -14,7 +14,7 @@ import type {
   Route,
 } from '../src/api/operationTypes';
 
-export interface MockRequest<Body = unknown, Query = unknown> {
+interface MockRequest<Body = unknown, Query = unknown> {
   path: Record<string, string>;
   query: Query;
   body: Body;

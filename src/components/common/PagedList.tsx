@@ -18,11 +18,9 @@ import { RowsSkeleton } from './Skeleton';
 import { Spinner } from './Spinner';
 import { showErrorToast } from './toast';
 
-export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
-
 /** The part of a paged query that a list reads. */
 export type PagedListQuery<Item> = Pick<
-  PagedQuery<Item>,
+  UseInfiniteQueryResult<Item[]>,
   | 'data'
   | 'error'
   | 'fetchStatus'
@@ -36,7 +34,7 @@ export type PagedListQuery<Item> = Pick<
 
 export interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'getItemType' | 'extraData' | 'onScroll' | 'scrollEnabled'
+  'extraData' | 'onScroll'
 > {
   ref?: Ref<FlashListRef<Item>>;
   /** The result of `usePagedQuery`. */
@@ -52,8 +50,6 @@ export interface PagedListProps<Item> extends Pick<
   columnCount?: number;
   /** The space between rows and between columns. */
   gap?: number;
-  /** The margin beside the header and items. */
-  horizontalPadding?: number;
   /** Refreshes whatever `header` shows, along with the list. */
   onRefresh?: () => Promise<unknown>;
 }
@@ -68,7 +64,6 @@ export function PagedList<Item>({
   replacement,
   columnCount = 1,
   gap = 0,
-  horizontalPadding = spacing.screen,
   onRefresh,
   ...listProps
 }: PagedListProps<Item>) {
@@ -136,7 +131,7 @@ export function PagedList<Item>({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: horizontalPadding - gap / 2 }}
+      contentContainerStyle={{ paddingHorizontal: spacing.screen - gap / 2 }}
     />
   );
 }

@@ -4,19 +4,13 @@ import { ActivityIndicator } from 'react-native';
 import type { ColorName } from '../../styles/colors';
 import { useTheme } from '../../styles/theme';
 
-interface SpinnerProps {
-  color?: ColorName;
-  size?: 'small' | 'large';
-}
-
-export function Spinner({ color = 'textMuted', size = 'small' }: SpinnerProps) {
+export function Spinner({ color = 'textMuted' }: { color?: ColorName }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
     <ActivityIndicator
       accessibilityLabel={t('common.loading')}
       color={colors[color]}
-      size={size}
     />
   );
 }

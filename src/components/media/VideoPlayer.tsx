@@ -80,7 +80,7 @@ export function VideoPlayer({
           >
             {playback.isStalled && (
               <View style={styles.spinner}>
-                <Spinner color="onFill" size="small" />
+                <Spinner color="onFill" />
               </View>
             )}
           </Pressable>

@@ -67,7 +67,7 @@ export function VoicePlayer({ waveform, style, ...options }: VoicePlayerProps) {
             </AppText>
             <PlayButton playback={playback} variant="filled" size={56} />
             <View style={[styles.time, styles.trailing]}>
-              {playback.isStalled && <Spinner color="onFill" size="small" />}
+              {playback.isStalled && <Spinner color="onFill" />}
               <AppText variant="label" color="onFillMuted">
                 {formatDuration(Math.round(playback.durationSec))}
               </AppText>
