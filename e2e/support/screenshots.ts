@@ -68,6 +68,8 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   }
   await page.emulateMedia({ colorScheme: 'light' });
   await page.setViewportSize(PHONE_SIZES.standard);
+  // The safe areas change after the resize, and a control that moves during a press loses it.
+  await page.waitForTimeout(TRANSITION_DURATION_MS);
 }
 
 /** Captures the screen once it shows `text`, which may take as long as a stream's timeout. */
