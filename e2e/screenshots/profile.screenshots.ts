@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { PHONE_SIZES } from '../../dev/device/phoneSizes';
 import { createAccount, postPhoto } from '../support/api';
 import { answerDialog, chooseMenuAction } from '../support/controls';
+import { openCrashingProfile } from '../support/crash';
 import { followUser, getProfileLink, openProfileTab } from '../support/people';
 import {
   captureScreen,
@@ -103,6 +104,37 @@ test('profile states', async ({ account, openDevice }) => {
   await device.openLink(getProfileLink({ handle: 'nobody_here' }));
   await expect(page.getByText('This isn’t available')).toBeVisible();
   await captureScreen(page, 'profile/not-found');
+  await openCrashingProfile(device, { handle: 'highflyer' });
+  await captureScreen(page, 'profile/crash');
+});
+
+test('people lists with large text', async ({ account, openDevice }) => {
+  const { page } = await openDevice({ account, textScale: 2 });
+  await openProfileTab(page);
+  await captureScreen(page, 'profile/own-large-text');
+  await page.getByRole('button', { name: /^Followers/ }).click();
+  await expect(
+    page.getByRole('button', { name: /^Remove/ }).first(),
+  ).toBeVisible();
+  await captureScreen(page, 'profile/followers-large-text');
+  await page.getByRole('button', { name: /^Follow requests/ }).click();
+  await expect(page.getByRole('button', { name: /^Accept/ })).toBeVisible();
+  await captureScreen(page, 'profile/requests-large-text');
+});
+
+test('people list states', async ({ account, openDevice }) => {
+  const device = await openDevice({ account });
+  const { page } = device;
+  await openProfileTab(page);
+  await device.stallRequests(`/users/${account.id}/followers`);
+  await page.getByRole('button', { name: /^Followers/ }).click();
+  await captureScreen(page, 'profile/followers-loading');
+  await device.setOffline(true);
+  await selectTab(page, 'Following');
+  await expect(
+    page.getByRole('heading', { name: 'You’re offline' }),
+  ).toBeVisible();
+  await captureScreen(page, 'profile/following-offline');
 });
 
 test('another profile', async ({ account, openDevice }) => {
@@ -172,4 +204,16 @@ test('edit profile', async ({ account, openDevice }) => {
   await page.getByRole('button', { name: 'Take a photo' }).click();
   await expect(page.getByText('Camera access is off')).toBeVisible();
   await captureScreen(page, 'profile/edit-camera-denied');
+});
+
+test('edit profile offline', async ({ account, openDevice }) => {
+  const device = await openDevice({ account });
+  const { page } = device;
+  await openProfileTab(page);
+  await page.getByRole('button', { name: 'Edit profile' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Tide Walker');
+  await device.setOffline(true);
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'profile/edit-offline');
 });

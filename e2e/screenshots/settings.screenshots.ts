@@ -1,6 +1,8 @@
+import { LIMITS } from '../../src/config/limits';
 import { createAccount } from '../support/api';
 import { openSettings } from '../support/people';
 import { captureScreen, expect, test } from '../support/screenshots';
+import { offsetLocation } from '../support/testLocations';
 
 test('settings', async ({ account, openDevice }) => {
   const { page } = await openDevice({ account });
@@ -16,6 +18,41 @@ test('settings', async ({ account, openDevice }) => {
   await captureScreen(page, 'settings/delete-account');
   await page.getByRole('button', { name: 'Delete my account' }).click();
   await captureScreen(page, 'settings/delete-account-dialog');
+});
+
+test('settings with large text', async ({ account, openDevice }) => {
+  const { page } = await openDevice({ account, textScale: 2 });
+  await openSettings(page);
+  await captureScreen(page, 'settings/large-text');
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await captureScreen(page, 'settings/sign-out-dialog-large-text');
+});
+
+test('delete account offline', async ({ account, openDevice }) => {
+  const device = await openDevice({ account });
+  const { page } = device;
+  await openSettings(page);
+  await device.setOffline(true);
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await expect(
+    page.getByRole('heading', { name: 'You’re offline' }),
+  ).toBeVisible();
+  await captureScreen(page, 'settings/delete-account-offline');
+});
+
+test('privacy zones at the limit', async ({ location, openDevice }) => {
+  const account = await createAccount();
+  for (let index = 0; index < LIMITS.maxPrivacyZoneCount; index++) {
+    await account.api.post('/me/privacy-zones', {
+      ...offsetLocation(location, { northM: index * 60 }),
+      name: `Grandmother’s allotment, plot number ${String(index + 1)}`,
+      radiusM: LIMITS.minPrivacyZoneRadiusM,
+    });
+  }
+  const { page } = await openDevice({ account });
+  await openSettings(page, 'Privacy zones');
+  await expect(page.getByRole('button', { name: 'Add a zone' })).toBeDisabled();
+  await captureScreen(page, 'settings/zones-full');
 });
 
 test('privacy zones', async ({ account, openDevice }) => {
