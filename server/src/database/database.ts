@@ -1,14 +1,24 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 
 import { Logger, type OnApplicationShutdown } from '@nestjs/common';
-import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type RawBuilder,
+  sql,
+} from 'kysely';
 import pg from 'pg';
 
 import { isDeadlock } from './database-errors.js';
+import { runPreparedQuery } from './prepared-statements.js';
 import type { DB } from './tables.generated.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const MAX_TRANSACTION_ATTEMPT_COUNT = 3;
+const CAMEL_CASE_PLUGIN = new CamelCasePlugin({
+  maintainNestedObjectKeys: true,
+});
 
 type CommitCallback = () => void | Promise<void>;
 
@@ -42,13 +52,29 @@ export class Database implements OnApplicationShutdown {
     });
     this.root = new Kysely<DB>({
       dialect: new PostgresDialect({ pool: this.pool }),
-      plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+      plugins: [CAMEL_CASE_PLUGIN],
     });
   }
 
   /** The query builder: bound to the current transaction, if there is one. */
   get query(): Kysely<DB> {
     return this.context.getStore()?.transaction ?? this.root;
+  }
+
+  /**
+   * For a frequent read that takes long to plan. After five runs on a connection, PostgreSQL may
+   * keep one plan for all parameters, so the best plan must not depend on them.
+   */
+  async listPreparedRows<Row>(statement: RawBuilder<Row>): Promise<Row[]> {
+    if (this.context.getStore()) {
+      return (await statement.execute(this.query)).rows;
+    }
+    const query = statement.compile(this.root);
+    const { rows } = await CAMEL_CASE_PLUGIN.transformResult({
+      queryId: query.queryId,
+      result: { rows: await runPreparedQuery(this.pool, query) },
+    });
+    return rows as Row[];
   }
 
   /**

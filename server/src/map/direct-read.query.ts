@@ -2,7 +2,13 @@ import { type RawBuilder, sql } from 'kysely';
 
 import { isAnyUuid } from '../database/expressions.js';
 import { isPostVisible } from '../visibility/post-visibility.js';
-import { getKeyRanges, getParentGrid, type Grid } from './geohash-grid.js';
+import { isFollowing } from '../visibility/relations.js';
+import {
+  coverBounds,
+  getKeyRanges,
+  getParentGrid,
+  type Grid,
+} from './geohash-grid.js';
 import {
   CELL_COLUMNS,
   isInView,
@@ -12,8 +18,9 @@ import {
 import {
   type Condition,
   hasFilters,
+  isFollowingOnly,
   listFilterConditions,
-  listFollowingBranches,
+  listPostTests,
 } from './map-filters.query.js';
 import { isInRegions, isLinkedInGrid } from './map-regions.query.js';
 import type { MapView, PostCell } from './map-view.js';
@@ -72,33 +79,70 @@ export function unionAll(
   return sql.join(selections, sql` UNION ALL `);
 }
 
-/** Disjoint selections of the posts that pass the filters, without those in `view.regionIds`. */
-function listFilterSelections(view: MapView): RawBuilder<unknown>[] {
-  const { filters, viewerId, grid, area, regionIds } = view;
-  // Live streams are few, so their query starts from them.
-  const isNarrowed = !view.isLive && grid.bitCount >= MIN_REGIONAL_BIT_COUNT;
-  const conditions = listFilterConditions(
-    filters,
-    viewerId,
-    isNarrowed ? area.bounds : undefined,
-  );
-  const linkCondition = sql`
-    NOT ${isAnyUuid('placeFollows.placeId', regionIds)}
-    AND ${isNarrowed ? isNearGrid('postPlaces.postGeohashKey', grid) : sql`true`}
-  `;
-  if (grid.bitCount >= MIN_NARROW_BIT_COUNT) {
-    conditions.push(isNearGrid('posts.geohashKey', grid));
-  }
-  if (regionIds.length > 0) {
-    conditions.push(sql`NOT ${isInRegions(view)}`);
-  }
-  const branches = filters.following
-    ? listFollowingBranches(viewerId, linkCondition).map(branch => [
-        branch,
-        ...conditions,
-      ])
-    : [conditions];
-  return branches.map(branch => selectViewPosts(view, sql`posts`, branch));
+/** In a narrow view, lets the planner start from the area instead of from a filter's index. */
+function listAreaConditions({ grid }: MapView): Condition[] {
+  return grid.bitCount >= MIN_NARROW_BIT_COUNT
+    ? [isNearGrid('posts.geohashKey', grid)]
+    : [];
+}
+
+/**
+ * The posts of the followed places other than `view.regionIds`. A link's geohash key finds its post
+ * in a covering index, where those of one place are adjacent. Each OFFSET 0 fixes the join order.
+ */
+function joinFollowedPlaces({
+  viewerId,
+  grid,
+  regionIds,
+}: MapView): RawBuilder<unknown> {
+  const isNearView =
+    grid.bitCount >= MIN_REGIONAL_BIT_COUNT
+      ? isNearGrid('postGeohashKey', grid)
+      : sql`true`;
+  return sql`(
+    SELECT DISTINCT place_links.* FROM place_follows, LATERAL (
+      SELECT post_geohash_key, post_id FROM post_places
+      WHERE place_id = place_follows.place_id AND ${isNearView} OFFSET 0
+    ) AS place_links
+    WHERE follower_id = ${viewerId} AND NOT ${isAnyUuid('placeId', regionIds)}
+  ) AS links, LATERAL (
+    SELECT * FROM posts WHERE geohash_key = post_geohash_key AND id = post_id OFFSET 0
+  ) AS posts`;
+}
+
+/**
+ * Following as two disjoint selections, without the posts of `view.regionIds`.
+ * Joined by OR, neither could use its index.
+ */
+function listFollowingSelections(view: MapView): RawBuilder<unknown>[] {
+  const isByFollowedUser = isFollowing(view.viewerId, 'posts.authorId');
+  const isOutsideRegions =
+    view.regionIds.length > 0 ? sql`NOT ${isInRegions(view)}` : sql`true`;
+  return [
+    selectViewPosts(view, sql`posts`, [
+      isByFollowedUser,
+      isOutsideRegions,
+      ...listAreaConditions(view),
+    ]),
+    selectViewPosts(view, joinFollowedPlaces(view), [
+      sql`NOT ${isByFollowedUser}`,
+      isOutsideRegions,
+    ]),
+  ];
+}
+
+function selectFilteredPosts(view: MapView): RawBuilder<unknown> {
+  const { bounds } = view.area;
+  // Not `view.grid`: a cluster's cells can be small in a view of any size.
+  const isRegional = coverBounds(bounds).bitCount >= MIN_REGIONAL_BIT_COUNT;
+  return selectViewPosts(view, sql`posts`, [
+    ...listFilterConditions(
+      view.filters,
+      view.viewerId,
+      isRegional ? bounds : undefined,
+    ),
+    ...listAreaConditions(view),
+  ]);
 }
 
 /** Selects what Following matches outside `view.regionIds`, if the view has any. */
@@ -106,26 +150,31 @@ export function listSelectionsOutsideRegions(
   view: MapView,
 ): RawBuilder<unknown>[] {
   return view.regionIds.length > 0 && view.filters.following
-    ? listFilterSelections(view)
+    ? listFollowingSelections(view)
     : [];
 }
 
 /** Selects every post of `view`, at a cost that grows with their number. */
 export function selectMatchingPosts(view: MapView): RawBuilder<unknown> {
+  if (view.isLive) {
+    return selectViewPosts(
+      view,
+      sql`posts`,
+      listPostTests(view.filters, view.viewerId),
+    );
+  }
   if (view.regionIds.length > 0) {
-    const isInRegion = view.isLive ? isInRegions(view) : isLinkedInGrid(view);
     return unionAll([
-      selectViewPosts(view, sql`posts`, [isInRegion]),
+      selectViewPosts(view, sql`posts`, [isLinkedInGrid(view)]),
       ...listSelectionsOutsideRegions(view),
     ]);
   }
-  if (hasFilters(view.filters, view.viewerId)) {
-    return unionAll(listFilterSelections(view));
+  if (isFollowingOnly(view.filters, view.viewerId)) {
+    return unionAll(listFollowingSelections(view));
   }
-  return selectViewPosts(
-    view,
-    view.isLive ? sql`posts` : joinKeyRanges(view.grid),
-  );
+  return hasFilters(view.filters, view.viewerId)
+    ? selectFilteredPosts(view)
+    : selectViewPosts(view, joinKeyRanges(view.grid));
 }
 
 /** The direct read: groups the posts themselves. It is the reference for the aggregates. */

@@ -12,9 +12,13 @@ import type { MapArea, MapView } from './map-view.js';
 
 type MapTable = 'posts' | 'events';
 
+/** The number of geohash key bits below a prefix of `grid`. */
+export function selectShift(grid: Grid): RawBuilder<number> {
+  return sql<number>`${KEY_BIT_COUNT - grid.bitCount}::integer`;
+}
+
 export function selectCellPrefix(table: MapTable, grid: Grid) {
-  const shift = sql.lit(KEY_BIT_COUNT - grid.bitCount);
-  return sql`(${sql.table(table)}.geohash_key >> ${shift})`;
+  return sql`(${sql.table(table)}.geohash_key >> ${selectShift(grid)})`;
 }
 
 /** The table `key_ranges (first_key, last_key)` of the grid's geohash keys. */

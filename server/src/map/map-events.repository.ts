@@ -49,9 +49,9 @@ export class MapEventsRepository {
     private readonly clock: Clock,
   ) {}
 
-  async listCells(view: MapView): Promise<EventCell[]> {
+  listCells(view: MapView): Promise<EventCell[]> {
     const now = this.clock.now();
-    const { rows } = await sql<EventCell>`
+    return this.database.listPreparedRows(sql<EventCell>`
       SELECT cells.*, events.title, events.start_at, ${selectEventState(now)} AS state
       FROM (
         SELECT ${selectCellPrefix('events', view.grid)}::double precision AS prefix,
@@ -60,8 +60,7 @@ export class MapEventsRepository {
         GROUP BY 1
       ) AS cells
       JOIN events ON events.id = cells.event_id
-    `.execute(this.database.query);
-    return rows;
+    `);
   }
 
   listEvents(view: MapView, page: PageQuery) {

@@ -35,7 +35,24 @@ function isInEvent(viewerId: string, eventId: string): Condition {
   )`;
 }
 
-/** The conditions of every filter but Following. They may omit the posts outside `bounds`. */
+/** Tests one post. Without OFFSET 0, the planner may read every link of the places instead. */
+export function isLinkedToPlace(
+  placeCondition: Expression<unknown>,
+): Condition {
+  return sql`EXISTS (SELECT FROM post_places WHERE post_id = posts.id AND ${placeCondition} OFFSET 0)`;
+}
+
+export function selectFollowedPlaceIds(viewerId: string): RawBuilder<string> {
+  return sql<string>`SELECT place_id FROM place_follows WHERE follower_id = ${viewerId}`;
+}
+
+/** Tests one post against the Following filter. IS TRUE keeps the followed places in a hash. */
+function isFollowedPost(viewerId: string): Condition {
+  const isFollowedPlace = sql`(place_id IN (${selectFollowedPlaceIds(viewerId)})) IS TRUE`;
+  return sql`(${isFollowing(viewerId, 'posts.authorId')} OR ${isLinkedToPlace(isFollowedPlace)})`;
+}
+
+/** The conditions of the filters. They may omit the posts outside `bounds`. */
 export function listFilterConditions(
   filters: MapFilters,
   viewerId: string,
@@ -54,33 +71,34 @@ export function listFilterConditions(
     placeId &&
       sql`posts.id IN (SELECT post_id FROM post_places WHERE place_id = ${placeId})`,
     eventId && isInEvent(viewerId, eventId),
+    filters.following && isFollowedPost(viewerId),
   ].filter(condition => typeof condition === 'object');
 }
 
-/**
- * The Following filter as two disjoint conditions. Joined by OR, neither could use its index.
- * `linkCondition` narrows the `post_places` rows that are read, and OFFSET 0 reads them by place.
- */
-export function listFollowingBranches(
+/** The conditions of every filter, for a query that starts from few posts and tests each. */
+export function listPostTests(
+  { placeId, ...otherFilters }: MapFilters,
   viewerId: string,
-  linkCondition: Condition = sql`true`,
 ): Condition[] {
-  const isByFollowedUser = isFollowing(viewerId, 'posts.authorId');
-  const isInFollowedPlace = sql`posts.id IN (
-    SELECT post_id FROM place_follows, LATERAL (
-      SELECT post_id FROM post_places WHERE place_id = place_follows.place_id AND ${linkCondition} OFFSET 0
-    ) AS links
-    WHERE place_follows.follower_id = ${viewerId}
-  )`;
   return [
-    isByFollowedUser,
-    sql`${isInFollowedPlace} AND NOT ${isByFollowedUser}`,
+    ...listFilterConditions(otherFilters, viewerId),
+    ...(placeId ? [isLinkedToPlace(sql`place_id = ${placeId}`)] : []),
   ];
 }
 
+/** True when the best plan depends on a filter's value: one place has a million posts, and another one. */
+export function hasSkewedFilters(filters: MapFilters): boolean {
+  const { since, authorId, placeId, eventId } = filters;
+  return [since, authorId, placeId, eventId].some(value => value !== undefined);
+}
+
 export function hasFilters(filters: MapFilters, viewerId: string): boolean {
-  return (
-    filters.following === true ||
-    listFilterConditions(filters, viewerId).length > 0
-  );
+  return listFilterConditions(filters, viewerId).length > 0;
+}
+
+export function isFollowingOnly(
+  { following, ...otherFilters }: MapFilters,
+  viewerId: string,
+): boolean {
+  return following === true && !hasFilters(otherFilters, viewerId);
 }

@@ -60,6 +60,31 @@ describe('map filters', () => {
     );
   });
 
+  it('keeps the streams of followed people and places for Following', async () => {
+    const stream = { kind: 'live', isLive: true };
+    const { placeId } = await insertLinkedPost(server, stranger, {
+      ...stream,
+      placeName: 'The Bandstand',
+    });
+    await viewer.api.put(`/places/${placeId}/follow`).expect(204);
+    await insertPost(server, followee, stream);
+    await insertPost(server, stranger, stream);
+    expect((await getMapContent(viewer, { following: true })).liveCount).toBe(
+      2,
+    );
+  });
+
+  it('keeps a post of a followed place for Following with another filter', async () => {
+    const post = await insertLinkedPost(server, stranger, {
+      placeName: 'The Fountain',
+    });
+    await viewer.api.put(`/places/${post.placeId}/follow`).expect(204);
+    await insertPost(server, stranger);
+    expect(await readFilteredMap({ since, following: true })).toMatchObject(
+      describeSinglePost(post),
+    );
+  });
+
   it("keeps editor's picks for Picks", async () => {
     const post = await insertPost(server, stranger, { editorPick: true });
     expect(await readFilteredMap({ picks: true })).toMatchObject(
@@ -137,6 +162,18 @@ describe('map filters', () => {
     const post = await insertLinkedPost(server, stranger, {
       placeName: 'The Steps',
     });
+    expect(await readFilteredMap({ placeId: post.placeId })).toMatchObject(
+      describeSinglePost(post),
+    );
+  });
+
+  it('keeps the streams of one place', async () => {
+    const stream = { kind: 'live', isLive: true };
+    const post = await insertLinkedPost(server, stranger, {
+      ...stream,
+      placeName: 'The Stage',
+    });
+    await insertPost(server, stranger, stream);
     expect(await readFilteredMap({ placeId: post.placeId })).toMatchObject(
       describeSinglePost(post),
     );

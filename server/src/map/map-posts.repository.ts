@@ -2,7 +2,6 @@ import { Injectable } from '@nestjs/common';
 import { type RawBuilder, sql } from 'kysely';
 
 import { Database } from '../database/database.js';
-import type { PostKind } from '../database/tables.generated.js';
 import { toPointBounds } from '../places/bounds.js';
 import { type PostRow, selectVisiblePosts } from '../posts/post.query.js';
 import {
@@ -12,30 +11,25 @@ import {
   selectPublicPostCount,
 } from './aggregated-read.query.js';
 import {
+  type CoverRow,
+  selectFallbackCovers,
+  selectTopCovers,
+} from './cover.query.js';
+import {
   listSelectionsOutsideRegions,
   selectDirectCells,
   selectMatchingPosts,
   selectViewPosts,
   unionAll,
 } from './direct-read.query.js';
-import { getCellBounds, KEY_BIT_COUNT } from './geohash-grid.js';
+import { getCellBounds } from './geohash-grid.js';
+import { hasSkewedFilters } from './map-filters.query.js';
 import { isInRegions, selectRegionIds } from './map-regions.query.js';
 import type { RankPageQuery } from './map-request.schemas.js';
 import type { MapView, PostCell } from './map-view.js';
 
 /** From this many posts in view, walking the rank index fills a page sooner than sorting them. */
 const MIN_RANK_SCAN_POST_COUNT = 4000;
-/** Bounds the search for a cover when the top post of a cell is hidden. */
-const MAX_FALLBACK_COVER_COUNT = 100;
-
-export interface CoverRow {
-  prefix: number;
-  postId: string;
-  kind: PostKind;
-  editorPick: boolean;
-  mediaId: string;
-  thumbhash: string | null;
-}
 
 /** Replaces bounds that could reveal where a blocked author posted. */
 function concealHiddenPosts(
@@ -50,28 +44,6 @@ function concealHiddenPosts(
       ? toPointBounds(cell)
       : getCellBounds(cell.prefix, bitCount);
   return { ...cell, ...bounds };
-}
-
-/** The post with the cell's top rank or, when that one is hidden, another post of the cell. */
-function selectCoverId(view: MapView): RawBuilder<string> {
-  const shift = sql.lit(KEY_BIT_COUNT - view.grid.bitCount);
-  const topPosts = selectViewPosts(view, sql`posts`, [
-    sql`posts.rank = cells.top_rank`,
-    sql`posts.geohash_key >> ${shift} = cells.prefix`,
-  ]);
-  const cellPosts = selectViewPosts(view, sql`posts`, [
-    sql`posts.geohash_key >= cells.prefix << ${shift}`,
-    sql`posts.geohash_key < (cells.prefix + 1) << ${shift}`,
-    isInRegions(view),
-  ]);
-  return sql<string>`coalesce(
-    (SELECT id FROM (${topPosts}) AS top_posts LIMIT 1),
-    (
-      SELECT id
-      FROM (${cellPosts} ORDER BY geohash_key LIMIT ${sql.lit(MAX_FALLBACK_COVER_COUNT)}) AS cell_posts
-      ORDER BY rank DESC LIMIT 1
-    )
-  )`;
 }
 
 /** The first `limit + 1` of `posts` after the cursor, in parentheses. */
@@ -96,7 +68,9 @@ export class MapPostsRepository {
   /** Returns `view` with its `regionIds`. */
   async resolveRegions(view: MapView): Promise<MapView> {
     const statement = selectRegionIds(view);
-    const regions = statement ? await this.listRows(statement) : [];
+    const regions = statement
+      ? await this.database.listPreparedRows(statement)
+      : [];
     return { ...view, regionIds: regions.map(region => region.id) };
   }
 
@@ -105,12 +79,12 @@ export class MapPostsRepository {
     if (!canUseAggregates(view)) {
       return this.listCellsDirectly(view);
     }
-    const cells = await this.listRows(selectAggregatedCells(view));
+    const cells = await this.listCellRows(view, selectAggregatedCells(view));
     return cells.map(cell => concealHiddenPosts(cell, view.grid.bitCount));
   }
 
   listCellsDirectly(view: MapView): Promise<PostCell[]> {
-    return this.listRows(selectDirectCells(view));
+    return this.listCellRows(view, selectDirectCells(view));
   }
 
   /** Returns the cover of each cell, unless its last post has gone since `listCells`. */
@@ -118,17 +92,18 @@ export class MapPostsRepository {
     if (cells.length === 0) {
       return [];
     }
-    return this.listRows(sql<CoverRow>`
-      SELECT cells.prefix::double precision, covers.*
-      FROM unnest(
-        ${cells.map(cell => cell.prefix)}::bigint[],
-        ${cells.map(cell => cell.topRank)}::bigint[]
-      ) AS cells (prefix, top_rank), LATERAL (
-        SELECT id AS post_id, kind, editor_pick, media_id,
-          (SELECT thumbhash FROM media WHERE media.id = media_id)
-        FROM posts AS cover_posts WHERE id = ${selectCoverId(view)} LIMIT 1
-      ) AS covers
-    `);
+    const covers = await this.database.listPreparedRows(
+      selectTopCovers(view, cells),
+    );
+    const uncoveredCells = cells.filter(
+      cell => !covers.some(cover => cover.prefix === cell.prefix),
+    );
+    if (uncoveredCells.length > 0) {
+      covers.push(
+        ...(await this.listRows(selectFallbackCovers(view, uncoveredCells))),
+      );
+    }
+    return covers;
   }
 
   /** Returns up to `limit + 1` posts, the top rank first. */
@@ -162,6 +137,15 @@ export class MapPostsRepository {
     }
     const [row] = await this.listRows(selectPublicPostCount(view));
     return (row?.postCount ?? 0) >= MIN_RANK_SCAN_POST_COUNT;
+  }
+
+  private listCellRows<Row>(
+    view: MapView,
+    statement: RawBuilder<Row>,
+  ): Promise<Row[]> {
+    return hasSkewedFilters(view.filters)
+      ? this.listRows(statement)
+      : this.database.listPreparedRows(statement);
   }
 
   private async listRows<Row>(statement: RawBuilder<Row>): Promise<Row[]> {

@@ -1,7 +1,12 @@
 import { type RawBuilder, sql } from 'kysely';
 
 import { CELL_KEY_RANGE, unnestKeyRanges } from './map-area.query.js';
-import { type Condition, hasFilters } from './map-filters.query.js';
+import {
+  type Condition,
+  hasFilters,
+  isLinkedToPlace,
+  selectFollowedPlaceIds,
+} from './map-filters.query.js';
 import type { MapView } from './map-view.js';
 
 /** Selects the ids for `MapView.regionIds`. Returns undefined unless the one filter is by place. */
@@ -14,19 +19,18 @@ export function selectRegionIds({
     return undefined;
   }
   const isChosen = following
-    ? sql`id IN (SELECT place_id FROM place_follows WHERE follower_id = ${viewerId})`
+    ? sql`id IN (${selectFollowedPlaceIds(viewerId)})`
     : sql`id = ${placeId}`;
   return sql`SELECT id FROM places WHERE ${isChosen} AND is_region(kind)`;
 }
 
-/** Tests one post. Without OFFSET 0, the planner may read every link of the regions instead. */
+/** Tests one post. Its key lets the planner use the index in which nearby posts are adjacent. */
 export function isInRegions({ regionIds }: MapView): Condition {
-  if (regionIds.length === 0) {
-    return sql`true`;
-  }
-  return sql`EXISTS (
-    SELECT FROM post_places WHERE post_id = posts.id AND place_id = ANY(${regionIds}::uuid[]) OFFSET 0
-  )`;
+  return regionIds.length > 0
+    ? isLinkedToPlace(
+        sql`place_id = ANY(${regionIds}::uuid[]) AND post_geohash_key = posts.geohash_key`,
+      )
+    : sql`true`;
 }
 
 /** Like `isInRegions`, but makes the query start from the regions' links inside the grid. */
