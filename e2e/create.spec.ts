@@ -9,6 +9,7 @@ import {
   openDrafts,
 } from './support/create';
 import { expect, test } from './support/fixtures';
+import { signInWithEmail } from './support/signIn';
 
 /** Longer than the 20 seconds for which the app samples the receiver. */
 const VERIFICATION_TIMEOUT_MS = 40_000;
@@ -97,6 +98,43 @@ test('a video is posted', async ({ account, openDevice }) => {
 
   await expect(page.getByText('Verified here')).toBeVisible();
   expect(await listPosts(account)).toMatchObject([{ kind: 'video' }]);
+});
+
+test('a double tap posts once and leads to the post', async ({
+  account,
+  openDevice,
+}) => {
+  const { page } = await openDevice({ account });
+  await composePhoto(page, 'Two taps');
+
+  await getButton(page, 'Drop pin here').dblclick();
+
+  await expect(page.getByText('Verified here')).toBeVisible();
+  expect(await listPosts(account)).toHaveLength(1);
+});
+
+test('deleting the account elsewhere erases its drafts from the phone', async ({
+  account,
+  openDevice,
+}) => {
+  const device = await openDevice({ account });
+  await composePhoto(device.page, 'Never sent');
+  await device.waitUntilStored('Never sent');
+
+  await account.api.delete('/me');
+
+  await expect.poll(() => device.listFilePaths()).toEqual([]);
+});
+
+test('a draft survives an expired session', async ({ account, openDevice }) => {
+  const { page } = await openDevice({ account });
+  await composePhoto(page, 'Half a thought');
+
+  await account.api.delete('/auth/sessions/current');
+  await signInWithEmail(page, account.email);
+  await openDrafts(page);
+
+  await expect(page.getByText('Half a thought')).toBeVisible();
 });
 
 test('a draft survives a restart and can be posted', async ({

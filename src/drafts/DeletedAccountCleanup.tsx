@@ -1,7 +1,9 @@
 import { useEffect } from 'react';
 
 import { isAccountDeleted } from '../api/accountApi';
+import { showToast } from '../components/common/toast';
 import { useIsOnline } from '../hooks/useIsOnline';
+import { i18n } from '../i18n';
 import { usePlatform } from '../platform/PlatformContext';
 import type { FileSystem } from '../platform/types/files';
 import { logError } from '../utils/logError';
@@ -14,6 +16,7 @@ async function eraseDeletedAccountDrafts(
   for (const userId of await listDraftOwnerIds()) {
     if (await isAccountDeleted(userId).catch(() => false)) {
       await new DraftStorage(fileSystem, userId).eraseAll();
+      showToast(i18n.t('create.drafts.erased'), { tone: 'info' });
     }
   }
 }

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { findPrivacyZone, usePrivacyZones } from '../api/privacyZonesApi';
 import { confirmZoneVisibility } from '../components/post/confirmZoneVisibility';
+import { useLocationPermission } from '../location/useLocationPermission';
 import { usePlatform } from '../platform/PlatformContext';
 import type { DeviceFix } from '../platform/types/location';
 import { logError } from '../utils/logError';
@@ -13,6 +14,10 @@ export type VerificationFailure = Exclude<
   'verified' | 'cancelled'
 >;
 
+export function isPermissionFailure(failure: VerificationFailure | null) {
+  return failure === 'denied' || failure === 'approximate';
+}
+
 /** Takes the fix for a post at the user's request. Unmounting cancels it. */
 export function useDraftVerification(draftId: string) {
   const platform = usePlatform();
@@ -21,6 +26,8 @@ export function useDraftVerification(draftId: string) {
   const controller = useRef<AbortController | null>(null);
   const [isVerifying, setIsVerifying] = useState(false);
   const [failure, setFailure] = useState<VerificationFailure | null>(null);
+
+  const isGranted = useLocationPermission().status === 'granted';
 
   useEffect(() => () => controller.current?.abort(), []);
 
@@ -65,7 +72,8 @@ export function useDraftVerification(draftId: string) {
 
   return {
     isVerifying,
-    failure,
+    // The user can grant the permission in Settings and return.
+    failure: isGranted && isPermissionFailure(failure) ? null : failure,
     verifyLocation,
     cancelVerification: () => controller.current?.abort(),
     clearFailure: () => setFailure(null),

@@ -5,7 +5,10 @@ import { useOpenSettingsAction } from '../../hooks/useOpenSettingsAction';
 import { MAX_ORIGIN_DISTANCE_M } from '../../location/fixRules';
 import { usePlatform } from '../../platform/PlatformContext';
 import { formatDistance } from '../../utils/formatDistance';
-import type { VerificationFailure } from '../useDraftVerification';
+import {
+  isPermissionFailure,
+  type VerificationFailure,
+} from '../useDraftVerification';
 
 interface VerificationBannerProps {
   failure: VerificationFailure;
@@ -23,14 +26,13 @@ export function VerificationBanner({
     deviceInfo.usesMetricSystem,
   );
   const settingsAction = useOpenSettingsAction();
-  const needsSettings = failure === 'denied' || failure === 'approximate';
 
   return (
     <Banner
       tone="danger"
       title={t(`create.verification.${failure}`, { distance })}
       message={message}
-      action={needsSettings ? settingsAction : undefined}
+      action={isPermissionFailure(failure) ? settingsAction : undefined}
     />
   );
 }

@@ -171,6 +171,8 @@ export const create = {
     discardSentMessage:
       'It may already be on the map. If it is, you can delete the post from your profile.',
     discarded: 'Draft discarded',
+    uploadStopped: 'Upload stopped. Post it again when you’re done.',
+    erased: 'A deleted account’s drafts were erased from this phone.',
     posted: 'Your post is on the map',
     view: 'View',
   },

@@ -11,6 +11,7 @@ import { mockApi, mockApiError, mockPendingApi } from '../../../test/mockApi';
 import { buildPrivacyZone } from '../../../test/peopleBuilders';
 import { setOnline } from '../../../test/render';
 import { mockPublishing, renderComposer } from '../../../test/renderComposer';
+import { setLocationPermission } from '../../location/locationStore';
 
 let requests: ReturnType<typeof mockPublishing>;
 
@@ -199,6 +200,17 @@ describe('location', () => {
     await press('Open Settings');
     expect(platform.permissions.openSettingsCount).toBe(1);
   });
+
+  it('drops the permission error once location is allowed in Settings', async () => {
+    const platform = createFakePlatform();
+    platform.permissions.setStatus('location', 'blocked');
+    const { press, takePhoto } = await renderComposer(undefined, platform);
+    await takePhoto();
+    await press('Drop pin here');
+    await screen.findByText(/^Posting needs your location/);
+    await act(async () => setLocationPermission('granted'));
+    expect(screen.queryByText(/^Posting needs your location/)).toBeNull();
+  });
 });
 
 describe('visibility', () => {
@@ -256,6 +268,17 @@ describe('closing', () => {
     const { press, hasGoneBack } = await renderComposer();
     await press('Close');
     expect(hasGoneBack()).toBe(true);
+  });
+
+  it('posts nothing when a fix arrives during the question', async () => {
+    const { press, takePhoto, platform } = await renderComposer();
+    await takePhoto();
+    act(() => platform.geolocation.setFix({ accuracyM: 300 }));
+    await press('Drop pin here');
+    await press('Close');
+    await screen.findByText('Keep this draft?');
+    await act(async () => platform.geolocation.setFix({ accuracyM: 8 }));
+    expect(requests.uploadRequests).toEqual([]);
   });
 
   it.each([

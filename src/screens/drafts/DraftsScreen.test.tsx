@@ -121,6 +121,13 @@ it('retries a failed upload', async () => {
   expect(await screen.findByText(POSTED_MESSAGE)).toBeOnTheScreen();
 });
 
+it('says that editing takes a draft out of the queue', async () => {
+  mockPendingApi('post', '/media');
+  const { press } = await renderDrafts({ status: 'queued', fix: buildFix() });
+  await press('Edit');
+  expect(await screen.findByText(/^Upload stopped/)).toBeOnTheScreen();
+});
+
 it('allows no edit while the post may already exist', async () => {
   mockPendingApi('post', '/posts');
   await renderDrafts({ status: 'queued', fix: buildFix() });

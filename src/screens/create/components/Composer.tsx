@@ -85,7 +85,12 @@ export function Composer({ draftId, isNew, header }: ComposerProps) {
           <DestinationRow {...fieldProps} />
         </View>
       </View>
-      <ExitGuard draftId={draftId} isNew={isNew} capture={capture} />
+      <ExitGuard
+        draftId={draftId}
+        isNew={isNew}
+        capture={capture}
+        onExitAttempt={submission.cancelSubmission}
+      />
     </FormScreen>
   );
 }

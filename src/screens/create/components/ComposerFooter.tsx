@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ApiError } from '../../../api/ApiError';
 import { Button } from '../../../components/common/Button';
@@ -12,6 +13,7 @@ import {
 import type { Draft } from '../../../drafts/draftSchema';
 import { useDraftValue } from '../../../drafts/useDrafts';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { sizes } from '../../../styles/tokens';
 import type { Submission } from '../hooks/useSubmission';
 import { SubmissionNotice } from './SubmissionNotice';
 
@@ -31,12 +33,16 @@ export function ComposerFooter(props: ComposerFooterProps) {
   if (isQueued) {
     return (
       <>
-        <TransferStatus draftId={draftId} />
         <Button
-          variant="soft"
+          variant="plain"
+          size="small"
           label={t('create.submit.hide')}
           onPress={navigation.goBack}
         />
+        {/* Occupies the submit button's area, so that a double tap hits no other button. */}
+        <View style={styles.status}>
+          <TransferStatus draftId={draftId} />
+        </View>
       </>
     );
   }
@@ -47,7 +53,7 @@ export function ComposerFooter(props: ComposerFooterProps) {
           variant="plain"
           size="small"
           label={t('common.cancel')}
-          onPress={submission.cancelVerification}
+          onPress={submission.cancelSubmission}
         />
         <Button
           isLoading
@@ -122,3 +128,7 @@ function SubmitButtons({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { justifyContent: 'center', minHeight: sizes.button },
+});

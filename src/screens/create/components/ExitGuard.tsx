@@ -21,6 +21,8 @@ interface ExitGuardProps {
   /** A draft that was opened from Drafts closes without a question. */
   isNew: boolean;
   capture: CaptureControls;
+  /** Called before the question, so that nothing is posted while it is open. */
+  onExitAttempt: () => void;
 }
 
 function isUndecided(draft: Draft): boolean {
@@ -28,7 +30,12 @@ function isUndecided(draft: Draft): boolean {
 }
 
 /** Asks whether to keep the draft when the user leaves, and leaves by itself once the draft is finished. */
-export function ExitGuard({ draftId, isNew, capture }: ExitGuardProps) {
+export function ExitGuard({
+  draftId,
+  isNew,
+  capture,
+  onExitAttempt,
+}: ExitGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
@@ -39,6 +46,7 @@ export function ExitGuard({ draftId, isNew, capture }: ExitGuardProps) {
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
   async function handleExit(action: NavigationAction) {
+    onExitAttempt();
     await capture.recorder.stopRecording();
     if (isUndecided(store.getDraft(draftId))) {
       exitAction.current = action;

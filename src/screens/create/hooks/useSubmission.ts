@@ -71,6 +71,12 @@ export function useSubmission(
     submitDraft();
   }
 
+  /** A stream that the server has already started gets no video, and so leaves no post. */
+  function cancelSubmission(): void {
+    verification.cancelVerification();
+    startStream.reset();
+  }
+
   function clearErrors(): void {
     verification.clearFailure();
     startStream.reset();
@@ -79,7 +85,7 @@ export function useSubmission(
   return {
     failure: verification.failure,
     isVerifying: verification.isVerifying,
-    cancelVerification: verification.cancelVerification,
+    cancelSubmission,
     isStartingStream: startStream.isPending,
     streamError: startStream.error,
     clearErrors,

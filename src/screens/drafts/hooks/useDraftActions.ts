@@ -37,6 +37,7 @@ export function useDraftActions(draft: Draft) {
   function editDraft() {
     if (status === 'queued') {
       void store.updateDraft(id, { status: 'editing' });
+      showToast(t('create.drafts.uploadStopped'), { tone: 'info' });
     }
     navigation.navigate('Create', { draftId: id });
   }
