@@ -69,7 +69,7 @@ test('viewer without a connection', async ({ account, openDevice }) => {
 
   await device.failRequests('/live/');
   await openViewer();
-  await captureWhenShown(page, 'Try again', 'live/viewer-error');
+  await captureWhenShown(page, 'Something went wrong', 'live/viewer-error');
 
   await device.setOffline(true);
   await openViewer();

@@ -15,6 +15,7 @@ import { BroadcastOutcome } from './components/BroadcastOutcome';
 import { BroadcastWarning } from './components/BroadcastWarning';
 import { EdgeScrim } from './components/EdgeScrim';
 import { NoticeFrame } from './components/NoticeFrame';
+import { ScrollArea } from './components/ScrollArea';
 import { ShareStreamButton } from './components/ShareStreamButton';
 import { StreamFrame } from './components/StreamFrame';
 import { StreamNotice } from './components/StreamNotice';
@@ -80,28 +81,30 @@ function Broadcaster({ stream }: { stream: Stream }) {
         />
       }
     >
-      {isEnding ? (
-        <StreamNotice
-          title={t('live.broadcaster.finishing.title')}
-          message={t('live.broadcaster.finishing.message')}
-          action={skipAction}
-        />
-      ) : (
-        <>
-          <IconButton
-            icon="camera-reverse-outline"
-            label={t('live.broadcaster.flip')}
-            variant="translucent"
-            onPress={broadcast.flipCamera}
-            style={styles.flipButton}
+      <ScrollArea>
+        {isEnding ? (
+          <StreamNotice
+            title={t('live.broadcaster.finishing.title')}
+            message={t('live.broadcaster.finishing.message')}
+            action={skipAction}
           />
-          <BroadcastWarning
-            stream={stream}
-            pendingCount={pendingCount}
-            hasCameraFailed={hasCameraFailed}
-          />
-        </>
-      )}
+        ) : (
+          <>
+            <IconButton
+              icon="camera-reverse-outline"
+              label={t('live.broadcaster.flip')}
+              variant="translucent"
+              onPress={broadcast.flipCamera}
+              style={styles.flipButton}
+            />
+            <BroadcastWarning
+              stream={stream}
+              pendingCount={pendingCount}
+              hasCameraFailed={hasCameraFailed}
+            />
+          </>
+        )}
+      </ScrollArea>
     </StreamFrame>
   );
 }

@@ -18,7 +18,11 @@ async function renderViewer(
   overrides: Partial<Stream> = {},
   messageFields: Partial<ChatMessage>[] = [],
 ) {
-  const stream = mockStream({ startedAt: STARTED_AT, ...overrides });
+  const stream = mockStream({
+    startedAt: STARTED_AT,
+    segmentCount: 30,
+    ...overrides,
+  });
   const room = { roomType: 'stream', roomId: stream.id } as const;
   const post = buildPost({ id: stream.id, kind: 'live', durationSec: 60 });
   mockApi('get', '/posts/{id}', post);
@@ -140,8 +144,13 @@ describe('a stream that stops', () => {
   });
 
   it('says that it failed when no video arrived', async () => {
-    const { changeStream } = await renderViewer({ isPlayable: false });
-    await changeStream('live:state', { state: 'failed' });
+    const { changeStream } = await renderViewer({
+      state: 'starting',
+      segmentCount: 0,
+      isPlayable: false,
+    });
+    mockApiError('get', '/live/{id}', 'not_found', 404);
+    await changeStream('live:state', { state: 'ended' });
     expect(screen.getByText('This stream didn’t start')).toBeOnTheScreen();
   });
 });

@@ -25,6 +25,11 @@ function StreamContent({ stream, post }: { stream: Stream; post: Post }) {
   );
 }
 
+/** A viewer never receives `failed`: the stream ends without a segment, and then answers 404. */
+function hasStreamFailed({ state, segmentCount }: Stream): boolean {
+  return state === 'failed' || (state === 'ended' && segmentCount === 0);
+}
+
 export function LiveViewerScreen({ route }: RootScreenProps<'LiveViewer'>) {
   const { t } = useTranslation();
   const { postId } = route.params;
@@ -32,7 +37,7 @@ export function LiveViewerScreen({ route }: RootScreenProps<'LiveViewer'>) {
   const postQuery = usePost(postId);
 
   // Checked first, since a failed stream's post answers 404.
-  if (streamQuery.data?.state === 'failed') {
+  if (streamQuery.data && hasStreamFailed(streamQuery.data)) {
     return (
       <NoticeFrame>
         <StoppedNotice

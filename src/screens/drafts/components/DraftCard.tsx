@@ -83,14 +83,14 @@ function DraftText({ draft }: { draft: Draft }) {
       >
         {caption || t('create.drafts.noCaption')}
       </AppText>
-      <AppText variant="metadata" numberOfLines={1}>
+      <AppText variant="metadata">
         {joinMetadata(
           t(`common.post.${draft.kind}`),
           durationSec > 0 && formatDuration(durationSec),
           formatRelativeTime(draft.createdAtMs, Date.now()),
         )}
       </AppText>
-      <AppText variant="metadata" numberOfLines={1}>
+      <AppText variant="metadata" numberOfLines={2}>
         {joinMetadata(
           t(`common.visibility.${draft.visibility}`),
           getPlaceName(draft),

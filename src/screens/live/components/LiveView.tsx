@@ -11,6 +11,7 @@ import { EdgeScrim } from './EdgeScrim';
 import { HostHeader } from './HostHeader';
 import { LiveVideo } from './LiveVideo';
 import { NoticeFrame } from './NoticeFrame';
+import { ScrollArea } from './ScrollArea';
 import { ShareStreamButton } from './ShareStreamButton';
 import { StoppedNotice } from './StoppedNotice';
 import { StreamBadges } from './StreamBadges';
@@ -72,17 +73,19 @@ export function LiveView({ stream, post, onWatchReplay }: LiveViewProps) {
         />
       }
     >
-      <StreamDetails post={post} />
-      {status !== 'playing' && (
-        <StreamNotice
-          title={t(`live.viewer.${status}.title`)}
-          message={
-            isOnline
-              ? t(`live.viewer.${status}.message`, { handle })
-              : t('common.offline.bar')
-          }
-        />
-      )}
+      <ScrollArea>
+        <StreamDetails post={post} />
+        {status !== 'playing' && (
+          <StreamNotice
+            title={t(`live.viewer.${status}.title`)}
+            message={
+              isOnline
+                ? t(`live.viewer.${status}.message`, { handle })
+                : t('common.offline.bar')
+            }
+          />
+        )}
+      </ScrollArea>
     </StreamFrame>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CloseButton } from './CloseButton';
+import { ScrollArea } from './ScrollArea';
 import { StreamFrame } from './StreamFrame';
 
 interface NoticeFrameProps {
@@ -20,12 +21,11 @@ export function NoticeFrame({ background, children }: NoticeFrameProps) {
         </View>
       }
     >
-      <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+      <ScrollArea>{children}</ScrollArea>
     </StreamFrame>
   );
 }
 
 const styles = StyleSheet.create({
   header: { alignItems: 'flex-end' },
-  content: { flexGrow: 1 },
 });

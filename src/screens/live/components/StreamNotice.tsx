@@ -17,7 +17,7 @@ export function StreamNotice({ title, message, action }: StreamNoticeProps) {
   const styles = useStyles();
   useAnnouncement(title);
   return (
-    <View pointerEvents="box-none" style={styles.area}>
+    <View style={styles.area}>
       <View role="status" style={styles.card}>
         <Spinner color="onFill" />
         <AppText variant="heading" color="onFill" align="center">
@@ -35,7 +35,7 @@ export function StreamNotice({ title, message, action }: StreamNoticeProps) {
 }
 
 const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
-  area: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  area: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   card: {
     gap: spacing.sm,
     maxWidth: 280,
