@@ -1,28 +1,15 @@
-import moment from 'moment';
+import moment from 'moment-timezone';
 
 import type { DateTimePickerProps } from '../../src/platform/types/system';
 
-/** Returns the `YYYY-MM-DD` and `HH:mm` that clocks in `timeZone` show at `instant`. */
-function formatWallClock(instant: Date, timeZone: string) {
-  // The Swedish locale writes dates and times in ISO 8601 order.
-  const text = instant.toLocaleString('sv-SE', { timeZone });
-  return { date: text.slice(0, 10), time: text.slice(11, 16) };
-}
+const INPUT_FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
 
-function parseAsUtc({ date, time }: { date: string; time: string }): number {
-  return moment.utc(`${date} ${time}`, 'YYYY-MM-DD HH:mm', true).valueOf();
-}
-
-function findInstant(wallClockMs: number, timeZone: string): Date {
-  function correctEstimate(estimateMs: number): number {
-    return (
-      estimateMs +
-      wallClockMs -
-      parseAsUtc(formatWallClock(new Date(estimateMs), timeZone))
-    );
-  }
-  // The second pass matters when the first estimate is across a daylight saving change.
-  return new Date(correctEstimate(correctEstimate(wallClockMs)));
+function formatInputValues(instant: Date, timeZone: string) {
+  const zonedTime = moment.tz(instant, timeZone);
+  return {
+    date: zonedTime.format(INPUT_FORMATS.date),
+    time: zonedTime.format(INPUT_FORMATS.time),
+  };
 }
 
 export function BrowserDateTimePicker({
@@ -34,12 +21,15 @@ export function BrowserDateTimePicker({
   label,
   onChange,
 }: DateTimePickerProps) {
-  const wallClock = formatWallClock(value, timeZone);
+  const inputValues = formatInputValues(value, timeZone);
 
   function handleChange(text: string) {
-    const wallClockMs = parseAsUtc({ ...wallClock, [mode]: text });
-    if (!Number.isNaN(wallClockMs)) {
-      onChange(findInstant(wallClockMs, timeZone));
+    const { date, time } = { ...inputValues, [mode]: text };
+    const format = `${INPUT_FORMATS.date} ${INPUT_FORMATS.time}`;
+    const isStrict = true;
+    const zonedTime = moment.tz(`${date} ${time}`, format, isStrict, timeZone);
+    if (zonedTime.isValid()) {
+      onChange(zonedTime.toDate());
     }
   }
 
@@ -49,10 +39,10 @@ export function BrowserDateTimePicker({
       style={{ colorScheme }}
       type={mode}
       aria-label={label}
-      value={wallClock[mode]}
+      value={inputValues[mode]}
       min={
         mode === 'date' && minimumDate
-          ? formatWallClock(minimumDate, timeZone).date
+          ? formatInputValues(minimumDate, timeZone).date
           : undefined
       }
       onClick={event => event.currentTarget.showPicker()}

@@ -18,7 +18,7 @@ import type { PushMessage, PushService } from '../types/push';
 const CHANNEL_ID = 'activity';
 const TOKEN_STORAGE_KEY = 'push.installationToken';
 
-export interface NativePushService extends PushService {
+interface NativePushService extends PushService {
   /** Receives notifee's foreground and background events. */
   handleEvent: (event: Event) => Promise<void>;
 }
