@@ -32,7 +32,7 @@ export const EMPTY_LOCATION = { lat: 39.2474, lng: -114.8886 };
 /** Elko, Nevada, for a test's own content, away from the seeded posts. */
 export const REMOTE_LOCATION = { lat: 40.8324, lng: -115.7631 };
 
-async function waitUntilDrawn(page: Page): Promise<void> {
+export async function waitUntilDrawn(page: Page): Promise<void> {
   await page.waitForTimeout(TRANSITION_DURATION_MS);
   await page.waitForFunction(() => {
     const busyMaps = [
