@@ -7,7 +7,14 @@ import {
   signInAsTestLogin,
   type Account,
 } from '../support/api';
-import { captureScreen, expect, test } from '../support/screenshots';
+import { chooseMenuAction } from '../support/controls';
+import { reportTarget } from '../support/people';
+import {
+  captureScreen,
+  expect,
+  REMOTE_LOCATION,
+  test,
+} from '../support/screenshots';
 
 /** Finds the first post of a test login that satisfies `isMatch`. */
 async function findSeededPost(
@@ -34,9 +41,16 @@ test('photo post', async ({ openDevice }) => {
   const post = await findSeededPost(account, ({ caption }) =>
     caption.startsWith('Boats are in'),
   );
-  const { page } = await openDevice({ account, link: buildLink(post) });
+  const device = await openDevice({ account, link: buildLink(post) });
+  const { page } = device;
   await expect(page.getByText('Verified here')).toBeVisible();
   await captureScreen(page, 'post/photo');
+
+  await device.setOffline(true);
+  await captureScreen(page, 'post/offline');
+  await device.updateState({ isOffline: false, textScale: 2 });
+  await captureScreen(page, 'post/large-text');
+  await device.updateState({ textScale: 1 });
 
   await page.getByRole('button', { name: 'More options' }).click();
   await captureScreen(page, 'post/menu');
@@ -74,14 +88,38 @@ test('own post with long text', async ({ location, openDevice }) => {
     placeName: 'The bench at the top of the steps behind the old library',
     caption: 'The figs came in all at once this year. '.repeat(12),
   });
-  const { page } = await openDevice({ account, link: buildLink(post) });
+  const device = await openDevice({ account, link: buildLink(post) });
+  const { page } = device;
   await expect(page.getByText('Verified here')).toBeVisible();
   await captureScreen(page, 'post/long-text');
+
+  await device.updateState({ textScale: 2 });
+  await page.getByText('Verified here').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'post/scrolled');
+  await device.updateState({ textScale: 1 });
 
   await page.getByRole('button', { name: 'More options' }).click();
   await page.getByRole('button', { name: 'Edit post' }).click();
   await expect(page.getByLabel('Caption')).toBeVisible();
   await captureScreen(page, 'post/edit');
+});
+
+test('own post under review', async ({ openDevice }) => {
+  const account = await createAccount();
+  const post = await postPhoto(account, REMOTE_LOCATION);
+  for (let index = 0; index < 3; index++) {
+    await reportTarget(await createAccount(), {
+      targetType: 'post',
+      targetId: post.id,
+    });
+  }
+  const { page } = await openDevice({ account, link: buildLink(post) });
+  await expect(page.getByText('Under review')).toBeVisible();
+  await captureScreen(page, 'post/under-review');
+
+  await chooseMenuAction(page, 'Delete post');
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await captureScreen(page, 'post/delete');
 });
 
 test('post states', async ({ account, openDevice }) => {
@@ -95,4 +133,9 @@ test('post states', async ({ account, openDevice }) => {
   await device.launchApp(link);
   await expect(page.getByRole('heading', { name: 'Post' })).toBeVisible();
   await captureScreen(page, 'post/loading');
+
+  await device.failRequests('/posts/');
+  await device.launchApp(link);
+  await expect(page.getByText('We couldn’t load this')).toBeVisible();
+  await captureScreen(page, 'post/error');
 });

@@ -32,6 +32,14 @@ describe('EditPostScreen', () => {
     expect(requests[0].body).toEqual({ caption: 'After' });
   });
 
+  it('sends nothing when nothing changed', async () => {
+    const requests = mockApi('patch', '/posts/{id}', post);
+    const { user, hasGoneBack } = await renderEditor();
+    await user.press(getSaveButton());
+    await waitFor(() => expect(hasGoneBack()).toBe(true));
+    expect(requests).toEqual([]);
+  });
+
   it.each([
     [500, false],
     [501, true],

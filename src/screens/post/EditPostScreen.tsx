@@ -43,9 +43,8 @@ function EditPostForm({ post }: { post: Post }) {
     Partial<Pick<Post, 'caption' | 'visibility'>>
   >({});
   const { caption, visibility } = { ...post, ...changes };
-  const allowLeaving = useDiscardGuard(
-    caption !== post.caption || visibility !== post.visibility,
-  );
+  const hasChanges = caption !== post.caption || visibility !== post.visibility;
+  const allowLeaving = useDiscardGuard(hasChanges);
 
   function saveChanges() {
     update.mutate(changes, {
@@ -66,7 +65,7 @@ function EditPostForm({ post }: { post: Post }) {
           label={t('common.save')}
           isLoading={update.isPending}
           isDisabled={countGraphemes(caption) > LIMITS.maxCaptionLength}
-          onPress={saveChanges}
+          onPress={hasChanges ? saveChanges : navigation.goBack}
         />
       }
     >

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildCurrentUser, buildPost } from '../../../test/builders';
 import { findButton } from '../../../test/buttonQueries';
@@ -75,6 +75,25 @@ describe('PostScreen', () => {
     await chooseMenuAction(user, 'Delete post');
     await user.press(await findButton('Delete'));
     await waitFor(() => expect(hasGoneBack()).toBe(true));
+  });
+
+  it('closes no other screen when a slow deletion ends', async () => {
+    let sendResponse;
+    mockApi(
+      'delete',
+      '/posts/{id}',
+      () => new Promise(resolve => (sendResponse = resolve)),
+    );
+    const { user, navigationRef } = await renderPost({}, { isAuthor: true });
+    await chooseMenuAction(user, 'Delete post');
+    await user.press(await findButton('Delete'));
+    await waitFor(() => expect(sendResponse).toBeDefined());
+    act(() => navigationRef.navigate('LocationPrompt'));
+
+    sendResponse();
+
+    await screen.findByText('Post deleted');
+    expect(navigationRef.getCurrentRoute().name).toBe('LocationPrompt');
   });
 
   it('shows why a deletion failed', async () => {

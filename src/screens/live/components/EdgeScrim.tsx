@@ -1,10 +1,5 @@
-import { useId } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { Scrim } from '../../../components/media/Scrim';
 
-import { useTheme } from '../../../styles/theme';
-
-/** The opacity at each fraction of the height. */
 const STOPS = [
   [0, 0.7],
   [0.16, 0.5],
@@ -14,29 +9,7 @@ const STOPS = [
   [1, 0.85],
 ] as const;
 
-/** Darkens the top and bottom of a video, so that text stays legible on any picture. */
+/** Darkens the top and bottom of a video. */
 export function EdgeScrim() {
-  const { colors } = useTheme();
-  const gradientId = useId();
-  return (
-    <View style={[StyleSheet.absoluteFill, styles.passive]}>
-      <Svg width="100%" height="100%">
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            {STOPS.map(([offset, opacity]) => (
-              <Stop
-                key={offset}
-                offset={offset}
-                stopColor={colors.mediaBackground}
-                stopOpacity={opacity}
-              />
-            ))}
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
-    </View>
-  );
+  return <Scrim stops={STOPS} />;
 }
-
-const styles = StyleSheet.create({ passive: { pointerEvents: 'none' } });

@@ -2,31 +2,32 @@ import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { Post } from '../../../api/types';
-import { OverlayHeader } from '../../../components/layout/OverlayHeader';
 import { Screen } from '../../../components/layout/Screen';
 import { createThemedStyles } from '../../../styles/theme';
 import { PostDetails } from './PostDetails';
 import { PostFooter } from './PostFooter';
-import { PostHeaderActions } from './PostHeaderActions';
+import { PostHeader, useHeaderHeight } from './PostHeader';
 import { getMediaHeight, MEDIA_OVERLAP, PostMedia } from './PostMedia';
 
 export function PostContent({ post }: { post: Post }) {
   const styles = useStyles();
   const mediaHeight = getMediaHeight(post, useWindowDimensions());
-  const [isMediaUnderStatusBar, setIsMediaUnderStatusBar] = useState(true);
+  const headerHeight = useHeaderHeight();
+  const [isHeaderOverMedia, setIsHeaderOverMedia] = useState(true);
 
   return (
     <Screen
       edges={[]}
-      hasLightStatusBar={isMediaUnderStatusBar}
+      hasLightStatusBar={isHeaderOverMedia}
       footer={<PostFooter post={post} />}
     >
       <ScrollView
         bounces={false}
-        scrollEventThrottle={100}
+        scrollEventThrottle={16}
         onScroll={({ nativeEvent }) =>
-          setIsMediaUnderStatusBar(
-            nativeEvent.contentOffset.y < mediaHeight - MEDIA_OVERLAP,
+          setIsHeaderOverMedia(
+            nativeEvent.contentOffset.y <
+              mediaHeight - MEDIA_OVERLAP - headerHeight,
           )
         }
         contentContainerStyle={styles.content}
@@ -36,10 +37,7 @@ export function PostContent({ post }: { post: Post }) {
           <PostDetails post={post} />
         </View>
       </ScrollView>
-      <OverlayHeader
-        variant="translucent"
-        trailing={<PostHeaderActions post={post} />}
-      />
+      <PostHeader post={post} isOverMedia={isHeaderOverMedia} />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import type { Post } from '../../../api/types';
 import { AppText } from '../../../components/common/AppText';
 import { Banner } from '../../../components/common/Banner';
 import { Button } from '../../../components/common/Button';
+import { OfflineBar } from '../../../components/common/OfflineBar';
 import { PostAuthor } from './PostAuthor';
 import { PostBadges } from './PostBadges';
 import { PostLocation } from './PostLocation';
@@ -14,6 +15,7 @@ export function PostDetails({ post }: { post: Post }) {
   const navigation = useNavigation();
   return (
     <>
+      <OfflineBar />
       <PostAuthor post={post} />
       {post.isUnderReview && (
         <Banner

@@ -27,5 +27,5 @@ export function PostFooter({ post }: { post: Post }) {
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   // Both fit one row at 320 points, and stack under large text.
-  action: { flexGrow: 1, minWidth: '42%', paddingHorizontal: spacing.md },
+  action: { flexGrow: 1, minWidth: '45%', paddingHorizontal: spacing.md },
 });

@@ -2,23 +2,29 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDeletePost } from '../../../api/postsApi';
 import type { Post } from '../../../api/types';
 import { useCurrentUser } from '../../../auth/useCurrentUser';
 import { ActionMenu } from '../../../components/common/ActionMenu';
 import { IconButton } from '../../../components/common/IconButton';
+import { runConfirmedRequest } from '../../../components/common/runConfirmedRequest';
 import { ReportSheet } from '../../../components/moderation/ReportSheet';
 import { usePickAction } from '../../../components/moderation/usePickAction';
 import { useBlockActions } from '../../../components/people/useBlockActions';
 import { getPostTitle } from '../../../components/post/postText';
 import { useOpenDirections } from '../../../hooks/useOpenDirections';
 import { useShareLink } from '../../../navigation/useShareLink';
-import { useConfirmedDeletion } from '../hooks/useConfirmedDeletion';
 
-export function PostHeaderActions({ post }: { post: Post }) {
+interface PostHeaderActionsProps {
+  post: Post;
+  variant: 'floating' | 'translucent';
+}
+
+export function PostHeaderActions({ post, variant }: PostHeaderActionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const shareLink = useShareLink();
-  const confirmDeletion = useConfirmedDeletion(post.id);
+  const { mutateAsync: deletePost } = useDeletePost(post.id);
   const pickAction = usePickAction(post);
   const { buildBlockAction } = useBlockActions();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
@@ -28,19 +34,40 @@ export function PostHeaderActions({ post }: { post: Post }) {
   const title = getPostTitle(post);
   const openDirections = useOpenDirections(post, placeName ?? title);
 
+  /** A slow request can end after the user has left, when going back would close another screen. */
+  function closeScreen() {
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  async function confirmDeletion() {
+    const isDeleted = await runConfirmedRequest({
+      title: t('posts.deletion.title'),
+      message: t('posts.deletion.message'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+      sendRequest: deletePost,
+      successMessage: t('posts.deletion.done'),
+    });
+    if (isDeleted) {
+      closeScreen();
+    }
+  }
+
   return (
     <>
       {/* The link to a private post would open for nobody else. */}
       {post.visibility !== 'private' && (
         <IconButton
-          variant="translucent"
+          variant={variant}
           icon="share-outline"
           label={t('common.share')}
           onPress={() => shareLink({ title, path: `p/${postId}` })}
         />
       )}
       <IconButton
-        variant="translucent"
+        variant={variant}
         icon="ellipsis-horizontal"
         label={t('common.more')}
         onPress={() => setIsMenuVisible(true)}
@@ -72,7 +99,7 @@ export function PostHeaderActions({ post }: { post: Post }) {
             label: t('posts.menu.report'),
             onPress: () => setIsReporting(true),
           },
-          !isAuthor && buildBlockAction(post.author, navigation.goBack),
+          !isAuthor && buildBlockAction(post.author, closeScreen),
           isAuthor && {
             icon: 'trash-outline',
             label: t('posts.menu.delete'),
