@@ -39,10 +39,11 @@ async function holdPin(page: Page, name: RegExp): Promise<void> {
 test('the sheet', async ({ account, openDevice }) => {
   const { page } = await openDevice({ account });
   await waitForPins(page);
-  await captureScreen(page, 'map/cards');
+  await captureScreen(page, 'map/start');
   await page.getByTestId('map').click({ position: { x: 4, y: 200 } });
   await captureScreen(page, 'map/collapsed');
   await getSheetHandle(page).click();
+  await captureScreen(page, 'map/cards');
   await getSheetHandle(page).click();
   await captureScreen(page, 'map/list');
   await page
@@ -99,7 +100,13 @@ test('empty views', async ({ account, location, openDevice }) => {
   });
   await captureText(page, 'outside your local area', 'beyond-local');
   await page.getByRole('button', { name: 'Go to my location' }).click();
-  await captureText(page, 'Nothing on these streets yet', 'empty-quiet');
+  await captureText(page, 'Nothing on these streets yet', 'empty-nearby');
+  await getChip(page, 'Picks').click();
+  await captureText(page, 'Some match further out', 'empty-matches-elsewhere');
+  await getChip(page, 'Picks').click();
+  await typeSearch(page, 'Mongolia');
+  await page.getByRole('button', { name: /^Mongolia, Country/ }).click();
+  await captureText(page, 'this part of the world', 'empty-worldwide');
 });
 
 test('offline', async ({ account, openDevice }) => {
@@ -147,6 +154,18 @@ test('large text', async ({ account, openDevice }) => {
   const { page } = await openDevice({ account, textScale: 2 });
   await waitForPins(page);
   await captureScreen(page, 'map/large-text');
+  await holdPin(page, /^Photo pin, Editor/);
+  await captureText(page, 'Verified here', 'large-text-card');
+  await page.getByRole('button', { name: 'Close card' }).click();
+  await getSheetHandle(page).click();
+  await captureScreen(page, 'map/large-text-list');
+
+  const device = await openDevice({
+    account,
+    textScale: 2,
+    permissions: { location: 'blocked' },
+  });
+  await captureText(device.page, 'Location is off', 'large-text-denied');
 });
 
 test('search', async ({ openDevice }) => {
@@ -186,11 +205,17 @@ test('a place', async ({ account, openDevice }) => {
   await typeSearch(page, 'Buena Vista Park');
   const placeButton = page.getByRole('button', { name: /^View Buena/ }).first();
   await placeButton.waitFor();
-  await device.failRequests('/places');
+  await device.stallRequests('/places');
   await placeButton.click();
   await expect(page.getByRole('progressbar').first()).toBeVisible();
+  await captureScreen(page, 'map/place-loading');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await device.failRequests('/places');
+  await placeButton.click();
   await captureText(page, 'We couldn’t load this', 'place-error');
   await device.restoreRequests();
   await page.getByRole('button', { name: 'Try again' }).click();
   await captureText(page, 'Directions', 'place');
+  await device.updateState({ textScale: 2 });
+  await captureScreen(page, 'map/place-large-text');
 });

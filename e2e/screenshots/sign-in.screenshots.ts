@@ -26,7 +26,7 @@ test('sign-in', async ({ openDevice }) => {
 });
 
 test('sign-in with large text', async ({ openDevice }) => {
-  const { page } = await openDevice({ textScale: 1.35 });
+  const { page } = await openDevice({ textScale: 2 });
   await expect(page.getByText('Continue with Google')).toBeVisible();
   await captureScreen(page, 'sign-in/large-text');
 });

@@ -59,6 +59,7 @@ export const map = {
     liveCount: '{{value}} live',
     eventCount_one: '{{value}} event',
     eventCount_other: '{{value}} events',
+    countsInView: '{{counts}} in view',
     saved: 'Saved on this phone',
     showCards: 'Show cards',
     showList: 'Show list',
@@ -71,6 +72,9 @@ export const map = {
   list: {
     posts: 'Posts',
     events: 'Events',
+    span: 'An area about {{distance}} across',
+    zoomOut: 'Show a wider area',
+    zoomIn: 'Show a smaller area',
     noPosts: 'No posts here right now',
     noEvents: 'No events here right now',
   },
@@ -82,10 +86,20 @@ export const map = {
         'Share a photo, a voice note or a video from where you’re standing.',
       action: 'Create a post',
     },
-    quiet: {
+    pinsNearby: {
       title: 'Nothing on these streets yet',
       message: 'People have dropped pins a little further out.',
       action: 'Show what’s nearby',
+    },
+    pinsWorldwide: {
+      title: 'Nothing in this part of the world yet',
+      message: 'People have dropped pins in other places.',
+      action: 'Show the busiest place',
+    },
+    matchesElsewhere: {
+      title: 'No pins match here',
+      message: 'Some match further out.',
+      action: 'Show matching pins',
     },
     filtered: {
       title: 'No pins match here',
@@ -117,6 +131,9 @@ export const map = {
     promptMessage: 'Find a city, a neighbourhood, a park or someone you know.',
     noResultsTitle: 'No results for “{{query}}”',
     noResultsMessage: 'Check the spelling, or try a larger place nearby.',
+    noPeopleMessage: 'Check the spelling, or search by name.',
+    resultCount_one: '{{count}} result',
+    resultCount_other: '{{count}} results',
     offlineMessage:
       'Search needs a connection. Your recent searches still work.',
     placesFailed: 'We couldn’t search places.',

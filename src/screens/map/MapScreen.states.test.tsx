@@ -13,11 +13,25 @@ import { buildMapContent, buildPostPin } from '../../../test/mapBuilders';
 import { mockApi, mockApiError, mockPendingApi } from '../../../test/mockApi';
 import { setOnline } from '../../../test/render';
 import { mockMap, panMap, renderMap } from '../../../test/renderMap';
+import { isInBounds } from '../../utils/geo';
+import type { Coordinate } from '../../utils/geoTypes';
 
 jest.useFakeTimers();
 
 const pressChip = (user: ReturnType<typeof userEvent.setup>, name: string) =>
   user.press(screen.getByRole('checkbox', { name }));
+
+/** Returns one pin for every view that contains `coordinate`. */
+function mockPinAt(coordinate: Partial<Coordinate>) {
+  const pin = buildPostPin(coordinate);
+  mockMap();
+  mockApi('get', '/map', ({ query }) => {
+    const [west, south, east, north] = query.bbox.split(',').map(Number);
+    return buildMapContent(
+      isInBounds(pin, { west, south, east, north }) ? [pin] : [],
+    );
+  });
+}
 
 describe('requests', () => {
   test('a slow one shows the loading pill', async () => {
@@ -48,14 +62,25 @@ describe('an empty view', () => {
   });
 
   test('leads to the pins elsewhere in the local area', async () => {
-    const pin = buildPostPin({ lat: DEFAULT_POSITION.lat + 0.1 });
-    mockMap();
-    mockApi('get', '/map', ({ query }) => {
-      const north = Number(query.bbox.split(',')[3]);
-      return buildMapContent(north > pin.lat ? [pin] : []);
-    });
+    mockPinAt({ lat: DEFAULT_POSITION.lat + 0.1 });
     const { user } = await renderMap();
     await user.press(await findButton('Show what’s nearby'));
+    expect(await findButton('Photo pin')).toBeOnTheScreen();
+  });
+
+  test('leads to the matching pins elsewhere in the local area', async () => {
+    mockPinAt({ lat: DEFAULT_POSITION.lat + 0.1 });
+    const { user } = await renderMap();
+    await pressChip(user, 'Picks');
+    await user.press(await findButton('Show matching pins'));
+    expect(await findButton('Photo pin')).toBeOnTheScreen();
+  });
+
+  test('leads from Global to the pins in another part of the world', async () => {
+    mockPinAt({ lat: 35.68, lng: 139.69 });
+    const { user } = await renderMap();
+    await user.press(screen.getByRole('radio', { name: 'Global' }));
+    await user.press(await findButton('Show the busiest place'));
     expect(await findButton('Photo pin')).toBeOnTheScreen();
   });
 

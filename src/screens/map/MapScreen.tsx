@@ -4,9 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '../../components/layout/Screen';
 import { ClusterSheet } from '../../components/map/ClusterSheet';
+import { pinSizes } from '../../components/map/Pin';
 import { spacing } from '../../styles/tokens';
 import { BottomPanel } from './components/BottomPanel';
 import { FilterChips } from './components/FilterChips';
+import { LocationBanner } from './components/LocationBanner';
 import { MapCanvas } from './components/MapCanvas';
 import { MapNotices } from './components/MapNotices';
 import { SearchBar } from './components/SearchBar';
@@ -15,30 +17,48 @@ import { useMapScreen } from './hooks/useMapScreen';
 import { trackHeight } from './trackHeight';
 
 const ESTIMATED_HEADER_HEIGHT = 102;
+/** The least that the padding leaves of the map, on a small phone with large text. */
+const MIN_VIEWPORT_HEIGHT = 80;
 
 export function MapScreen() {
   const state = useMapScreen();
-  const { area, navigation } = state;
+  const { area, navigation, isListVisible } = state;
   const headerTop = useSafeAreaInsets().top + spacing.sm;
   const [screenHeight, setScreenHeight] = useState(
     useWindowDimensions().height,
   );
   const [headerHeight, setHeaderHeight] = useState(ESTIMATED_HEADER_HEIGHT);
+  const [bannerHeight, setBannerHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(
     ESTIMATED_HEIGHTS.header + ESTIMATED_HEIGHTS.cards,
   );
   const headerBottom = headerTop + headerHeight;
+  // A pin stands above its coordinate, so one at the top edge needs room beneath the chips.
+  const paddingTop = Math.min(
+    headerBottom + bannerHeight + pinSizes.thumbnail,
+    Math.max(0, screenHeight - panelHeight - MIN_VIEWPORT_HEIGHT),
+  );
   const padding = useMemo(
-    () => ({ top: headerBottom, right: 0, bottom: panelHeight, left: 0 }),
-    [headerBottom, panelHeight],
+    () => ({ top: paddingTop, right: 0, bottom: panelHeight, left: 0 }),
+    [paddingTop, panelHeight],
   );
 
   return (
     <Screen edges={[]}>
       <View onLayout={trackHeight(setScreenHeight)} style={styles.screen}>
-        <MapCanvas state={state} padding={padding} />
+        {/* A screen reader skips whatever the list covers. */}
+        <View
+          aria-hidden={isListVisible}
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        >
+          <MapCanvas state={state} padding={padding} />
+        </View>
         <View style={[styles.overlay, { top: headerTop }]}>
-          <View onLayout={trackHeight(setHeaderHeight)} style={styles.header}>
+          <View
+            onLayout={trackHeight(setHeaderHeight)}
+            style={styles.passThrough}
+          >
             <SearchBar
               placeName={area.place?.name}
               onClearPlace={navigation.clearPlace}
@@ -50,7 +70,17 @@ export function MapScreen() {
               onFiltersChange={state.setFilters}
             />
           </View>
-          <MapNotices state={state} />
+          <View aria-hidden={isListVisible} style={styles.passThrough}>
+            <View
+              onLayout={event =>
+                setBannerHeight(Math.round(event.nativeEvent.layout.height))
+              }
+              style={styles.passThrough}
+            >
+              <LocationBanner placeName={area.place?.name} />
+            </View>
+            <MapNotices state={state} />
+          </View>
         </View>
         <BottomPanel
           state={state}
@@ -71,5 +101,5 @@ const styles = StyleSheet.create({
     right: 0,
     pointerEvents: 'box-none',
   },
-  header: { pointerEvents: 'box-none' },
+  passThrough: { pointerEvents: 'box-none' },
 });

@@ -9,7 +9,6 @@ import {
 } from '../../../test/mapBuilders';
 import { mockApi, mockApiError } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/render';
-import {} from '../../../test/renderMap';
 import { PlaceScreen } from './PlaceScreen';
 
 jest.useFakeTimers();

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildPage } from '../../../test/builders';
 import { findButton } from '../../../test/buttonQueries';
@@ -6,7 +7,6 @@ import { buildPlaceSummary } from '../../../test/mapBuilders';
 import { mockApi, mockApiError } from '../../../test/mockApi';
 import { buildPerson } from '../../../test/peopleBuilders';
 import { renderScreen, setOnline } from '../../../test/render';
-import {} from '../../../test/renderMap';
 import { SearchScreen } from './SearchScreen';
 
 jest.useFakeTimers();
@@ -46,6 +46,13 @@ describe('typing', () => {
     expect(row.props).toBe(props);
   });
 
+  test('a lone @ is not searched for', async () => {
+    await renderSearch();
+    typeText('@');
+    await act(() => jest.runOnlyPendingTimersAsync());
+    expect(screen.getByText('Where to?')).toBeOnTheScreen();
+  });
+
   test('a handle searches only people', async () => {
     const { placeRequests } = await renderSearch();
     typeText('@lis');
@@ -55,6 +62,16 @@ describe('typing', () => {
 });
 
 describe('results', () => {
+  test('are counted for a screen reader', async () => {
+    await renderSearch();
+    typeText('lis');
+    await waitFor(() =>
+      expect(
+        AccessibilityInfo.announceForAccessibilityWithOptions,
+      ).toHaveBeenLastCalledWith('2 results', expect.anything()),
+    );
+  });
+
   test('a place moves the map', async () => {
     const { user, navigations } = await renderSearch();
     typeText('lis');

@@ -37,7 +37,11 @@ export function SearchScreen({ navigation }: RootScreenProps<'Search'>) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        {query === '' ? <SearchSuggestions /> : <SearchResults query={query} />}
+        {query === '' || query === '@' ? (
+          <SearchSuggestions />
+        ) : (
+          <SearchResults query={query} />
+        )}
       </ScrollView>
     </Screen>
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../../components/common/EmptyState';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useOpenCreate } from '../../../navigation/useOpenCreate';
 import { spacing } from '../../../styles/tokens';
 import { NO_FILTERS } from '../chipFilters';
@@ -10,7 +11,9 @@ import type { MapScreenState } from '../hooks/useMapScreen';
 
 const icons = {
   unexplored: 'location',
-  quiet: 'footsteps',
+  pinsNearby: 'footsteps',
+  pinsWorldwide: 'earth',
+  matchesElsewhere: 'funnel',
   filtered: 'funnel',
   filteredOffline: 'cloud-offline',
   beyondLocal: 'earth',
@@ -25,14 +28,18 @@ export function EmptyViewState({ emptyView, state }: EmptyViewStateProps) {
   const { t } = useTranslation();
   const openCreate = useOpenCreate();
   const { reason } = emptyView;
+  const title = t(`map.empty.${reason}.title`);
+  useAnnouncement(title);
 
   function runAction() {
     switch (emptyView.reason) {
       case 'unexplored':
         openCreate();
         break;
-      case 'quiet':
-        state.camera.showBounds(emptyView.nearbyBounds);
+      case 'pinsNearby':
+      case 'pinsWorldwide':
+      case 'matchesElsewhere':
+        state.camera.showBounds(emptyView.pinBounds);
         break;
       case 'filtered':
       case 'filteredOffline':
@@ -48,7 +55,7 @@ export function EmptyViewState({ emptyView, state }: EmptyViewStateProps) {
     <EmptyState
       isCompact
       icon={icons[reason]}
-      title={t(`map.empty.${reason}.title`)}
+      title={title}
       message={t(`map.empty.${reason}.message`)}
       action={{
         label: t(`map.empty.${reason}.action`),

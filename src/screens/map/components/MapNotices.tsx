@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '../../../components/common/Banner';
 import { StatusPill } from '../../../components/common/StatusPill';
 import { MapStatus } from '../../../components/map/MapStatus';
 import { DraftsPill } from '../../../drafts/components/DraftsPill';
@@ -11,30 +10,15 @@ import { useLocationPermission } from '../../../location/useLocationPermission';
 import { spacing } from '../../../styles/tokens';
 import type { MapScreenState } from '../hooks/useMapScreen';
 
-/** The banners and pills beneath the chips. */
+/** The pills beneath the chips. */
 export function MapNotices({ state }: { state: MapScreenState }) {
   const { t } = useTranslation();
-  const { isAllowed, isDenied, enableLocation } = useLocationPermission();
+  const { isAllowed } = useLocationPermission();
   const hasPosition = useCoarsePosition() !== null;
   const isLocating = useDebouncedValue(isAllowed && !hasPosition);
-  const { place } = state.area;
 
   return (
     <View style={styles.notices}>
-      {isDenied && (
-        <Banner
-          isFloating
-          tone="warning"
-          icon="navigate-circle"
-          title={t('map.denied.title')}
-          message={
-            place
-              ? t('map.denied.placeMessage', { name: place.name })
-              : t('map.denied.searchMessage')
-          }
-          action={{ label: t('map.denied.action'), onPress: enableLocation }}
-        />
-      )}
       {state.navigation.isBeyondLocal && (
         <StatusPill
           icon="compass-outline"

@@ -9,6 +9,7 @@ import { Touchable } from '../../../components/common/Touchable';
 import { NotificationBell } from '../../../notifications/NotificationBell';
 import { createThemedStyles } from '../../../styles/theme';
 import { COMPACT_MAX_FONT_SCALE } from '../../../styles/tokens';
+import { joinMetadata } from '../../../utils/text';
 
 const BAR_HEIGHT = 48;
 
@@ -26,7 +27,7 @@ export function SearchBar({ placeName, onClearPlace }: SearchBarProps) {
     <View style={styles.bar}>
       <View style={styles.pill}>
         <Touchable
-          aria-label={t('map.search.field')}
+          aria-label={joinMetadata(t('map.search.field'), placeName)}
           onPress={() => navigation.navigate('Search')}
           style={styles.button}
         >

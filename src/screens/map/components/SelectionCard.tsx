@@ -20,6 +20,7 @@ import { getPostTitle } from '../../../components/post/postText';
 import { PostThumbnail } from '../../../components/post/PostThumbnail';
 import { useOpenPost } from '../../../components/post/useOpenPost';
 import { usePostLabel } from '../../../components/post/usePostLabel';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { getErrorMessage } from '../../../i18n/getErrorMessage';
 import { useDistanceText } from '../../../location/position';
 import { usePlatform } from '../../../platform/PlatformContext';
@@ -153,13 +154,14 @@ interface CardLayoutProps {
 }
 
 function CardLayout(props: CardLayoutProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       aria-label={props.label}
       onPress={props.onPress}
       style={styles.layout}
     >
-      {props.artwork}
+      {!isLargeText && props.artwork}
       <View style={styles.text}>
         {props.badge}
         <AppText variant="heading" numberOfLines={2}>

@@ -1,4 +1,9 @@
-import { useMapContent } from '../../../api/mapApi';
+import {
+  useMapContent,
+  type MapFilters,
+  type MapPin,
+} from '../../../api/mapApi';
+import { getPinCount } from '../../../components/map/pinText';
 import { LIMITS } from '../../../config/limits';
 import { useIsScreenActive } from '../../../navigation/useIsScreenActive';
 import { formatBbox, getBounds, getCircleBounds } from '../../../utils/geo';
@@ -8,20 +13,37 @@ import type { ViewContent } from './useViewContent';
 
 export type EmptyView =
   | { reason: 'unexplored' | 'filtered' | 'filteredOffline' | 'beyondLocal' }
-  | { reason: 'quiet'; nearbyBounds: BoundingBox };
+  | {
+      reason: 'pinsNearby' | 'pinsWorldwide' | 'matchesElsewhere';
+      pinBounds: BoundingBox;
+    };
 
 interface EmptyViewOptions {
   view: ViewContent;
-  /** The centre of the circle in which other pins count as nearby. */
-  center: Coordinate | undefined;
+  /** The centre of the circle in which to look for other pins. Null looks in the whole world. */
+  searchCenter: Coordinate | null;
+  filters: MapFilters;
   isFiltered: boolean;
   isBeyondLocal: boolean;
+}
+
+const WORLD_BOUNDS: BoundingBox = {
+  west: -180,
+  south: -85,
+  east: 180,
+  north: 85,
+};
+
+/** A phone cannot show the whole world at once, so the camera goes to one cluster. */
+function getLargestPinBounds(pins: MapPin[]): BoundingBox | undefined {
+  return [...pins].sort((a, b) => getPinCount(b) - getPinCount(a))[0]?.bounds;
 }
 
 /** Why the view has no pins. Null while it has some, or while the reason is not known yet. */
 export function useEmptyView({
   view: { content, contentQuery },
-  center,
+  searchCenter,
+  filters,
   isFiltered,
   isBeyondLocal,
 }: EmptyViewOptions): EmptyView | null {
@@ -30,14 +52,16 @@ export function useEmptyView({
     content !== undefined &&
     content.postCount + content.liveCount + content.eventCount === 0;
   const isActive = useIsScreenActive();
-  const nearbyQuery = useMapContent(
-    center
-      ? {
-          bbox: formatBbox(getCircleBounds(center, LIMITS.localRadiusM)),
-          ...buildScopeQuery(center),
-        }
-      : null,
-    isActive && isEmpty && !isFiltered && !isBeyondLocal,
+  const searchBounds = searchCenter
+    ? getCircleBounds(searchCenter, LIMITS.localRadiusM)
+    : WORLD_BOUNDS;
+  const searchQuery = useMapContent(
+    {
+      bbox: formatBbox(searchBounds),
+      ...buildScopeQuery(searchCenter),
+      ...filters,
+    },
+    isActive && isEmpty && !isBeyondLocal,
   );
 
   if (!content && isFiltered && contentQuery.isPaused) {
@@ -49,14 +73,16 @@ export function useEmptyView({
   if (isBeyondLocal) {
     return { reason: 'beyondLocal' };
   }
-  if (isFiltered) {
-    return { reason: 'filtered' };
-  }
-  if (nearbyQuery.isLoading) {
+  if (searchQuery.isLoading) {
     return null;
   }
-  const nearbyBounds = getBounds(nearbyQuery.data?.pins ?? []);
-  return nearbyBounds
-    ? { reason: 'quiet', nearbyBounds }
-    : { reason: 'unexplored' };
+  const pins = searchQuery.data?.pins ?? [];
+  const pinBounds = searchCenter ? getBounds(pins) : getLargestPinBounds(pins);
+  if (!pinBounds) {
+    return { reason: isFiltered ? 'filtered' : 'unexplored' };
+  }
+  if (isFiltered) {
+    return { reason: 'matchesElsewhere', pinBounds };
+  }
+  return { reason: searchCenter ? 'pinsNearby' : 'pinsWorldwide', pinBounds };
 }

@@ -12,11 +12,19 @@ import { useLocationPermission } from '../../../location/useLocationPermission';
 import type { MapTarget } from '../../../navigation/routes';
 import type { MapCamera } from '../../../platform/types/map';
 import type { Coordinate } from '../../../utils/geoTypes';
-import { exceedsLocalArea, isInLocalArea, REGION_ZOOM } from '../localArea';
+import {
+  exceedsLocalArea,
+  isInLocalArea,
+  REGION_ZOOM,
+  WORLD_ZOOM,
+} from '../localArea';
 import type { MapArea, MapScope, PlaceTarget } from './useMapArea';
 import { useMapCache } from './useMapCache';
 
-const WORLD_CAMERA: MapCamera = { center: { lat: 25, lng: 0 }, zoom: 2 };
+const WORLD_CAMERA: MapCamera = {
+  center: { lat: 25, lng: 0 },
+  zoom: WORLD_ZOOM,
+};
 const TARGET_ZOOM = 17;
 
 /** The actions that move the camera and the explored area together. */

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { MapPin } from '../../../api/mapApi';
 import { buildViewportQuery } from '../../../components/map/mapGeometry';
@@ -8,8 +9,8 @@ import { usePinPress } from '../../../components/map/usePinPress';
 import { useBackAction } from '../../../navigation/useBackAction';
 import { getServerTimeMs } from '../../../utils/serverClock';
 import { buildMapFilters, hasFilters, NO_FILTERS } from '../chipFilters';
-import type { Detent } from '../components/sheet/detents';
-import { buildScopeQuery } from '../localArea';
+import { getDefaultDetent, type Detent } from '../components/sheet/detents';
+import { buildScopeQuery, isWorldView } from '../localArea';
 import { useEmptyView } from './useEmptyView';
 import { useMapArea } from './useMapArea';
 import { useMapNavigation } from './useMapNavigation';
@@ -31,28 +32,37 @@ export function useMapScreen() {
   const navigation = useMapNavigation(camera, area);
   const [filters, setFilters] = useState(NO_FILTERS);
   const [selection, setSelection] = useState<Selection | null>(null);
-  const [detent, setDetent] = useState<Detent>('cards');
+  const [chosenDetent, setDetent] = useState<Detent | null>(null);
+  const windowHeight = useWindowDimensions().height;
 
   const { viewport } = camera;
   const isFiltered = hasFilters(filters);
-  const isListOpen = detent === 'list';
+  const isListOpen = chosenDetent === 'list';
+  const mapFilters = buildMapFilters(filters, getServerTimeMs());
   const query = viewport && {
     ...buildViewportQuery(viewport),
     ...buildScopeQuery(area.localCenter),
-    ...buildMapFilters(filters, getServerTimeMs()),
+    ...mapFilters,
   };
   const view = useViewContent(viewport, query, { isFiltered, isListOpen });
   const emptyView = useEmptyView({
     view,
-    center: area.localCenter ?? viewport?.center,
+    searchCenter:
+      viewport && !isWorldView(viewport, area.localCenter)
+        ? (area.localCenter ?? viewport.center)
+        : null,
+    filters: mapFilters,
     isFiltered,
     isBeyondLocal: navigation.isBeyondLocal,
   });
   const pinPress = usePinPress(camera, query);
+  const detent =
+    chosenDetent ?? getDefaultDetent(windowHeight, view.pins.length > 0);
+  const isListVisible = isListOpen && !selection && !emptyView;
 
-  function showCards() {
+  function resetPanel() {
     setSelection(null);
-    setDetent('cards');
+    setDetent(null);
   }
 
   function selectPin(pin: MapPin) {
@@ -69,9 +79,9 @@ export function useMapScreen() {
     }
   }
 
-  useBackAction(selection !== null || (isListOpen && !emptyView), showCards);
+  useBackAction(selection !== null || isListVisible, resetPanel);
   useMapTarget(viewport !== null, target => {
-    showCards();
+    resetPanel();
     pinPress.closeCluster();
     navigation.showTarget(target);
     if (target.type !== 'place') {
@@ -98,6 +108,7 @@ export function useMapScreen() {
     clearSelection: () => setSelection(null),
     detent,
     setDetent,
+    isListVisible,
     pressMap,
   };
 }

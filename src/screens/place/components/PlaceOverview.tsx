@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Place } from '../../../api/placesApi';
 import { AppText } from '../../../components/common/AppText';
 import { SectionHeader } from '../../../components/common/SectionHeader';
-import { CardsSkeleton } from '../../../components/common/Skeleton';
+import { Skeleton } from '../../../components/common/Skeleton';
 import { DiscMarker } from '../../../components/map/DiscMarker';
 import { PostsMap } from '../../../components/map/PostsMap';
 import { UserLocationMarker } from '../../../components/map/UserLocationMarker';
@@ -58,9 +58,16 @@ export function PlaceOverview({ place }: { place: Place }) {
 }
 
 export function PlaceSkeleton() {
+  const width = useWindowDimensions().width - 2 * spacing.screen;
   return (
     <View style={styles.skeleton}>
-      <CardsSkeleton cardCount={1} coverHeight={MAP_HEIGHT} />
+      <Skeleton>
+        <View>
+          <View style={styles.titleLine} />
+          <View style={styles.detailLine} />
+          <View style={[styles.map, { width }]} />
+        </View>
+      </Skeleton>
       <PostGridSkeleton />
     </View>
   );
@@ -73,6 +80,18 @@ const styles = StyleSheet.create({
     marginTop: spacing.md,
     marginBottom: spacing.sm,
     borderRadius: radius.card,
+  },
+  titleLine: {
+    width: 200,
+    height: 28,
+    marginTop: spacing.xs,
+    borderRadius: 10,
+  },
+  detailLine: {
+    width: 240,
+    height: 14,
+    marginVertical: spacing.md,
+    borderRadius: 7,
   },
   skeleton: {
     flex: 1,

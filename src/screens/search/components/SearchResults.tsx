@@ -25,8 +25,16 @@ export function SearchResults({ query }: { query: string }) {
   const placesQuery = usePlaceSearch(isHandle ? '' : query);
   const peopleQuery = usePeopleSearch(query);
   const queries = isHandle ? [peopleQuery] : [placesQuery, peopleQuery];
-  const hasResults = queries.some(({ data }) => data?.length);
+  const resultCount = queries.flatMap(
+    ({ data = [] }): SearchResult[] => data,
+  ).length;
+  const isFetching = queries.some(result => result.isFetching);
   const failedQueries = queries.filter(({ isError }) => isError);
+  useAnnouncement(
+    resultCount > 0 && !isFetching
+      ? t('map.search.resultCount', { count: resultCount })
+      : null,
+  );
 
   if (queries.some(({ isPaused }) => isPaused)) {
     return (
@@ -38,7 +46,7 @@ export function SearchResults({ query }: { query: string }) {
       />
     );
   }
-  if (hasResults) {
+  if (resultCount > 0) {
     return (
       <>
         {!isHandle && <ResultSection name="places" query={placesQuery} />}
@@ -46,7 +54,7 @@ export function SearchResults({ query }: { query: string }) {
       </>
     );
   }
-  if (queries.some(({ isFetching }) => isFetching)) {
+  if (isFetching) {
     return <RowsSkeleton />;
   }
   if (failedQueries.length > 0) {
@@ -57,10 +65,10 @@ export function SearchResults({ query }: { query: string }) {
       />
     );
   }
-  return <NoResults query={query} />;
+  return <NoResults query={query} isHandle={isHandle} />;
 }
 
-function NoResults({ query }: { query: string }) {
+function NoResults({ query, isHandle }: { query: string; isHandle: boolean }) {
   const { t } = useTranslation();
   const title = t('map.search.noResultsTitle', { query });
   useAnnouncement(title);
@@ -69,7 +77,9 @@ function NoResults({ query }: { query: string }) {
       icon="search"
       tone="neutral"
       title={title}
-      message={t('map.search.noResultsMessage')}
+      message={t(
+        isHandle ? 'map.search.noPeopleMessage' : 'map.search.noResultsMessage',
+      )}
     />
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Icon } from '../../../../components/common/Icon';
 import { Touchable } from '../../../../components/common/Touchable';
+import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { useCurrentPosition } from '../../../../location/position';
 import { createThemedStyles } from '../../../../styles/theme';
@@ -24,12 +25,17 @@ export function SheetHeader({ state }: { state: MapScreenState }) {
   const styles = useStyles();
   const isOnline = useIsOnline();
   const position = useCurrentPosition();
-  const { content, pins } = state.view;
+  const { content, contentQuery, pins } = state.view;
   const { nextDetent, name, icon } = actions[state.detent];
   const title = getSheetTitle(state.camera.viewport, state.area, position);
-  const detail = isOnline
-    ? content && formatContentCounts(content)
-    : pins.length > 0 && t('map.sheet.saved');
+  const counts = content && formatContentCounts(content);
+  const detail = isOnline ? counts : pins.length > 0 && t('map.sheet.saved');
+  // A chip, a search or a zoom has no other audible result.
+  useAnnouncement(
+    counts && !contentQuery.isPlaceholderData
+      ? t('map.sheet.countsInView', { counts })
+      : null,
+  );
 
   return (
     <Touchable

@@ -3,6 +3,7 @@ import { CardStrip } from './CardStrip';
 import { DraggableSheet, type SheetLayoutProps } from './DraggableSheet';
 import { SheetHeader } from './SheetHeader';
 import { ViewList } from './ViewList';
+import { ZoomControls } from './ZoomControls';
 
 interface ViewSheetProps extends SheetLayoutProps {
   state: MapScreenState;
@@ -10,7 +11,8 @@ interface ViewSheetProps extends SheetLayoutProps {
 
 /** Lists what is in view, which also makes it the map's accessible form. */
 export function ViewSheet({ state, ...layoutProps }: ViewSheetProps) {
-  const { view, detent, setDetent } = state;
+  const { area, view, detent, setDetent } = state;
+  const { viewport, moveCamera } = state.camera;
   return (
     <DraggableSheet
       {...layoutProps}
@@ -18,7 +20,20 @@ export function ViewSheet({ state, ...layoutProps }: ViewSheetProps) {
       onDetentChange={setDetent}
       header={<SheetHeader state={state} />}
       cards={<CardStrip view={view} onSeeAll={() => setDetent('list')} />}
-      list={<ViewList view={view} />}
+      list={
+        <>
+          {viewport && (
+            <ZoomControls
+              viewport={viewport}
+              isLocal={area.localCenter !== null}
+              onZoomChange={zoom =>
+                moveCamera({ center: viewport.center, zoom })
+              }
+            />
+          )}
+          <ViewList view={view} />
+        </>
+      }
     />
   );
 }

@@ -1,4 +1,4 @@
-import { findDetent } from './detents';
+import { findDetent, getDefaultDetent } from './detents';
 
 const heights = { collapsed: 50, cards: 200, list: 600 };
 
@@ -12,5 +12,16 @@ test.each([
   'a release at $height with a velocity of $velocityY settles at $expected',
   ({ height, velocityY, expected }) => {
     expect(findDetent(heights, height, velocityY)).toBe(expected);
+  },
+);
+
+test.each([
+  { windowHeight: 568, hasPins: true, expected: 'collapsed' },
+  { windowHeight: 568, hasPins: false, expected: 'cards' },
+  { windowHeight: 667, hasPins: true, expected: 'cards' },
+])(
+  'at a height of $windowHeight with hasPins $hasPins, the sheet starts at $expected',
+  ({ windowHeight, hasPins, expected }) => {
+    expect(getDefaultDetent(windowHeight, hasPins)).toBe(expected);
   },
 );

@@ -6,6 +6,19 @@ export type DetentHeights = Record<Detent, number>;
 /** At the default text size. Used until the first layout. */
 export const ESTIMATED_HEIGHTS = { header: 52, cards: 152 };
 
+/** On a shorter phone the cards would cover about half of the map. */
+const MIN_WINDOW_HEIGHT_FOR_CARDS = 600;
+
+/** Without pins the cards stay open, since they hold the loading, error and offline states. */
+export function getDefaultDetent(
+  windowHeight: number,
+  hasPins: boolean,
+): Detent {
+  return hasPins && windowHeight < MIN_WINDOW_HEIGHT_FOR_CARDS
+    ? 'collapsed'
+    : 'cards';
+}
+
 /** How far ahead a release is projected, so that a flick reaches the next detent. */
 const PROJECTION_DURATION_SEC = 0.2;
 

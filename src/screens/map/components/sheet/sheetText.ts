@@ -6,7 +6,7 @@ import { isInBounds } from '../../../../utils/geo';
 import type { Coordinate } from '../../../../utils/geoTypes';
 import { joinMetadata } from '../../../../utils/text';
 import type { MapArea } from '../../hooks/useMapArea';
-import { REGION_ZOOM } from '../../localArea';
+import { isWorldView } from '../../localArea';
 
 export function getSheetTitle(
   viewport: MapViewport | null,
@@ -16,7 +16,7 @@ export function getSheetTitle(
   const isInView = (coordinate: Coordinate) =>
     viewport === null || isInBounds(coordinate, viewport.bounds);
 
-  if (viewport && !localCenter && viewport.zoom < REGION_ZOOM) {
+  if (viewport && isWorldView(viewport, localCenter)) {
     return i18n.t('map.sheet.topPosts');
   }
   if (place && isInView(place)) {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { MapEvent } from '../../../../api/mapApi';
 import type { Post } from '../../../../api/types';
@@ -21,19 +21,25 @@ import { EventArtwork } from '../EventArtwork';
 const CARD_WIDTH = 132;
 const SKELETON_CARD_COUNT = 4;
 
+/** Grows with the text, so that a card shows as much of its title at every text size. */
+function useCardWidth() {
+  return { width: CARD_WIDTH * Math.max(1, useWindowDimensions().fontScale) };
+}
+
 export const PostStripCard = memo(function PostStripCardContent({
   post,
 }: {
   post: Post;
 }) {
   const styles = useStyles();
+  const cardWidth = useCardWidth();
   const openPost = useOpenPost();
   const label = usePostLabel(post);
   return (
     <Touchable
       aria-label={label}
       onPress={() => openPost(post)}
-      style={styles.card}
+      style={[styles.card, cardWidth]}
     >
       <PostThumbnail post={post} style={styles.artwork} />
       <AppText variant="label" numberOfLines={1}>
@@ -47,6 +53,7 @@ export const PostStripCard = memo(function PostStripCardContent({
 export function EventStripCard({ event }: { event: MapEvent }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const cardWidth = useCardWidth();
   const navigation = useNavigation();
   const scheduleText = useEventScheduleText(event);
   return (
@@ -56,7 +63,7 @@ export function EventStripCard({ event }: { event: MapEvent }) {
         detail: scheduleText,
       })}
       onPress={() => navigation.navigate('Event', { eventId: event.id })}
-      style={styles.card}
+      style={[styles.card, cardWidth]}
     >
       <EventArtwork style={styles.artwork} />
       <AppText variant="label" numberOfLines={1}>
@@ -91,7 +98,7 @@ export function StripSkeleton() {
       <View style={styles.skeleton}>
         {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
           <View key={index}>
-            <View style={styles.artwork} />
+            <View style={[styles.artwork, { width: CARD_WIDTH }]} />
             <View style={styles.titleLine} />
             <View style={styles.detailLine} />
           </View>
@@ -102,9 +109,9 @@ export function StripSkeleton() {
 }
 
 const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
-  card: { width: CARD_WIDTH, gap: 1 },
+  card: { gap: 1 },
   artwork: {
-    width: CARD_WIDTH,
+    minWidth: CARD_WIDTH,
     height: 94,
     marginBottom: 6,
     borderRadius: radius.control,
