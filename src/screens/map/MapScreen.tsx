@@ -11,7 +11,7 @@ import { FilterChips } from './components/FilterChips';
 import { LocationBanner } from './components/LocationBanner';
 import { MapCanvas } from './components/MapCanvas';
 import { MapNotices } from './components/MapNotices';
-import { SearchBar } from './components/SearchBar';
+import { SearchPill } from './components/SearchPill';
 import { ESTIMATED_HEIGHTS } from './components/sheet/detents';
 import { useMapScreen } from './hooks/useMapScreen';
 import { trackHeight } from './trackHeight';
@@ -59,7 +59,7 @@ export function MapScreen() {
             onLayout={trackHeight(setHeaderHeight)}
             style={styles.passThrough}
           >
-            <SearchBar
+            <SearchPill
               placeName={area.place?.name}
               onClearPlace={navigation.clearPlace}
             />

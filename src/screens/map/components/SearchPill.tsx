@@ -13,13 +13,13 @@ import { joinMetadata } from '../../../utils/text';
 
 const BAR_HEIGHT = 48;
 
-interface SearchBarProps {
+interface SearchPillProps {
   /** The searched place that the map is showing. */
   placeName: string | undefined;
   onClearPlace: () => void;
 }
 
-export function SearchBar({ placeName, onClearPlace }: SearchBarProps) {
+export function SearchPill({ placeName, onClearPlace }: SearchPillProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
