@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useSession } from '../../auth/SessionContext';
@@ -21,12 +22,17 @@ export function AccountUnavailableScreen({
   const { signOut } = useSession();
   return (
     <SafeAreaView style={styles.screen}>
-      <EmptyState
-        icon="cloud-offline-outline"
-        tone="neutral"
-        title={t('auth.accountUnavailable')}
-        message={t('errors.network')}
-      />
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        <EmptyState
+          icon="cloud-offline-outline"
+          tone="neutral"
+          title={t('auth.accountUnavailable')}
+          message={t('errors.network')}
+        />
+      </ScrollView>
       <Button
         label={t('common.retry')}
         isLoading={isRetrying}
@@ -38,6 +44,7 @@ export function AccountUnavailableScreen({
 }
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  content: { flexGrow: 1 },
   screen: {
     flex: 1,
     gap: spacing.sm,
