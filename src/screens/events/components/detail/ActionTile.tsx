@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import { AppText } from '../../../../components/common/AppText';
 import type { ButtonAction } from '../../../../components/common/Button';
 import { Icon } from '../../../../components/common/Icon';
@@ -15,15 +17,20 @@ export function ActionTile({
   onPress,
 }: ActionTileProps) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.tile, isDisabled && styles.disabled]}
+      style={[
+        styles.tile,
+        fontScale > 1 && styles.wideTile,
+        isDisabled && styles.disabled,
+      ]}
     >
       <Icon name={icon} size={21} />
-      <AppText variant="tag" align="center" style={styles.label}>
+      <AppText variant="tag" align="center">
         {label}
       </AppText>
     </Touchable>
@@ -33,13 +40,14 @@ export function ActionTile({
 const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   tile: {
     flexGrow: 1,
+    flexBasis: 0,
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: 11,
     borderRadius: radius.control,
     backgroundColor: colors.surface,
   },
-  // Makes the tiles equal, four to the narrowest row, until large text widens and wraps them.
-  label: { minWidth: 65 },
+  // Two to a row: four enlarged labels do not fit a narrow phone.
+  wideTile: { flexBasis: '40%' },
   disabled: { opacity: 0.45 },
 }));

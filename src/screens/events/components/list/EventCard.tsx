@@ -79,7 +79,7 @@ export function EventCard({
           >
             {schedule}
           </AppText>
-          <AppText variant="metadata" numberOfLines={1}>
+          <AppText variant="metadata" numberOfLines={2}>
             {location}
           </AppText>
           <View style={styles.footer}>
