@@ -7,6 +7,7 @@ import { LayersService } from '../../src/layers/layers.service.js';
 import { ModeratorsService } from '../../src/layers/moderators/moderators.service.js';
 import { DecisionsService } from '../../src/layers/submissions/decisions.service.js';
 import { SubmissionsService } from '../../src/layers/submissions/submissions.service.js';
+import { PlaceSearchService } from '../../src/places/place-search.service.js';
 import { PlacesService } from '../../src/places/places.service.js';
 import { SEEDED_LAYERS, type SeededLayer } from './layers/seeded-layers.js';
 import type { SeedContext } from './seed-context.js';
@@ -19,15 +20,18 @@ async function findBoundary(
   viewerId: string,
   placeName: string,
 ): Promise<BoundaryInput> {
-  const places = app.get(PlacesService);
-  const matches = await places.searchPlaces({ query: placeName }, viewerId);
+  const matches = await app
+    .get(PlaceSearchService)
+    .searchPlaces({ query: placeName }, viewerId);
   const place = matches.find(
     ({ name, kind }) => name === placeName && kind === 'landmark',
   );
   if (!place) {
     throw new Error(`No landmark is named "${placeName}"`);
   }
-  const { boundary } = await places.getBoundary(place.id, viewerId);
+  const { boundary } = await app
+    .get(PlacesService)
+    .getBoundary(place.id, viewerId);
   return boundaryInputSchema.parse(boundary);
 }
 

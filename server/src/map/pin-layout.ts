@@ -101,18 +101,21 @@ export class PinLayout {
       if (group && !point) {
         group.cells.push(cell);
       } else {
-        groups.push({
-          cells: [cell],
-          origin,
-          ...this.locatePin(point ?? origin),
-        });
+        groups.push(this.createGroup(cell, origin, point ?? origin));
       }
     }
     return groups;
   }
 
-  private locatePin(point: ScreenPoint) {
-    return { point, position: this.projection.toCoordinate(point) };
+  private createGroup<Cell extends MapCell>(
+    cell: Cell,
+    origin: ScreenPoint,
+    point: ScreenPoint,
+  ): CellGroup<Cell> {
+    // The projection clamps polar latitudes, so it cannot restore every coordinate.
+    const position =
+      point === origin ? cell : this.projection.toCoordinate(point);
+    return { cells: [cell], origin, point, position };
   }
 
   /** Moves a displaced pin half of the way back, and the pins in its way as far, if there is room. */
@@ -137,7 +140,8 @@ export class PinLayout {
       );
     if (hasRoom) {
       for (const group of movingGroups) {
-        Object.assign(group, this.locatePin(movePoint(group.point)));
+        group.point = movePoint(group.point);
+        group.position = this.projection.toCoordinate(group.point);
       }
     }
   }

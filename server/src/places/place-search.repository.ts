@@ -3,8 +3,10 @@ import { type RawBuilder, sql } from 'kysely';
 
 import type { Coordinate } from '../common/common.schemas.js';
 import { Database } from '../database/database.js';
+import { isAnyUuid } from '../database/expressions.js';
 import { selectDistanceM } from './bounds.js';
 import { type PlaceRow, selectVisiblePlaces } from './place.query.js';
+import { listSpellings } from './search-variants.js';
 
 const MAX_RESULT_COUNT = 10;
 /** Leaves room for community places that the viewer may not see. */
@@ -13,6 +15,7 @@ const MAX_CANDIDATE_COUNT = 50;
 const MIN_UNRESTRICTED_PREFIX_LENGTH = 5;
 const MIN_TRIGRAM_TEXT_LENGTH = 3;
 const MAX_NAME_WORD_COUNT = 6;
+const MAX_INITIALS_LENGTH = 3;
 
 /** Each is added to `importance`, on which a tenfold population is worth 1. */
 const SCORES = {
@@ -70,19 +73,26 @@ function listNameMatches(text: string): Matches[] {
   return matches;
 }
 
+/** Matches a word that begins with `word`, or words with its initials: "bc" is British Columbia. */
+function toContextPattern(word: string): string {
+  return word.length <= MAX_INITIALS_LENGTH
+    ? `\\m(${word}|${Array.from(word).join('\\S* ')})`
+    : `\\m${word}`;
+}
+
 /** Reads "paris texas" as a name followed by words of its context, at each possible split. */
 function listQualifiedMatches(text: string): Matches[] {
   const words = text.split(' ');
   const splitCount = Math.min(words.length - 1, MAX_NAME_WORD_COUNT);
   return Array.from({ length: splitCount }, (_, index) => {
     const name = words.slice(0, index + 1).join(' ');
-    const patterns = words.slice(index + 1).map(word => `% ${word}%`);
+    const patterns = words.slice(index + 1).map(toContextPattern);
     return matchPlaces(
       SCORES.namePrefix,
       sql`id IN (
         SELECT id FROM places WHERE search_name = ${name}
         UNION ALL SELECT place_id FROM place_aliases WHERE search_name = ${name}
-      ) AND ' ' || search_context LIKE ALL(${patterns}::text[])`,
+      ) AND search_context ~ ALL(${patterns}::text[])`,
     );
   });
 }
@@ -100,10 +110,22 @@ export class PlaceSearchRepository {
   constructor(private readonly database: Database) {}
 
   listNamedPlaces(search: PlaceSearch): Promise<PlaceRow[]> {
-    return this.listBestMatches(search, [
-      ...listNameMatches(search.text),
-      ...listQualifiedMatches(search.text),
-    ]);
+    return this.listBestMatches(
+      search,
+      listSpellings(search.text).flatMap(text => [
+        ...listNameMatches(text),
+        ...listQualifiedMatches(text),
+      ]),
+    );
+  }
+
+  /** Keeps the order of `ids`. */
+  listPlaces(ids: string[], viewerId: string): Promise<PlaceRow[]> {
+    return selectVisiblePlaces(this.database.query, viewerId)
+      .where(isAnyUuid('places.id', ids))
+      .orderBy(sql`array_position(${ids}::uuid[], places.id)`)
+      .limit(MAX_RESULT_COUNT)
+      .execute();
   }
 
   /** Finds prominent places despite a misspelling. */

@@ -14,6 +14,7 @@ import {
 } from '../common/pagination.js';
 import { Responds, RespondsNoContent } from '../openapi/responds.decorator.js';
 import { type Post, postPageSchema } from '../posts/posts.schemas.js';
+import { PlaceSearchService } from './place-search.service.js';
 import {
   type Place,
   type PlaceBoundary,
@@ -35,6 +36,7 @@ import { SurroundingsService } from './surroundings.service.js';
 export class PlacesController {
   constructor(
     private readonly places: PlacesService,
+    private readonly search: PlaceSearchService,
     private readonly surroundings: SurroundingsService,
   ) {}
 
@@ -44,7 +46,7 @@ export class PlacesController {
     @ViewerId() viewerId: string,
     @Query({ schema: placeSearchQuerySchema }) query: PlaceSearchQuery,
   ): Promise<PlaceList> {
-    return { items: await this.places.searchPlaces(query, viewerId) };
+    return { items: await this.search.searchPlaces(query, viewerId) };
   }
 
   @Get('places/reverse')

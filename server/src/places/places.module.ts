@@ -3,6 +3,7 @@ import { Module } from '@nestjs/common';
 import { PostsModule } from '../posts/posts.module.js';
 import { PlaceBoundariesRepository } from './place-boundaries.repository.js';
 import { PlaceSearchRepository } from './place-search.repository.js';
+import { PlaceSearchService } from './place-search.service.js';
 import { PlacesController } from './places.controller.js';
 import { PlacesRepository } from './places.repository.js';
 import { PlacesService } from './places.service.js';
@@ -17,6 +18,7 @@ import { SurroundingsService } from './surroundings.service.js';
   providers: [
     PlaceBoundariesRepository,
     PlaceSearchRepository,
+    PlaceSearchService,
     PlacesRepository,
     PlacesService,
     PostPlacesRepository,

@@ -7,46 +7,23 @@ import { PostMapper } from '../posts/post.mapper.js';
 import type { Post } from '../posts/posts.schemas.js';
 import { createOutline } from './outline.js';
 import { PlaceBoundariesRepository } from './place-boundaries.repository.js';
-import { PlaceSearchRepository } from './place-search.repository.js';
 import { toPlaceSummary } from './place.query.js';
 import { PlacesRepository } from './places.repository.js';
 import {
   MAX_COUNTED_POST_COUNT,
   type Place,
   type PlaceBoundary,
-  type PlaceSearchQuery,
   type PlaceSummary,
 } from './places.schemas.js';
-import { toSearchText } from './search-text.js';
 
 @Injectable()
 export class PlacesService {
   constructor(
     private readonly repository: PlacesRepository,
-    private readonly searchRepository: PlaceSearchRepository,
     private readonly boundaries: PlaceBoundariesRepository,
     private readonly postMapper: PostMapper,
     private readonly clock: Clock,
   ) {}
-
-  async searchPlaces(
-    { query, lat, lng }: PlaceSearchQuery,
-    viewerId: string,
-  ): Promise<PlaceSummary[]> {
-    const text = toSearchText(query);
-    if (!text) {
-      return [];
-    }
-    const origin =
-      lat === undefined || lng === undefined ? undefined : { lat, lng };
-    const search = { text, origin, viewerId };
-    const namedPlaces = await this.searchRepository.listNamedPlaces(search);
-    const places =
-      namedPlaces.length > 0
-        ? namedPlaces
-        : await this.searchRepository.listSimilarPlaces(search);
-    return places.map(toPlaceSummary);
-  }
 
   async getPlace(id: string, viewerId: string): Promise<Place> {
     const place = await this.getVisiblePlace(id, viewerId);

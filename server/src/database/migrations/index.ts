@@ -14,6 +14,7 @@ import * as notifications from './0011-notifications.js';
 import * as map from './0012-map.js';
 import * as jobLeases from './0013-job-leases.js';
 import * as layerRemovalNotifications from './0014-layer-removal-notifications.js';
+import * as vietnamContexts from './0015-vietnam-contexts.js';
 
 export const MIGRATIONS: Record<string, Migration> = {
   '0001-accounts': accounts,
@@ -30,4 +31,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0012-map': map,
   '0013-job-leases': jobLeases,
   '0014-layer-removal-notifications': layerRemovalNotifications,
+  '0015-vietnam-contexts': vietnamContexts,
 };

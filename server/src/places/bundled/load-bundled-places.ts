@@ -80,9 +80,7 @@ async function hasBundledPlaces(database: Database): Promise<boolean> {
 /** Loads the worldwide places, unless they are there. A concurrent call waits for the first. */
 export async function loadBundledPlaces(database: Database): Promise<void> {
   await database.runInTransaction(async () => {
-    await sql`SELECT pg_advisory_xact_lock(hashtext('bundled_places'))`.execute(
-      database.query,
-    );
+    await database.lockKey('bundled-places');
     if (await hasBundledPlaces(database)) {
       return;
     }
