@@ -24,7 +24,8 @@ export function BrowserDateTimePicker({
   const inputValues = formatInputValues(value, timeZone);
 
   function handleChange(text: string) {
-    const { date, time } = { ...inputValues, [mode]: text };
+    const date = mode === 'date' ? text : inputValues.date;
+    const time = mode === 'time' ? text : inputValues.time;
     const format = `${INPUT_FORMATS.date} ${INPUT_FORMATS.time}`;
     const isStrict = true;
     const zonedTime = moment.tz(`${date} ${time}`, format, isStrict, timeZone);
