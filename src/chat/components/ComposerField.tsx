@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { AppTextInput } from '../../components/common/AppTextInput';
 import { createThemedStyles } from '../../styles/theme';
+import { COMPACT_MAX_FONT_SCALE } from '../../styles/tokens';
 
 export const COMPOSER_HEIGHT = 46;
 /** Five lines at the default text size. It leaves room for the messages above a keyboard. */
@@ -26,12 +27,21 @@ export function ComposerField({
 }: ComposerFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  // On a video the field is narrow, and a larger placeholder would wrap.
+  const scaleProps = isOverlay && {
+    maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE,
+  };
   return (
     <View style={[styles.field, isOverlay && styles.overlayField]}>
-      <AppText aria-hidden style={[styles.text, styles.heightGuide]}>
+      <AppText
+        {...scaleProps}
+        aria-hidden
+        style={[styles.text, styles.heightGuide]}
+      >
         {`${value} `}
       </AppText>
       <AppTextInput
+        {...scaleProps}
         multiline
         aria-label={t('chat.composer.label')}
         placeholder={t(

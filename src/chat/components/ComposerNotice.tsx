@@ -8,6 +8,7 @@ import { LIMITS } from '../../config/limits';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { COMPACT_MAX_FONT_SCALE } from '../../styles/tokens';
 import { formatDuration } from '../../utils/formatTime';
 import { useChatDraftField } from '../chatDraftStore';
 import { formatSlowModeInterval } from '../formatSlowModeInterval';
@@ -77,11 +78,16 @@ export function ComposerNotice({ chat, length, waitSec }: ComposerNoticeProps) {
   return null;
 }
 
+/** Its text scale is capped, since it shares the space above the keyboard with the messages. */
 function Notice({ icon, text }: { icon: IconName; text: string }) {
   return (
     <View style={styles.notice}>
       <Icon name={icon} size={16} color="textMuted" />
-      <AppText variant="metadata" style={styles.text}>
+      <AppText
+        variant="metadata"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.text}
+      >
         {text}
       </AppText>
     </View>
