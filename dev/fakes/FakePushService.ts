@@ -7,7 +7,6 @@ export class FakePushService implements PushService {
   isAllowed = true;
   token = 'fake-installation-token';
   permissionRequestCount = 0;
-  registrationCount = 0;
   readonly shownMessages: PushMessage[] = [];
   readonly scheduledMessages = new Map<
     string,
@@ -23,7 +22,6 @@ export class FakePushService implements PushService {
   }
 
   registerToken(): Promise<string> {
-    this.registrationCount += 1;
     return Promise.resolve(this.token);
   }
 

@@ -32,14 +32,12 @@ export class FakeTokenStorage implements TokenStorage {
 export class FakeGoogleSignIn implements GoogleSignIn {
   /** Null makes the user cancel. */
   idToken: string | null = 'fake-google-id-token';
-  signOutCount = 0;
 
   requestIdToken(): Promise<string | null> {
     return Promise.resolve(this.idToken);
   }
 
   signOut(): Promise<void> {
-    this.signOutCount += 1;
     return Promise.resolve();
   }
 }
