@@ -26,6 +26,16 @@ test('a zone’s row opens its editor', async () => {
   ]);
 });
 
+test('zones at one point share a pin', async () => {
+  await renderZones(3);
+
+  expect(
+    await screen.findAllByLabelText('Centre of the zone', {
+      includeHiddenElements: true,
+    }),
+  ).toHaveLength(1);
+});
+
 test('at the limit, no zone can be added', async () => {
   await renderZones(LIMITS.maxPrivacyZoneCount);
 

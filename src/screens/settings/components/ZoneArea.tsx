@@ -8,12 +8,18 @@ import type { Coordinate } from '../../../utils/geoTypes';
 interface ZoneAreaProps {
   center: Coordinate;
   radiusM: number;
+  hasPin?: boolean;
   /** Makes the centre draggable. */
   onMove?: (center: Coordinate) => void;
 }
 
 /** A privacy zone's circle and centre. Render it inside a map. */
-export function ZoneArea({ center, radiusM, onMove }: ZoneAreaProps) {
+export function ZoneArea({
+  center,
+  radiusM,
+  hasPin = true,
+  onMove,
+}: ZoneAreaProps) {
   const { t } = useTranslation();
   const { MapCircle } = usePlatform();
   const { colors } = useTheme();
@@ -27,14 +33,16 @@ export function ZoneArea({ center, radiusM, onMove }: ZoneAreaProps) {
         strokeColor={colors.accent}
         strokeWidth={2}
       />
-      <DiscMarker
-        variant="privacyZone"
-        id="center"
-        label={t('settings.zones.center')}
-        lat={lat}
-        lng={lng}
-        onDragEnd={onMove}
-      />
+      {hasPin && (
+        <DiscMarker
+          variant="privacyZone"
+          id="center"
+          label={t('settings.zones.center')}
+          lat={lat}
+          lng={lng}
+          onDragEnd={onMove}
+        />
+      )}
     </>
   );
 }

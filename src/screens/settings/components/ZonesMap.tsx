@@ -2,7 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { PrivacyZone } from '../../../api/privacyZonesApi';
-import { fitCamera } from '../../../components/map/mapGeometry';
+import {
+  fitCamera,
+  removeOverlappingPins,
+} from '../../../components/map/mapGeometry';
 import { MiniMap } from '../../../components/map/MiniMap';
 import { spacing } from '../../../styles/tokens';
 import { getBounds, getCircleBounds } from '../../../utils/geo';
@@ -26,15 +29,22 @@ export function ZonesMap({ zones }: { zones: PrivacyZone[] }) {
   if (!bounds) {
     return null;
   }
+  const camera = fitCamera(bounds, { width, height: ZONES_MAP_HEIGHT });
+  const pinnedZones = removeOverlappingPins(zones, camera.zoom);
   return (
     <MiniMap
-      {...fitCamera(bounds, { width, height: ZONES_MAP_HEIGHT })}
+      {...camera}
       label={t('settings.zones.map')}
       padding={NO_PADDING}
       style={styles.map}
     >
       {zones.map(zone => (
-        <ZoneArea key={zone.id} center={zone} radiusM={zone.radiusM} />
+        <ZoneArea
+          key={zone.id}
+          center={zone}
+          radiusM={zone.radiusM}
+          hasPin={pinnedZones.includes(zone)}
+        />
       ))}
     </MiniMap>
   );
