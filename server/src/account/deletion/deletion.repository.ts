@@ -16,6 +16,10 @@ function countRows(table: string, condition: RawBuilder<unknown>) {
   return sql<number>`(SELECT ${ROW_COUNT} FROM ${sql.table(table)} WHERE ${condition})`;
 }
 
+function hashUserId(userId: string) {
+  return sql<Buffer>`sha256(uuid_send(${userId}::uuid))`;
+}
+
 @Injectable()
 export class DeletionRepository {
   constructor(private readonly database: Database) {}
@@ -55,15 +59,21 @@ export class DeletionRepository {
       .executeTakeFirstOrThrow();
   }
 
-  /** True from the deletion request on, before and after the row is erased. */
-  async isUserDeleted(userId: string): Promise<boolean> {
+  async insertTombstone(userId: string): Promise<void> {
+    await this.database.query
+      .insertInto('deletedAccounts')
+      .values({ userIdHash: hashUserId(userId) })
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
+  }
+
+  async hasTombstone(userId: string): Promise<boolean> {
     const row = await this.database.query
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', userId)
-      .where('deletionRequestedAt', 'is', null)
+      .selectFrom('deletedAccounts')
+      .select('userIdHash')
+      .where('userIdHash', '=', hashUserId(userId))
       .executeTakeFirst();
-    return row === undefined;
+    return row !== undefined;
   }
 
   /** Also releases the address, so that its owner can sign up again before the erasure ends. */

@@ -20,9 +20,7 @@ export type DeletionSummary = z.infer<typeof deletionSummarySchema>;
 
 export const deletionStatusSchema = z
   .object({
-    isDeleted: z
-      .boolean()
-      .describe('True also for an id that no account ever had.'),
+    isDeleted: z.boolean().describe('False for an unknown id.'),
   })
   .meta({ id: 'AccountDeletionStatus' });
 export type DeletionStatus = z.infer<typeof deletionStatusSchema>;

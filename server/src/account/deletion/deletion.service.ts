@@ -35,14 +35,16 @@ export class DeletionService {
     return this.repository.getSummary(userId, this.clock.now());
   }
 
+  /** Phones erase drafts on a positive answer, so a missing user row is not evidence: the database may be incomplete. */
   async getStatus(userId: string): Promise<DeletionStatus> {
-    return { isDeleted: await this.repository.isUserDeleted(userId) };
+    return { isDeleted: await this.repository.hasTombstone(userId) };
   }
 
   /** Hides the account at once. A job then erases it. */
   requestDeletion(userId: string): Promise<void> {
     return this.database.runInTransaction(async () => {
       await this.repository.markForDeletion(userId, this.clock.now());
+      await this.repository.insertTombstone(userId);
       await this.deactivation.deactivateAccount(userId);
       await this.enqueueErasure({});
     });

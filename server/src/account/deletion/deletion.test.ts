@@ -219,7 +219,7 @@ describe('account deletion', () => {
 });
 
 describe('the deletion status', () => {
-  async function getStatus({ id }: TestUser): Promise<unknown> {
+  async function getStatus({ id }: { id: string }): Promise<unknown> {
     const path = `/users/${id}/deletion-status`;
     return (await server.anonymous.get(path).expect(200)).body;
   }
@@ -228,6 +228,11 @@ describe('the deletion status', () => {
     const user = await createTestUser(server);
     await user.api.delete('/auth/sessions/current').expect(204);
     expect(await getStatus(user)).toEqual({ isDeleted: false });
+  });
+
+  it('is negative for an unknown id', async () => {
+    const id = crypto.randomUUID();
+    expect(await getStatus({ id })).toEqual({ isDeleted: false });
   });
 
   it('is negative for a suspended account', async () => {

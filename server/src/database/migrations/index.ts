@@ -15,6 +15,7 @@ import * as map from './0012-map.js';
 import * as jobLeases from './0013-job-leases.js';
 import * as layerRemovalNotifications from './0014-layer-removal-notifications.js';
 import * as vietnamContexts from './0015-vietnam-contexts.js';
+import * as deletedAccounts from './0016-deleted-accounts.js';
 
 export const MIGRATIONS: Record<string, Migration> = {
   '0001-accounts': accounts,
@@ -32,4 +33,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0013-job-leases': jobLeases,
   '0014-layer-removal-notifications': layerRemovalNotifications,
   '0015-vietnam-contexts': vietnamContexts,
+  '0016-deleted-accounts': deletedAccounts,
 };
