@@ -80,6 +80,8 @@ test('video', async ({ account, location, openDevice }) => {
   await dropPin(page);
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'create/too-far');
+  await device.updateState({ textScale: 2 });
+  await captureScreen(page, 'create/large-text-error');
 });
 
 test('oversized video', async ({ account, openDevice }) => {

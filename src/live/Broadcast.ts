@@ -5,7 +5,7 @@ import type { FileSystem, LocalFile } from '../platform/types/files';
 import { SegmentRecorder, type CameraFacing } from './SegmentRecorder';
 import { SegmentUploader } from './SegmentUploader';
 
-export interface BroadcastState {
+interface BroadcastState {
   /** `finishing`: the host has ended the stream, and the last segments are on their way. */
   phase: 'recording' | 'finishing' | 'stopped';
   facing: CameraFacing;

@@ -6,9 +6,9 @@ import { useIsScreenActive } from '../../../navigation/useIsScreenActive';
 
 export const RELOAD_DELAY_MS = 2000;
 /** A shorter stall shows no notice. */
-export const STALL_NOTICE_DELAY_MS = 1000;
+const STALL_NOTICE_DELAY_MS = 1000;
 
-export type LivePlaybackStatus =
+type LivePlaybackStatus =
   'starting' | 'loading' | 'playing' | 'reconnecting' | 'ended';
 
 type PlayerState = 'loading' | 'playing' | 'failed' | 'ended';
