@@ -1,5 +1,5 @@
 import { createThemedStyles } from '../../styles/theme';
-import { sizes } from '../../styles/tokens';
+import { COMPACT_MAX_FONT_SCALE, sizes } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -40,7 +40,12 @@ export function Chip({
       ]}
     >
       {icon && <Icon name={icon} size={15} color={color} />}
-      <AppText variant="chip" color={color} numberOfLines={1}>
+      <AppText
+        variant="chip"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={isFloating ? COMPACT_MAX_FONT_SCALE : undefined}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -16,7 +16,7 @@ export const auth = {
   code: {
     title: 'Check your email',
     message:
-      'Enter the {{length}}-digit code within 10 minutes. We sent it to {{email}}',
+      'Enter the {{length}}-digit code within 10 minutes.\nWe sent it to {{email}}',
     label: 'Sign-in code',
     submit: 'Continue',
     resend: 'Send a new code',
