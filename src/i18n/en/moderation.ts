@@ -39,7 +39,7 @@ export const moderation = {
   tabs: { reports: 'Reports', picks: 'Picks', log: 'Log' },
   forbidden: {
     title: 'For editors only',
-    message: 'Your account isn’t an editor’s account.',
+    message: 'This account can’t review reports.',
   },
   ownedTarget: '{{typeName}} by @{{handle}}',
   actionLabel: '{{action}}: {{target}}',

@@ -7,6 +7,7 @@ import { Button } from '../../components/common/Button';
 import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useActiveRefresh } from '../../navigation/useActiveRefresh';
 import { useBackAction } from '../../navigation/useBackAction';
 import { LayerBrowser } from './components/list/LayerBrowser';
@@ -16,6 +17,8 @@ export function LayersScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isSearching, setIsSearching] = useState(false);
+  const isLargeText = useIsLargeText();
+  const openNewLayer = () => navigation.navigate('EditLayer');
   useActiveRefresh(layerKeys.lists);
   useBackAction(isSearching, () => setIsSearching(false));
 
@@ -27,14 +30,24 @@ export function LayersScreen() {
         label={t(isSearching ? 'layers.list.closeSearch' : 'layers.search')}
         onPress={() => setIsSearching(!isSearching)}
       />
-      <Button
-        variant="soft"
-        size="medium"
-        icon="add"
-        label={t('layers.list.new')}
-        accessibilityLabel={t('layers.form.newTitle')}
-        onPress={() => navigation.navigate('EditLayer')}
-      />
+      {/* A labelled button would truncate the title in large text. */}
+      {isLargeText ? (
+        <IconButton
+          variant="soft"
+          icon="add"
+          label={t('layers.form.newTitle')}
+          onPress={openNewLayer}
+        />
+      ) : (
+        <Button
+          variant="soft"
+          size="medium"
+          icon="add"
+          label={t('layers.list.new')}
+          accessibilityLabel={t('layers.form.newTitle')}
+          onPress={openNewLayer}
+        />
+      )}
     </>
   );
 

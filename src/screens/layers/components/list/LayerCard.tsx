@@ -7,6 +7,7 @@ import { AppText } from '../../../../components/common/AppText';
 import { Button } from '../../../../components/common/Button';
 import { Touchable } from '../../../../components/common/Touchable';
 import { formatLayerMetadata } from '../../../../components/layer/layerText';
+import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { usePlatform } from '../../../../platform/PlatformContext';
 import { spacing } from '../../../../styles/tokens';
 import { formatCount } from '../../../../utils/formatCount';
@@ -17,6 +18,7 @@ export function LayerCard({ layer }: { layer: LayerSummary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { usesMetricSystem } = usePlatform().deviceInfo;
+  const isLargeText = useIsLargeText();
   const { id: layerId, name, pendingCount } = layer;
   const metadata = formatLayerMetadata(layer, usesMetricSystem);
   const openLayer = () => navigation.navigate('Layer', { layerId });
@@ -30,7 +32,7 @@ export function LayerCard({ layer }: { layer: LayerSummary }) {
         <Touchable
           aria-label={`${name}, ${metadata}`}
           onPress={openLayer}
-          style={styles.text}
+          style={[styles.text, isLargeText && styles.fullWidth]}
         >
           <AppText variant="heading" numberOfLines={2}>
             {name}
@@ -77,4 +79,5 @@ const styles = StyleSheet.create({
     gap: 1,
     paddingVertical: 2,
   },
+  fullWidth: { flexBasis: '100%' },
 });

@@ -36,6 +36,7 @@ export function ModeratorRow({
     <>
       <UserRow
         user={user}
+        numberOfLines={2}
         detail={t(`layers.team.role.${isInvited ? 'invited' : role}`)}
         trailing={
           layer.viewerRole === 'owner' &&

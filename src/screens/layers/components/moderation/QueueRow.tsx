@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { QueueItem } from '../../../../api/layerQueueApi';
 import { AppText } from '../../../../components/common/AppText';
@@ -9,12 +9,11 @@ import {
   type TouchableProps,
 } from '../../../../components/common/Touchable';
 import { PostThumbnail } from '../../../../components/post/PostThumbnail';
+import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { createThemedStyles } from '../../../../styles/theme';
 import { formatSubmission, getQueueItemTitle } from './queueText';
 
 const THUMBNAIL_SIZE = 72;
-/** The text's minimum width at the default font size. With less room, `trailing` moves beneath it. */
-const MIN_TEXT_WIDTH = 96;
 
 interface QueueRowProps extends Pick<
   TouchableProps,
@@ -34,7 +33,7 @@ export function QueueRow({
   ...pressProps
 }: QueueRowProps) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const title = getQueueItemTitle(item);
   const submission = formatSubmission(item);
   const isCheckbox = isSelected !== undefined;
@@ -46,10 +45,7 @@ export function QueueRow({
         role={isCheckbox ? 'checkbox' : 'button'}
         aria-checked={isSelected}
         aria-label={`${title}, ${submission}`}
-        style={[
-          styles.content,
-          { flexBasis: THUMBNAIL_SIZE + MIN_TEXT_WIDTH * fontScale },
-        ]}
+        style={[styles.content, isLargeText && styles.fullWidth]}
       >
         {item.post ? (
           <PostThumbnail post={item.post} style={styles.thumbnail} />
@@ -91,11 +87,13 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   content: {
     flexGrow: 1,
     flexShrink: 1,
+    flexBasis: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingVertical: 6,
   },
+  fullWidth: { flexBasis: '100%' },
   thumbnail: {
     width: THUMBNAIL_SIZE,
     height: THUMBNAIL_SIZE,
