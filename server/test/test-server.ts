@@ -90,8 +90,10 @@ export async function listenOnFreePort(
 /** Starts the application of `createTestApplication`. Await it at the top level of the file. */
 export async function startTestServer(
   environment: Environment = {},
+  startTime = new Date(),
 ): Promise<TestServer> {
   const application = await createTestApplication(environment);
+  application.clock.setTime(startTime);
   const url = await listenOnFreePort(application.app);
   application.config.PUBLIC_URL = url;
   return { ...application, url, anonymous: supertest.agent(url) };

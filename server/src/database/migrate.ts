@@ -4,7 +4,7 @@ import { StartupError } from '../errors/startup-error.js';
 import type { Database } from './database.js';
 import { MIGRATIONS } from './migrations/index.js';
 
-function createMigrator(database: Database): Migrator {
+export function createMigrator(database: Database): Migrator {
   return new Migrator({
     db: database.query.withoutPlugins(),
     provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
