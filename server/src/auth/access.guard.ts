@@ -7,7 +7,7 @@ import { Reflector } from '@nestjs/core';
 
 import { ApiError } from '../errors/api-error.js';
 import { ACCESS_LEVEL_KEY, type AccessLevel } from './access.decorator.js';
-import type { SessionRequest } from './session.js';
+import { assertHasHandle, type SessionRequest } from './session.js';
 import { SessionsService } from './sessions.service.js';
 
 /** Closes every HTTP route by default. Sockets authenticate in their handshake. */
@@ -30,8 +30,8 @@ export class AccessGuard implements CanActivate {
     const request = context.switchToHttp().getRequest<SessionRequest>();
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '');
     const session = await this.sessions.authenticateToken(token?.[1] ?? '');
-    if (level !== 'session' && !session.hasHandle) {
-      throw new ApiError('handle_required', 'Set a handle with PATCH /me');
+    if (level !== 'session') {
+      assertHasHandle(session);
     }
     if (level === 'editor' && !session.isEditor) {
       throw new ApiError('forbidden', 'This route requires an editor');

@@ -1,6 +1,8 @@
 import { createParamDecorator, type ExecutionContext } from '@nestjs/common';
 import type { Request } from 'express';
 
+import { ApiError } from '../errors/api-error.js';
+
 export interface Session {
   id: string;
   userId: string;
@@ -10,6 +12,12 @@ export interface Session {
 
 export interface SessionRequest extends Request {
   session?: Session;
+}
+
+export function assertHasHandle({ hasHandle }: Session): void {
+  if (!hasHandle) {
+    throw new ApiError('handle_required', 'Set a handle with PATCH /me');
+  }
 }
 
 function getSession(context: ExecutionContext): Session {

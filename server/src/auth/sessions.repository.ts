@@ -25,6 +25,15 @@ export class SessionsRepository {
       .executeTakeFirst();
   }
 
+  async hasSession(id: string): Promise<boolean> {
+    const row = await this.database.query
+      .selectFrom('sessions')
+      .select('id')
+      .where('id', '=', id)
+      .executeTakeFirst();
+    return row !== undefined;
+  }
+
   async extendSession(id: string, expiresAt: Date): Promise<void> {
     await this.database.query
       .updateTable('sessions')

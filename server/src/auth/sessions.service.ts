@@ -61,6 +61,10 @@ export class SessionsService {
     return { id, userId, isEditor, hasHandle: row.handle !== null };
   }
 
+  async isSessionRevoked(sessionId: string): Promise<boolean> {
+    return !(await this.repository.hasSession(sessionId));
+  }
+
   async revokeSession(sessionId: string): Promise<void> {
     await this.repository.deleteSession(sessionId);
     await this.domainEvents.publish('session.revoked', { sessionId });

@@ -16,6 +16,8 @@ import {
 import { JobQueueConnection } from './job-queue-connection.js';
 
 const RETRY_OPTIONS = { retryLimit: 10, retryDelay: 2, retryBackoff: true };
+/** With the exponential back-off above, this outlasts a storage outage of a day. */
+export const STORAGE_JOB_OPTIONS = { retryLimit: 16 };
 
 type WorkerOptions = Pick<PgBoss.Queue, 'expireInSeconds' | 'retryLimit'>;
 

@@ -9,7 +9,11 @@ import { ViewerTokens } from '../common/viewer-tokens.js';
 import { Database } from '../database/database.js';
 import type { Media } from '../database/tables.generated.js';
 import { ApiError, createNotFoundError } from '../errors/api-error.js';
-import { type EnqueueJob, JobQueue } from '../jobs/job-queue.js';
+import {
+  type EnqueueJob,
+  JobQueue,
+  STORAGE_JOB_OPTIONS,
+} from '../jobs/job-queue.js';
 import { Ffmpeg } from './ffmpeg/ffmpeg.js';
 import {
   getFileKey,
@@ -24,9 +28,6 @@ import { createPoster, probeVideo } from './processing/process-video.js';
 import { MediaStorage } from './storage/media-storage.js';
 import type { StoredFile } from './storage/stored-file-sender.js';
 import { withTemporaryDirectory } from './temporary-directory.js';
-
-/** With exponential back-off from 2 s, this outlasts a storage outage of a day. */
-const DELETION_RETRY_LIMIT = 16;
 
 /** Keeps media rows and their stored files consistent. */
 @Injectable()
@@ -45,7 +46,7 @@ export class MediaService {
     this.enqueueFileDeletion = jobQueue.defineJob(
       'delete-media-files',
       ({ mediaIds }) => this.deleteFiles(mediaIds),
-      { retryLimit: DELETION_RETRY_LIMIT },
+      STORAGE_JOB_OPTIONS,
     );
   }
 

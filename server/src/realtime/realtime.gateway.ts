@@ -1,5 +1,10 @@
-import { type OnGatewayInit, WebSocketServer } from '@nestjs/websockets';
+import {
+  type OnGatewayConnection,
+  type OnGatewayInit,
+  WebSocketServer,
+} from '@nestjs/websockets';
 
+import { assertHasHandle } from '../auth/session.js';
 import { SessionsService } from '../auth/sessions.service.js';
 import { MINUTE_MS } from '../common/clock.js';
 import { ApiError } from '../errors/api-error.js';
@@ -22,7 +27,7 @@ const CONNECTION_LIMIT: RateLimit = {
 
 /** Sets up the Socket.IO server: its adapter, and the handshake `auth: { token }`. */
 @SocketGateway()
-export class RealtimeGateway implements OnGatewayInit {
+export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
   @WebSocketServer() readonly server!: SocketServer;
 
   constructor(
@@ -53,6 +58,18 @@ export class RealtimeGateway implements OnGatewayInit {
     });
   }
 
+  /** A revocation reaches only connected sockets, so it misses one that is in its handshake. */
+  async handleConnection(socket: SessionSocket): Promise<void> {
+    try {
+      if (await this.sessions.isSessionRevoked(socket.data.id)) {
+        socket.disconnect(true);
+      }
+    } catch {
+      // The client reconnects, and its handshake reports the database's failure.
+      socket.conn.close();
+    }
+  }
+
   private async authenticateSocket(socket: SessionSocket): Promise<void> {
     const token: unknown = socket.handshake.auth.token;
     // `fetchSockets` sends handshakes to other processes through a database table.
@@ -61,9 +78,7 @@ export class RealtimeGateway implements OnGatewayInit {
     const session = await this.sessions.authenticateToken(
       typeof token === 'string' ? token : '',
     );
-    if (!session.hasHandle) {
-      throw new ApiError('handle_required', 'Set a handle with PATCH /me');
-    }
+    assertHasHandle(session);
     await this.rateLimiter.consume(CONNECTION_LIMIT, session.userId);
     socket.data = session;
     await socket.join([
@@ -76,7 +91,8 @@ export class RealtimeGateway implements OnGatewayInit {
 
 function refuseUnknownEvents(socket: SessionSocket): void {
   socket.use(([eventName, ...eventArguments], next) => {
-    if (socket.listenerCount(eventName) > 0) {
+    // Socket.IO has an `error` listener of its own, which acknowledges nothing.
+    if (eventName !== 'error' && socket.listenerCount(eventName) > 0) {
       next();
     } else {
       acknowledgeError(

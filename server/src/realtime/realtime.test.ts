@@ -1,10 +1,11 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { connectSocket } from '../../test/factories/sockets.js';
 import { createTestUser } from '../../test/factories/users.js';
 import { startTestServer } from '../../test/test-server.js';
 import { SessionsService } from '../auth/sessions.service.js';
 import { DomainEvents } from '../domain-events/domain-events.js';
+import { RateLimiter } from '../rate-limits/rate-limiter.js';
 import { RealtimeService } from './realtime.service.js';
 import { getUserRoom } from './socket.js';
 
@@ -21,6 +22,20 @@ describe('the handshake', () => {
       });
     },
   );
+
+  it('leaves no socket open for a session that is revoked meanwhile', async () => {
+    const user = await createTestUser(server);
+    const { id } = await sessions.authenticateToken(user.token);
+    const revocation = (await connectSocket(server, user)).waitForDisconnect();
+    vi.spyOn(server.app.get(RateLimiter), 'consume').mockImplementationOnce(
+      async () => {
+        await sessions.revokeSession(id);
+        await revocation;
+      },
+    );
+    const { socket } = await connectSocket(server, user);
+    await expect.poll(() => socket.connected).toBe(false);
+  });
 
   it('refuses a user without a handle', async () => {
     const user = await createTestUser(server, { handle: null });

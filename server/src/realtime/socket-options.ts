@@ -6,7 +6,7 @@ import { SocketErrorFilter } from './socket-error.filter.js';
 /** Holds the longest valid chat message. A larger packet closes the connection. */
 const MAX_PACKET_BYTES = 256 * 1024;
 
-/** Options of NestJS's `IoAdapter`. One handler at a time keeps a client's messages in order. */
+/** Options of NestJS's `IoAdapter`. One handler at a time keeps a client's events of one name in order. */
 export const SOCKET_ADAPTER_OPTIONS = {
   maxConcurrentMessages: 1,
   maxWaitingMessages: 100,

@@ -4,6 +4,7 @@ import { Database } from '../database/database.js';
 import { type PostRow, selectVisiblePosts } from '../posts/post.query.js';
 import { isLayerVisible } from '../visibility/layer-visibility.js';
 import { ANONYMOUS_VIEWER_ID } from '../visibility/relations.js';
+import { IS_USER_ACTIVE } from '../visibility/user-visibility.js';
 
 const GRID_POST_COUNT = 6;
 
@@ -26,7 +27,7 @@ export class SharingRepository {
       .selectFrom('users')
       .select(['id', 'displayName', 'bio', 'avatarMediaId'])
       .where('handle', '=', handle)
-      .where('suspendedAt', 'is', null)
+      .where(IS_USER_ACTIVE)
       .executeTakeFirst();
   }
 

@@ -1,4 +1,4 @@
-import type { Field, Route } from './routes.js';
+import type { Field, Route } from './api-operations.js';
 
 export type FieldValues = Map<Field, unknown>;
 
@@ -17,7 +17,7 @@ function formatValue(value: unknown): string {
     : JSON.stringify(value ?? null);
 }
 
-function encodeComponent(value: unknown): string {
+export function encodeComponent(value: unknown): string {
   const text = formatValue(value);
   return text.isWellFormed() ? encodeURIComponent(text) : ENCODED_SURROGATE;
 }

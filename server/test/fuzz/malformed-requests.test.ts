@@ -1,16 +1,14 @@
 import { describe, expect, it } from 'vitest';
 
 import { startTestServer } from '../test-server.js';
+import { type Route, ROUTES } from './api-operations.js';
 import { type Exchange, RouteFuzzer } from './route-fuzzer.js';
-import { type Route, ROUTES } from './routes.js';
+import { ROUND_COUNT } from './sampling.js';
 import { createScenario, type Scenario } from './scenario.js';
 
 type Role = 'member' | 'editor';
 
 const ROLES: Role[] = ['member', 'editor'];
-const SEED = process.env.FUZZ_SEED ?? '1';
-/** Each round mutates every field of a route once, and its encoding once. */
-const ROUND_COUNT = Number(process.env.FUZZ_ROUND_COUNT ?? 2);
 /** A service may refuse a valid request by its rules, but not as malformed or unknown. */
 const STATUSES_BEFORE_SERVICE = [400, 401, 404];
 
@@ -29,9 +27,10 @@ async function createFuzzer(route: Route, role: Role): Promise<RouteFuzzer> {
           isEditor: role === 'editor',
           hasStream: route.path.startsWith('/live/'),
         });
-  return new RouteFuzzer(scenario, route, `${SEED} ${role}`);
+  return new RouteFuzzer(scenario, route, role);
 }
 
+/** Each round mutates every field of a route once, and its encoding once. */
 async function fuzzRoute(route: Route, role: Role): Promise<Exchange[]> {
   const fuzzer = await createFuzzer(route, role);
   const exchanges: Exchange[] = [];

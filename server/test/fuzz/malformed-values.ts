@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { resolveSchema, type Schema } from './routes.js';
+import { resolveSchema, type Schema } from './api-operations.js';
 
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
@@ -10,7 +10,7 @@ const numbers = fc.oneof(
   fc.double(),
 );
 
-const texts = fc.oneof(
+export const texts = fc.oneof(
   fc.constantFrom('', ' ', '\0', 'a\0b', '\ud800', 'a\udc00', '\r\n', '\u202e'),
   fc.constantFrom('%', '_', '\\', "'", '"', '{a,b}', 'a & !(b:*', '[', '$1'),
   fc.constantFrom('__proto__', 'İß', 'ﷺ'.repeat(30), '👨‍👩‍👧‍👦'.repeat(30)),

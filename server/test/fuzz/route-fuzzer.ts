@@ -1,7 +1,6 @@
-import { createHash } from 'node:crypto';
-
 import fc from 'fast-check';
 
+import type { Field, Route } from './api-operations.js';
 import {
   type EncodedRequest,
   encodeRequest,
@@ -9,7 +8,7 @@ import {
 } from './encode-request.js';
 import { mutateEncoding } from './malformed-encodings.js';
 import { mutateValue } from './malformed-values.js';
-import type { Field, Route } from './routes.js';
+import { resetRateLimits, sampleValues } from './sampling.js';
 import type { Scenario } from './scenario.js';
 import { buildValidValue } from './valid-values.js';
 
@@ -21,14 +20,14 @@ export interface Exchange {
   summary: string;
 }
 
-/** Sends one route's requests as the scenario's user. The same `seed` gives the same mutations. */
+/** Sends one route's requests as the scenario's user. The same `key` gives the same mutations. */
 export class RouteFuzzer {
   private sampleCount = 0;
 
   constructor(
     private readonly scenario: Scenario,
     private readonly route: Route,
-    private readonly seed: string,
+    private readonly key: string,
   ) {}
 
   async sendValidRequest(): Promise<Exchange> {
@@ -56,10 +55,8 @@ export class RouteFuzzer {
   }
 
   private sampleValue<Value>(arbitrary: fc.Arbitrary<Value>): Value {
-    const key = [this.seed, this.route.name, this.sampleCount++].join();
-    const seed = createHash('sha256').update(key).digest().readInt32BE();
-    const options = { seed, numRuns: 1, unbiased: true };
-    return fc.sample(arbitrary, options)[0] as Value;
+    const key = [this.key, this.route.name, this.sampleCount++].join();
+    return sampleValues(arbitrary, key, 1)[0] as Value;
   }
 
   private async buildValues(
@@ -78,8 +75,7 @@ export class RouteFuzzer {
   private async sendRequest(request: EncodedRequest): Promise<Exchange> {
     const { server, user } = this.scenario;
     const { path, headers, body } = request;
-    // A rate limit would refuse the request before it is parsed.
-    await server.database.query.deleteFrom('rateLimitWindows').execute();
+    await resetRateLimits(server);
     const response = await fetch(server.url + path, {
       method: this.route.method,
       headers: { ...headers, authorization: `Bearer ${user.token}` },

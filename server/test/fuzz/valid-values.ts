@@ -12,7 +12,7 @@ import {
   resolveSchema,
   type Route,
   type Schema,
-} from './routes.js';
+} from './api-operations.js';
 import type { Scenario } from './scenario.js';
 
 type ValueFactory = (scenario: Scenario, route: Route) => unknown;

@@ -6,7 +6,11 @@ import { Injectable } from '@nestjs/common';
 import { Clock, HOUR_MS, SECOND_MS } from '../../common/clock.js';
 import { runInBatches } from '../../common/run-in-batches.js';
 import { Database } from '../../database/database.js';
-import { type EnqueueJob, JobQueue } from '../../jobs/job-queue.js';
+import {
+  type EnqueueJob,
+  JobQueue,
+  STORAGE_JOB_OPTIONS,
+} from '../../jobs/job-queue.js';
 import { Ffmpeg } from '../../media/ffmpeg/ffmpeg.js';
 import { MediaService } from '../../media/media.service.js';
 import { MediaStorage } from '../../media/storage/media-storage.js';
@@ -24,8 +28,6 @@ import { type StreamRow, StreamsRepository } from '../streams.repository.js';
 
 /** Viewers who are behind live still need the segments for a while after the end. */
 const SEGMENT_RETENTION_MS = HOUR_MS;
-/** With exponential back-off from 2 s, this outlasts a storage outage of a day. */
-const FINALIZATION_RETRY_LIMIT = 16;
 
 /** Turns a stopped stream into a replay post, or deletes its post if it has no video. */
 @Injectable()
@@ -48,7 +50,7 @@ export class ReplaysService {
     this.enqueueFinalization = jobQueue.defineJob(
       'finalize-stream',
       ({ streamId }) => this.finalizeStream(streamId),
-      { retryLimit: FINALIZATION_RETRY_LIMIT },
+      STORAGE_JOB_OPTIONS,
     );
     jobQueue.defineSchedule('delete-expired-segments', '*/10 * * * *', () =>
       this.deleteExpiredSegments(),

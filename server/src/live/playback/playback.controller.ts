@@ -1,6 +1,3 @@
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
-
 import { Controller, Get, Param, Query, Req, Res } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
 import type { Request, Response } from 'express';
@@ -15,8 +12,7 @@ import { StoredFileSender } from '../../media/storage/stored-file-sender.js';
 import { RouteRateLimit } from '../../rate-limits/rate-limit.guard.js';
 import { type SegmentParams, segmentParamsSchema } from '../live.schemas.js';
 import { PlaybackService } from './playback.service.js';
-
-const gzipAsync = promisify(gzip);
+import { PLAYLIST_CONTENT_TYPE } from './playlist.js';
 
 @Controller('live/:id')
 @Access('public')
@@ -32,20 +28,14 @@ export class PlaybackController {
   async getPlaylist(
     @Param({ schema: idParamsSchema }) { id }: IdParams,
     @Query({ schema: mediaFileQuerySchema }) { token }: MediaFileQuery,
-    @Req() request: Request,
     @Res() response: Response,
   ): Promise<void> {
     const playlist = await this.playback.getPlaylist(id, token);
     response.set({
       'Cache-Control': 'private, no-store',
-      'Content-Type': 'application/vnd.apple.mpegurl',
+      'Content-Type': PLAYLIST_CONTENT_TYPE,
     });
-    // An hour's playlist has 1,800 similar entries, and each viewer reloads it every 2 s.
-    if (request.acceptsEncodings('gzip')) {
-      response.set('Content-Encoding', 'gzip').end(await gzipAsync(playlist));
-    } else {
-      response.end(playlist);
-    }
+    response.end(playlist);
   }
 
   @Get('segments/:sequenceNumber.ts')

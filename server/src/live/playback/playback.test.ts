@@ -4,8 +4,11 @@ import {
   fetchPlaylist,
   fetchStream,
   finishStream,
+  generateSegment,
   listSegmentUrls,
+  sendSegment,
   startLiveStream,
+  startStream,
   uploadSegments,
 } from '../../../test/factories/live.js';
 import { getResponseStatus } from '../../../test/factories/media.js';
@@ -40,6 +43,15 @@ describe('the playlist', () => {
     const stream = await startLiveStream(server);
     await finishStream(stream);
     expect(await fetchPlaylist(stream)).toMatch(/#EXT-X-ENDLIST\n$/);
+  });
+
+  it('is compressed once it is long', async () => {
+    const stream = await startStream(server);
+    for (let sequenceNumber = 0; sequenceNumber < 10; sequenceNumber++) {
+      await sendSegment(stream, sequenceNumber, await generateSegment());
+    }
+    const response = await fetch(stream.playlistUrl);
+    expect(response.headers.get('Content-Encoding')).toBe('gzip');
   });
 
   it('is never cached', async () => {

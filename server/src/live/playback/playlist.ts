@@ -1,6 +1,8 @@
 import { SECOND_MS } from '../../common/clock.js';
 import { SEGMENT_DURATION_MS } from '../stream-timing.js';
 
+export const PLAYLIST_CONTENT_TYPE = 'application/vnd.apple.mpegurl';
+
 /** The default of three target durations leaves a viewer who joins just before a segment 9 s behind. */
 const START_OFFSET_SEC = -5;
 

@@ -6,6 +6,7 @@ export interface Schema {
   allOf?: Schema[];
   type?: string;
   format?: string;
+  description?: string;
   enum?: unknown[];
   minimum?: number;
   maximum?: number;
@@ -27,6 +28,12 @@ export interface Route {
   method: string;
   path: string;
   fields: Field[];
+}
+
+/** An event that a client emits, with the schema of its payload. */
+export interface SocketEvent {
+  name: string;
+  schema: Schema;
 }
 
 interface Operation {
@@ -83,3 +90,11 @@ export const ROUTES: Route[] = Object.entries(document.paths).flatMap(
       return { name: `${method} ${path}`, method, path, fields };
     }),
 );
+
+/** A payload's description names its events: "Sent with `chat:join` and `chat:leave`." */
+export const SOCKET_EVENTS: SocketEvent[] = Object.values(
+  document.components.schemas,
+).flatMap(schema => {
+  const sentence = /^Sent with [^.]+/.exec(schema.description ?? '')?.[0];
+  return (sentence?.match(/\w+:\w+/g) ?? []).map(name => ({ name, schema }));
+});
