@@ -14,7 +14,7 @@ import { createTestApplication, type TestServer } from './test-server.js';
 const MIN_DATABASE_POOL_SIZE = '4';
 
 /** One server process at a time, behind an address that outlasts its restarts. */
-export class ServerInstance {
+class ServerInstance {
   private currentProcess: ServerProcess | undefined;
 
   constructor(

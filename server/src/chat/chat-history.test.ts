@@ -29,7 +29,11 @@ async function sendTexts(room: ChatRoom, sender: TestUser, texts: string[]) {
   return ids;
 }
 
-async function catchUp(user: TestUser, room: ChatRoom, afterSequence: number) {
+async function fetchAllChanges(
+  user: TestUser,
+  room: ChatRoom,
+  afterSequence: number,
+) {
   const texts: string[] = [];
   const deletedIds: string[] = [];
   let position = { lastSequence: afterSequence, hasMore: true };
@@ -70,16 +74,21 @@ describe('GET /chats/:roomType/:roomId/messages', async () => {
 });
 
 describe('GET /chats/:roomType/:roomId/changes', () => {
-  it('yields every missed message once, in order, and the deletion', async () => {
+  describe('after 120 missed messages and a deletion', async () => {
     const { room, sender, reader } = await createEventChat(server);
     const ids = await sendTexts(room, sender, listNumbers(1, 10));
     const { lastSequence } = await fetchHistory(reader, room);
     await sendTexts(room, sender, listNumbers(11, 130));
     await server.app.get(ChatService).removeMessage(ids.get('7') ?? '');
 
-    expect(await catchUp(reader, room, lastSequence)).toEqual({
-      texts: listNumbers(11, 130),
-      deletedIds: [ids.get('7')],
+    it('yields each message once, in order', async () => {
+      const { texts } = await fetchAllChanges(reader, room, lastSequence);
+      expect(texts).toEqual(listNumbers(11, 130));
+    });
+
+    it('yields the deletion', async () => {
+      const { deletedIds } = await fetchAllChanges(reader, room, lastSequence);
+      expect(deletedIds).toEqual([ids.get('7')]);
     });
   });
 
@@ -87,7 +96,7 @@ describe('GET /chats/:roomType/:roomId/changes', () => {
     const { room, sender, reader } = await createEventChat(server);
     const { id } = await createChatMessage(server, room, sender);
     await server.app.get(ChatService).removeMessage(id);
-    expect((await catchUp(reader, room, 0)).texts).toEqual([]);
+    expect((await fetchAllChanges(reader, room, 0)).texts).toEqual([]);
   });
 
   it('reports the messages of a deleted account as deleted', async () => {
@@ -100,6 +109,8 @@ describe('GET /chats/:roomType/:roomId/changes', () => {
       .deleteFrom('users')
       .where('id', '=', sender.id)
       .execute();
-    expect((await catchUp(reader, room, sequence)).deletedIds).toEqual([id]);
+    expect((await fetchAllChanges(reader, room, sequence)).deletedIds).toEqual([
+      id,
+    ]);
   });
 });

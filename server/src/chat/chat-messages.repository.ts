@@ -20,7 +20,7 @@ export interface MessageRow extends RoomColumns {
   deleted: boolean;
 }
 
-export interface MessageRange {
+interface MessageRange {
   afterSequence?: number;
   beforeSequence?: number;
   direction: 'asc' | 'desc';

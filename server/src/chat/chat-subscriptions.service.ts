@@ -14,7 +14,7 @@ import type { ChatRoom, ChatStatus } from './chat.schemas.js';
 const MAX_ROOM_COUNT_PER_SOCKET = 20;
 
 /** The subscriptions whose access may have changed. */
-export type AccessScope =
+type AccessScope =
   { rooms: ChatRoom[] } | { userIds: string[]; shouldReload?: boolean };
 
 /**

@@ -33,9 +33,9 @@ async function isMessageDelivered(
   sender: TestUser,
   socket: TestSocket,
 ) {
-  const witness = await joinChat(server, room, sender);
+  const senderSocket = await joinChat(server, room, sender);
   await createChatMessage(server, room, sender);
-  await witness.waitForEvents('chat:message');
+  await senderSocket.waitForEvents('chat:message');
   // The acknowledgement arrives after everything that the server has already sent.
   await socket.request('chat:leave', room);
   return socket.listPayloads('chat:message').length > 0;
@@ -72,6 +72,15 @@ describe("a public event's chat", () => {
     expect(await isMessageDelivered(room, sender, socket)).toBe(false);
   });
 
+  it('refuses the next message of a connected attendee after a ban', async () => {
+    const { event, room, organizer, sender } = await createEventChat(server);
+    const socket = await joinChat(server, room, sender);
+    await organizer.api.put(`/events/${event.id}/bans/${sender.id}`);
+    expect(await sendText(socket, room)).toMatchObject({
+      code: 'chat_read_only',
+    });
+  });
+
   it('stays readable after a ban', async () => {
     const { event, room, organizer, sender, reader } =
       await createEventChat(server);
@@ -89,7 +98,7 @@ describe("a public event's chat", () => {
     ]);
   });
 
-  it('drops an onlooker when the event becomes private', async () => {
+  it('drops a non-attendee when the event becomes private', async () => {
     const { event, room, organizer, sender } = await createEventChat(server);
     const socket = await joinChat(server, room, await createTestUser(server));
     await organizer.api
@@ -164,7 +173,7 @@ describe("a private event's chat", () => {
 });
 
 describe("a followers event's chat", () => {
-  it('drops an onlooker who stops following the organizer', async () => {
+  it('drops a non-attendee who stops following the organizer', async () => {
     const { room, organizer, sender } = await createEventChat(server, {
       visibility: 'followers',
     });

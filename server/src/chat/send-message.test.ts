@@ -18,13 +18,19 @@ import { SEND_LIMIT } from './chat.gateway.js';
 const server = await startTestServer();
 
 describe('chat:send', () => {
-  it('delivers the trimmed text and its sender to the room', async () => {
+  it('delivers the message with its sender to the room', async () => {
     const { room, sender, reader } = await createEventChat(server);
     const readerSocket = await joinChat(server, room, reader);
-    await sendText(await joinChat(server, room, sender), room, ' <b>Hi</b>\n');
+    await sendText(await joinChat(server, room, sender), room, '<b>Hi</b>');
     expect(await readerSocket.waitForEvents('chat:message')).toMatchObject([
       { ...room, text: '<b>Hi</b>', sender: { handle: sender.handle } },
     ]);
+  });
+
+  it('trims the text', async () => {
+    const { room, sender } = await createEventChat(server);
+    await sendText(await joinChat(server, room, sender), room, ' Hi\n');
+    expect(await fetchHistoryTexts(sender, room)).toEqual(['Hi']);
   });
 
   it('answers a repeated id with the first message', async () => {
@@ -119,7 +125,7 @@ describe('the input of chat:send', async () => {
   });
 });
 
-describe('the pace of chat:send', () => {
+describe('the rate of chat:send', () => {
   it('refuses a message over the rate limit', async () => {
     const { room, sender } = await createEventChat(server);
     const socket = await joinChat(server, room, sender);

@@ -46,11 +46,10 @@ export const LIMITS = {
   streamTimeoutSec: 30,
 } as const;
 
-/** Publishes each limit as a literal, so the app's copy fails to type-check when it differs. */
-export const limitsSchema = z
-  .object(
-    Object.fromEntries(
-      Object.entries(LIMITS).map(([name, value]) => [name, z.literal(value)]),
-    ),
-  )
-  .meta({ id: 'Limits' });
+// Publishes each limit in the OpenAPI file as a literal, so the app's copy fails to type-check
+// when it differs.
+z.object(
+  Object.fromEntries(
+    Object.entries(LIMITS).map(([name, value]) => [name, z.literal(value)]),
+  ),
+).meta({ id: 'Limits' });

@@ -31,7 +31,7 @@ export const errorBodySchema = z
     retryAfterSec: z.int().optional(),
   })
   .meta({ id: 'ErrorBody' });
-export type ErrorBody = z.infer<typeof errorBodySchema>;
+type ErrorBody = z.infer<typeof errorBodySchema>;
 
 /** A refusal with a stable `code`. `message` is technical: the app shows its own text for each code. */
 export class ApiError extends Error {

@@ -36,9 +36,12 @@ async function createEventAttendee(overrides = {}) {
 }
 
 describe('POST /live', () => {
-  it('creates a starting stream and a live post', async () => {
-    const { id, host, state } = await startStream(server, { caption: 'Kites' });
-    expect(state).toBe('starting');
+  it('creates a starting stream', async () => {
+    expect((await startStream(server)).state).toBe('starting');
+  });
+
+  it('creates a live post', async () => {
+    const { id, host } = await startStream(server, { caption: 'Kites' });
     expect((await host.api.get(`/posts/${id}`)).body).toMatchObject({
       kind: 'live',
       isLive: true,

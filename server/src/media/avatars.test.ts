@@ -74,10 +74,14 @@ describe('PUT /me/avatar', () => {
 });
 
 describe('DELETE /me/avatar', () => {
-  it('removes the avatar and its files', async () => {
+  it('removes the avatar', async () => {
+    await setNewAvatar();
+    expect((await user.api.delete('/me/avatar')).body.avatarUrl).toBeNull();
+  });
+
+  it('deletes the files', async () => {
     const mediaId = await setNewAvatar();
-    const response = await user.api.delete('/me/avatar');
-    expect(response.body.avatarUrl).toBeNull();
+    await user.api.delete('/me/avatar').expect(200);
     await expect.poll(() => listStoredFiles(server, mediaId)).toEqual([]);
   });
 });

@@ -1,18 +1,13 @@
-import { rename, rm, writeFile } from 'node:fs/promises';
-
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import {
-  generatePhoto,
   getResponseStatus,
   listStoredFiles,
-  sendFile,
   uploadFile,
 } from '../../test/factories/media.js';
 import { publishPost } from '../../test/factories/posts.js';
 import { createTestUser } from '../../test/factories/users.js';
 import { startTestServer } from '../../test/test-server.js';
-import { DomainEvents } from '../domain-events/domain-events.js';
 import {
   UNCLAIMED_UPLOAD_LIFETIME_MS,
   UploadsService,
@@ -24,17 +19,6 @@ const user = await createTestUser(server);
 async function sweepAfter(durationMs: number): Promise<void> {
   server.clock.advanceBy(durationMs);
   await server.app.get(UploadsService).sweepUnclaimedUploads();
-}
-
-/** Puts a regular file in place of the media directory until the test ends. */
-async function breakStorage(): Promise<void> {
-  const directory = server.config.MEDIA_DIRECTORY;
-  await rename(directory, `${directory}-backup`);
-  await writeFile(directory, '');
-  onTestFinished(async () => {
-    await rm(directory);
-    await rename(`${directory}-backup`, directory);
-  });
 }
 
 describe('the sweep', () => {
@@ -58,33 +42,13 @@ describe('the sweep', () => {
 });
 
 describe('deleting an account', () => {
-  it('deletes the files of its posts and its unclaimed uploads', async () => {
+  it.each([
+    ['a post', async owner => (await publishPost(server, owner)).mediaId],
+    ['an unclaimed upload', async owner => (await uploadFile(owner)).id],
+  ])('deletes the files of %s', async (_description, createMedia) => {
     const owner = await createTestUser(server);
-    const post = await publishPost(server, owner);
-    const upload = await uploadFile(owner);
-    await server.database.runInTransaction(() =>
-      server.app
-        .get(DomainEvents)
-        .publish('account.deleting', { userId: owner.id }),
-    );
-    await expect.poll(() => listStoredFiles(server, post.mediaId)).toEqual([]);
-    await expect.poll(() => listStoredFiles(server, upload.id)).toEqual([]);
-  });
-});
-
-describe('a storage failure', () => {
-  it('answers an upload with 503', async () => {
-    await breakStorage();
-    const response = await sendFile(user, await generatePhoto());
-    expect([response.status, response.body.code]).toEqual([
-      503,
-      'storage_unavailable',
-    ]);
-  });
-
-  it('answers a download with 503', async () => {
-    const { url } = await uploadFile(user);
-    await breakStorage();
-    expect(await getResponseStatus(url)).toBe(503);
+    const mediaId = await createMedia(owner);
+    await owner.api.delete('/me').expect(204);
+    await expect.poll(() => listStoredFiles(server, mediaId)).toEqual([]);
   });
 });

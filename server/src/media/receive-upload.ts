@@ -20,7 +20,7 @@ const SIGNATURE_BYTE_COUNT = 256;
 /** Returns the size limit for a file that starts with `signature`, which is empty before the file arrives. */
 type GetMaxBytes = (signature: Buffer) => number | Promise<number>;
 
-export interface ReceivedUpload {
+interface ReceivedUpload {
   filePath: string;
   fields: Record<string, string>;
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
+import { createTestLayer } from '../../test/factories/layers.js';
 import { generateVoice, uploadFile } from '../../test/factories/media.js';
 import {
   buildFix,
@@ -24,16 +25,17 @@ const buildBody = (overrides = {}) =>
 const sendBody = (body: object) => author.api.post('/posts').send(body);
 
 describe('POST /posts', () => {
-  it('stores the post at its fix, where another user sees it', async () => {
-    const { id } = await publishPost(server, author, {
+  it('shows the post to another user at its fix', async () => {
+    const { id } = await publishPost(server, author);
+    const response = await stranger.api.get(`/posts/${id}`);
+    expect(response.body).toMatchObject({ ...SAN_FRANCISCO, kind: 'photo' });
+  });
+
+  it('normalizes the white space of the place name', async () => {
+    const post = await publishPost(server, author, {
       placeName: ' The  Panhandle ',
     });
-    const response = await stranger.api.get(`/posts/${id}`);
-    expect(response.body).toMatchObject({
-      ...SAN_FRANCISCO,
-      kind: 'photo',
-      placeName: 'The Panhandle',
-    });
+    expect(post.placeName).toBe('The Panhandle');
   });
 
   it('stores a second post at its own fix', async () => {
@@ -104,20 +106,9 @@ describe('POST /posts', () => {
   );
 
   it('submits the post to its Layer', async () => {
-    const layer = await author.api
-      .post('/layers')
-      .send({
-        name: 'Walls',
-        type: 'thematic',
-        theme: 'food',
-        rules: '',
-        approvalMode: 'auto',
-      })
-      .expect(201);
-    const { id } = await publishPost(server, author, {
-      layerId: layer.body.id,
-    });
-    const response = await stranger.api.get(`/layers/${layer.body.id}/posts`);
+    const layer = await createTestLayer(author);
+    const { id } = await publishPost(server, author, { layerId: layer.id });
+    const response = await stranger.api.get(`/layers/${layer.id}/posts`);
     expect(response.body.items).toMatchObject([{ id }]);
   });
 

@@ -4,7 +4,7 @@ import { type Insertable, sql } from 'kysely';
 import { Database } from '../database/database.js';
 import type { Posts } from '../database/tables.generated.js';
 
-export interface PostIdUsage {
+interface PostIdUsage {
   authorId: string;
   /** Null when the post was deleted by its author or removed by an editor. */
   mediaId: string | null;

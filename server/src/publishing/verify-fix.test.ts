@@ -51,13 +51,18 @@ describe('verifyFix', () => {
     expect(getRefusalCode(overrides)).toBe(expectedCode);
   });
 
-  it('counts the time before a slow upload', () => {
-    const upload = { startAgeSec: 600, durationSec: 600 };
-    expect(getRefusalCode({ fixAt: getPastTime(900) }, upload)).toBeUndefined();
-    expect(getRefusalCode({ fixAt: getPastTime(901) }, upload)).toBe(
-      'fix_stale',
-    );
-  });
+  it.each([
+    [900, undefined],
+    [901, 'fix_stale'],
+  ])(
+    'answers a fix of %d s after an upload of 600 s with %s',
+    (ageSec, expectedCode) => {
+      const upload = { startAgeSec: 600, durationSec: 600 };
+      expect(getRefusalCode({ fixAt: getPastTime(ageSec) }, upload)).toBe(
+        expectedCode,
+      );
+    },
+  );
 
   it('gives no credit for an upload that ended before the fix', () => {
     const upload = { startAgeSec: 2000, durationSec: 600 };

@@ -6,7 +6,7 @@ import type { Fix } from './publishing.schemas.js';
 const MAX_CLOCK_SKEW_SEC = 60;
 
 /** The time that the server spent receiving and storing the post's media. */
-export interface UploadInterval {
+interface UploadInterval {
   startedAt: Date;
   durationMs: number;
 }

@@ -10,6 +10,7 @@ import {
   connectSocket,
   startPeerServer,
 } from '../../test/factories/sockets.js';
+import { createTestUser, type TestUser } from '../../test/factories/users.js';
 import { startTestServer } from '../../test/test-server.js';
 import { SessionsService } from '../auth/sessions.service.js';
 
@@ -60,12 +61,20 @@ describe('a socket on another server', () => {
 });
 
 describe('a server that loses its listening connection', () => {
-  it('makes its clients reconnect, and then delivers again', async () => {
-    const { room, sender, reader } = await createEventChat(server);
-    const disconnect = (await joinChat(peer, room, reader)).waitForDisconnect();
+  async function interruptListener(user: TestUser) {
+    const disconnect = (await connectSocket(peer, user)).waitForDisconnect();
     await terminateListeners();
-    expect(await disconnect).toBe('transport close');
+    return disconnect;
+  }
 
+  it('makes its clients reconnect', async () => {
+    const user = await createTestUser(server);
+    expect(await interruptListener(user)).toBe('transport close');
+  });
+
+  it('delivers again to a client that reconnects', async () => {
+    const { room, sender, reader } = await createEventChat(server);
+    await interruptListener(reader);
     const socket = await joinChat(peer, room, reader);
     const message = await createChatMessage(server, room, sender);
     expect(await socket.waitForEvents('chat:message')).toEqual([message]);

@@ -12,7 +12,7 @@ import {
 import { RealtimeGateway } from './realtime.gateway.js';
 import { getSessionRoom, getUserRoom } from './socket.js';
 
-export interface Broadcast {
+interface Broadcast {
   rooms: string[];
   exceptRooms?: string[];
   eventName: string;

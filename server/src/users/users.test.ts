@@ -6,10 +6,14 @@ import { startTestServer } from '../../test/test-server.js';
 const server = await startTestServer();
 
 describe('PATCH /me', () => {
-  it('lower-cases a handle and drops its leading @', async () => {
+  it.each([
+    ['Tide_Pool', 'tide_pool'],
+    ['@heron', 'heron'],
+    [' kelp ', 'kelp'],
+  ])('stores the handle %j as %j', async (handle, expectedHandle) => {
     const { api } = await createTestUser(server);
-    const response = await api.patch('/me').send({ handle: ' @Tide_Pool ' });
-    expect(response.body.handle).toBe('tide_pool');
+    const response = await api.patch('/me').send({ handle });
+    expect(response.body.handle).toBe(expectedHandle);
   });
 
   it.each(['ab', 'a'.repeat(21), 'two words', 'café'])(

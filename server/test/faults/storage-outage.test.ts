@@ -21,10 +21,28 @@ import { createTestUser } from '../factories/users.js';
 import { createTestDeployment } from '../test-deployment.js';
 import { runStorageOutage, waitForJobRetry } from './inject-faults.js';
 
+const UNAVAILABLE = { status: 503, body: { code: 'storage_unavailable' } };
+
 const { server, primary } = await createTestDeployment();
 await primary.start();
 
 describe('during a storage outage', () => {
+  it('an upload gets storage_unavailable', async () => {
+    const user = await createTestUser(server);
+    const photo = await generatePhoto();
+    const response = await runStorageOutage(server, () =>
+      sendFile(user, photo),
+    );
+    expect(response).toMatchObject(UNAVAILABLE);
+  });
+
+  it('a download gets 503', async () => {
+    const { url } = await uploadFile(await createTestUser(server));
+    expect(await runStorageOutage(server, () => getResponseStatus(url))).toBe(
+      503,
+    );
+  });
+
   it.each([
     ['the next', 1],
     ['an early', 2],
@@ -34,10 +52,7 @@ describe('during a storage outage', () => {
     const response = await runStorageOutage(server, () =>
       sendSegment(stream, sequenceNumber, file),
     );
-    expect(response).toMatchObject({
-      status: 503,
-      body: { code: 'storage_unavailable' },
-    });
+    expect(response).toMatchObject(UNAVAILABLE);
   });
 });
 

@@ -69,7 +69,14 @@ describe('the timeout', () => {
     server.clock.advanceBy(TIMEOUT_MS);
     const { mediaUrl } = await waitForReplay(stream);
     expect(await decodeMarkers(mediaUrl)).toEqual([0]);
-    expect(await fetchStream(stream)).toMatchObject({ endReason: 'timeout' });
+  });
+
+  it('is reported to the host as the end reason', async () => {
+    const stream = await startStream(server);
+    server.clock.advanceBy(TIMEOUT_MS);
+    await expect
+      .poll(() => fetchStream(stream))
+      .toMatchObject({ endReason: 'timeout' });
   });
 
   it('counts from the latest segment', async () => {
@@ -88,15 +95,20 @@ describe('the timeout', () => {
     expect(response.body).toMatchObject({ code: 'stream_ended' });
   });
 
-  it('fails a stream without a segment, and leaves no post', async () => {
+  it('fails a stream without a segment', async () => {
     const stream = await startStream(server);
     server.clock.advanceBy(TIMEOUT_MS);
     await expect
-      .poll(
-        async () => (await stream.host.api.get(`/posts/${stream.id}`)).status,
-      )
-      .toBe(404);
-    expect(await fetchStream(stream)).toMatchObject({ state: 'failed' });
+      .poll(() => fetchStream(stream))
+      .toMatchObject({ state: 'failed' });
+  });
+
+  it('leaves no post of a stream without a segment', async () => {
+    const { id, host } = await startStream(server);
+    server.clock.advanceBy(TIMEOUT_MS);
+    await expect
+      .poll(() => host.api.get(`/posts/${id}`))
+      .toMatchObject({ status: 404 });
   });
 
   it('holds when the process that started the stream has stopped', async () => {
@@ -177,6 +189,11 @@ describe('a running stream', () => {
     const stream = await startLiveStream(server);
     await removeAsEditor(toPostTarget(stream));
     expect(await fetchStream(stream)).toMatchObject({ endReason: 'editor' });
+  });
+
+  it('has no playlist once an editor removes it', async () => {
+    const stream = await startLiveStream(server);
+    await removeAsEditor(toPostTarget(stream));
     expect(await getResponseStatus(stream.playlistUrl)).toBe(404);
   });
 
@@ -191,15 +208,26 @@ describe('a running stream', () => {
     const mediaId = await getMediaId(stream);
     await createChatMessage(server, stream.room, stream.host);
     await stream.host.api.delete(`/posts/${stream.id}`).expect(204);
-    await sendSegment(stream, 1, await generateSegment()).expect(404);
     await expect.poll(() => listStoredFiles(server, mediaId)).toEqual([]);
+  });
+
+  it('refuses a segment once its post is deleted', async () => {
+    const stream = await startStream(server);
+    await stream.host.api.delete(`/posts/${stream.id}`).expect(204);
+    const response = await sendSegment(stream, 0, await generateSegment());
+    expect(response.status).toBe(404);
+  });
+
+  it('stops when its host deletes their account', async () => {
+    const stream = await startLiveStream(server);
+    await stream.host.api.delete('/me').expect(204);
+    expect(await getState(stream)).not.toBe('live');
   });
 
   it("is erased with its host's account", async () => {
     const stream = await startLiveStream(server);
     const mediaId = await getMediaId(stream);
     await stream.host.api.delete('/me').expect(204);
-    expect(await getState(stream)).not.toBe('live');
     await expect.poll(() => listStoredFiles(server, mediaId)).toEqual([]);
   });
 });

@@ -19,7 +19,7 @@ const AAC_FRAME_SAMPLE_COUNT = 1024;
 const TIMELINE_START_MS = 10 * SECOND_MS;
 const TIMEOUT_MS = 20 * SECOND_MS;
 
-export interface SegmentPackaging {
+interface SegmentPackaging {
   filePath: string;
   input: ProbedVideo;
   format: FrameFormat;

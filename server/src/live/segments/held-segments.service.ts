@@ -61,7 +61,7 @@ export class HeldSegmentsService {
     return isHeld;
   }
 
-  /** Appends the held segments whose turn has come. `isFinal` skips every gap of an ended stream. */
+  /** Appends the held segments that no longer wait for an earlier one. `isFinal` skips every gap of an ended stream. */
   async appendHeldSegments(
     streamId: string,
     { isFinal }: { isFinal: boolean },

@@ -123,15 +123,20 @@ describe('the order of segments', () => {
 
 describe('a corrupt segment', () => {
   it.each(Object.entries(CORRUPT_FILES))(
-    'is refused and skipped: %s',
+    'is refused: %s',
     async (_name, generateFile) => {
       const stream = await startLiveStream(server);
       const response = await sendSegment(stream, 1, await generateFile());
-      await uploadSegments(stream, [2]);
       expect(response.body).toMatchObject({ code: 'segment_corrupt' });
-      expect(await countSegments(stream)).toBe(2);
     },
   );
+
+  it('does not delay the next segment', async () => {
+    const stream = await startLiveStream(server);
+    await sendSegment(stream, 1, Buffer.from('not a video')).expect(422);
+    await uploadSegments(stream, [2]);
+    expect(await countSegments(stream)).toBe(2);
+  });
 
   it('leaves its number free for a valid one', async () => {
     const stream = await startStream(server);
@@ -149,7 +154,13 @@ describe('a corrupt segment', () => {
 });
 
 describe('POST /live/:id/segments', () => {
-  it('refuses an oversized file and continues', async () => {
+  it('refuses an oversized file', async () => {
+    const file = Buffer.alloc(MAX_SEGMENT_BYTES + 1);
+    const response = await sendSegment(await startStream(server), 0, file);
+    expect(response.body).toMatchObject({ code: 'media_too_large' });
+  });
+
+  it('continues the stream after an oversized file', async () => {
     const stream = await startLiveStream(server);
     const file = Buffer.alloc(MAX_SEGMENT_BYTES + 1);
     await sendSegment(stream, 1, file).expect(413);

@@ -23,7 +23,7 @@ export class ViewerCountsService {
     private readonly clock: Clock,
   ) {}
 
-  /** Runs periodically, so that a crowd that joins at once causes one broadcast. */
+  /** Runs periodically, so that many simultaneous joins cause one broadcast. */
   async updateViewerCounts(): Promise<void> {
     await this.repository.replaceReports(
       this.processId,

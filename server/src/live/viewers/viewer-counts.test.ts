@@ -32,12 +32,18 @@ describe('the viewer count', () => {
       .toContainEqual({ id, viewerCount: 2 });
   });
 
-  it('counts a user once, and never the host', async () => {
+  it('counts a user with two sockets once', async () => {
     const stream = await startStream(server);
     const viewer = await createTestUser(server);
-    for (const user of [stream.host, viewer, viewer]) {
-      await joinChat(server, stream.room, user);
-    }
+    await joinChat(server, stream.room, viewer);
+    await joinChat(server, stream.room, viewer);
+    await expect.poll(() => countViewers(stream)).toBe(1);
+  });
+
+  it('omits the host', async () => {
+    const stream = await startStream(server);
+    await joinChat(server, stream.room, stream.host);
+    await joinChat(server, stream.room, await createTestUser(server));
     await expect.poll(() => countViewers(stream)).toBe(1);
   });
 

@@ -4,7 +4,7 @@ import { LIMITS } from '../../config/limits.js';
 import { ApiError } from '../../errors/api-error.js';
 
 /** `mp4` includes MOV, M4A and 3GP, whose streams tell a video from a voice note. */
-export type FileFormat = 'image' | 'heic' | 'mp4';
+type FileFormat = 'image' | 'heic' | 'mp4';
 
 const FORMATS_BY_EXTENSION: Partial<Record<string, FileFormat>> = {
   jpg: 'image',

@@ -61,11 +61,15 @@ describe('following', () => {
 });
 
 describe('a follow request', () => {
-  it('is listed as a request and not as a follower', async () => {
+  it('is listed as a request', async () => {
     const { follower, followee } = await createRequest();
     expect(await listItemIds(followee, '/me/follow-requests')).toEqual([
       follower.id,
     ]);
+  });
+
+  it('is not listed as a follower', async () => {
+    const { followee } = await createRequest();
     expect(
       await listItemIds(followee, `/users/${followee.id}/followers`),
     ).toEqual([]);

@@ -41,6 +41,12 @@ describe('a privacy zone', () => {
       .put(zonePath)
       .send({ ...HOME, name: 'Changed' })
       .expect(404);
+    expect(await listItems(owner, PATH)).toMatchObject([HOME]);
+  });
+
+  it('cannot be deleted by another user', async () => {
+    const { owner, zonePath } = await createZone();
+    const stranger = await createTestUser(server);
     await stranger.api.delete(zonePath);
     expect(await listItems(owner, PATH)).toMatchObject([HOME]);
   });
