@@ -10,8 +10,8 @@ import {
 import type { TestUser } from '../../test/factories/users.js';
 import { startTestServer } from '../../test/test-server.js';
 import { DomainEvents } from '../domain-events/domain-events.js';
+import { ChatDeletionService } from './chat-deletion.service.js';
 import { chatChangesSchema, type ChatRoom } from './chat.schemas.js';
-import { ChatService } from './chat.service.js';
 
 const server = await startTestServer();
 
@@ -79,7 +79,7 @@ describe('GET /chats/:roomType/:roomId/changes', () => {
     const ids = await sendTexts(room, sender, listNumbers(1, 10));
     const { lastSequence } = await fetchHistory(reader, room);
     await sendTexts(room, sender, listNumbers(11, 130));
-    await server.app.get(ChatService).removeMessage(ids.get('7') ?? '');
+    await server.app.get(ChatDeletionService).removeMessage(ids.get('7') ?? '');
 
     it('yields each message once, in order', async () => {
       const { texts } = await fetchAllChanges(reader, room, lastSequence);
@@ -95,7 +95,7 @@ describe('GET /chats/:roomType/:roomId/changes', () => {
   it('omits a message that was sent and deleted meanwhile', async () => {
     const { room, sender, reader } = await createEventChat(server);
     const { id } = await createChatMessage(server, room, sender);
-    await server.app.get(ChatService).removeMessage(id);
+    await server.app.get(ChatDeletionService).removeMessage(id);
     expect((await fetchAllChanges(reader, room, 0)).texts).toEqual([]);
   });
 

@@ -2,6 +2,7 @@ import { Controller, Delete, Get, Param, Query } from '@nestjs/common';
 
 import { ViewerId } from '../auth/session.js';
 import { Responds, RespondsNoContent } from '../openapi/responds.decorator.js';
+import { ChatDeletionService } from './chat-deletion.service.js';
 import { ChatHistoryService } from './chat-history.service.js';
 import {
   type ChangesQuery,
@@ -17,12 +18,11 @@ import {
   type SenderParams,
   senderParamsSchema,
 } from './chat.schemas.js';
-import { ChatService } from './chat.service.js';
 
 @Controller('chats/:roomType/:roomId')
 export class ChatController {
   constructor(
-    private readonly chat: ChatService,
+    private readonly deletion: ChatDeletionService,
     private readonly history: ChatHistoryService,
   ) {}
 
@@ -52,6 +52,6 @@ export class ChatController {
     @ViewerId() viewerId: string,
     @Param({ schema: senderParamsSchema }) { senderId, ...room }: SenderParams,
   ): Promise<void> {
-    return this.chat.deleteSenderMessages(room, senderId, viewerId);
+    return this.deletion.deleteSenderMessages(room, senderId, viewerId);
   }
 }

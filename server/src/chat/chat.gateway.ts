@@ -10,6 +10,7 @@ import { MINUTE_MS, SECOND_MS } from '../common/clock.js';
 import { type RateLimit, RateLimiter } from '../rate-limits/rate-limiter.js';
 import { SocketGateway } from '../realtime/socket-options.js';
 import type { SessionSocket, SocketSuccess } from '../realtime/socket.js';
+import { ChatDeletionService } from './chat-deletion.service.js';
 import { ChatSendingService } from './chat-sending.service.js';
 import { ChatSubscriptionsService } from './chat-subscriptions.service.js';
 import {
@@ -22,7 +23,6 @@ import {
   chatSendRequestSchema,
   type ChatSendResult,
 } from './chat.schemas.js';
-import { ChatService } from './chat.service.js';
 
 export const SEND_LIMIT: RateLimit = {
   name: 'chat messages',
@@ -39,7 +39,7 @@ const COMMAND_LIMIT: RateLimit = {
 @SocketGateway()
 export class ChatGateway implements OnGatewayConnection, OnGatewayDisconnect {
   constructor(
-    private readonly chat: ChatService,
+    private readonly deletion: ChatDeletionService,
     private readonly rateLimiter: RateLimiter,
     private readonly sending: ChatSendingService,
     private readonly subscriptions: ChatSubscriptionsService,
@@ -89,7 +89,7 @@ export class ChatGateway implements OnGatewayConnection, OnGatewayDisconnect {
     { messageId }: ChatDeleteRequest,
   ): Promise<SocketSuccess> {
     await this.rateLimiter.consume(COMMAND_LIMIT, userId);
-    await this.chat.deleteMessage(messageId, userId);
+    await this.deletion.deleteMessage(messageId, userId);
     return { ok: true };
   }
 }

@@ -4,6 +4,7 @@ import { RealtimeModule } from '../realtime/realtime.module.js';
 import { UsersModule } from '../users/users.module.js';
 import { ChatAccessListener } from './chat-access.listener.js';
 import { ChatAccessRepository } from './chat-access.repository.js';
+import { ChatDeletionService } from './chat-deletion.service.js';
 import { ChatHistoryService } from './chat-history.service.js';
 import { ChatMessageMapper } from './chat-message.mapper.js';
 import { ChatMessagesRepository } from './chat-messages.repository.js';
@@ -12,7 +13,6 @@ import { ChatSequenceRepository } from './chat-sequence.repository.js';
 import { ChatSubscriptionsService } from './chat-subscriptions.service.js';
 import { ChatController } from './chat.controller.js';
 import { ChatGateway } from './chat.gateway.js';
-import { ChatService } from './chat.service.js';
 
 @Module({
   imports: [RealtimeModule, UsersModule],
@@ -20,15 +20,15 @@ import { ChatService } from './chat.service.js';
   providers: [
     ChatAccessListener,
     ChatAccessRepository,
+    ChatDeletionService,
     ChatGateway,
     ChatHistoryService,
     ChatMessageMapper,
     ChatMessagesRepository,
     ChatSendingService,
     ChatSequenceRepository,
-    ChatService,
     ChatSubscriptionsService,
   ],
-  exports: [ChatService, ChatSubscriptionsService],
+  exports: [ChatDeletionService, ChatSubscriptionsService],
 })
 export class ChatModule {}

@@ -1,24 +1,6 @@
 import { z } from 'zod';
 
-import { AUTH_ERROR_STATUSES } from './codes/auth.js';
-import { CHAT_ERROR_STATUSES } from './codes/chat.js';
-import { EVENT_ERROR_STATUSES } from './codes/events.js';
-import { GENERAL_ERROR_STATUSES } from './codes/general.js';
-import { LAYER_ERROR_STATUSES } from './codes/layers.js';
-import { LIVE_ERROR_STATUSES } from './codes/live.js';
-import { PEOPLE_ERROR_STATUSES } from './codes/people.js';
-import { POST_ERROR_STATUSES } from './codes/posts.js';
-
-const ERROR_STATUSES = {
-  ...GENERAL_ERROR_STATUSES,
-  ...AUTH_ERROR_STATUSES,
-  ...POST_ERROR_STATUSES,
-  ...PEOPLE_ERROR_STATUSES,
-  ...LAYER_ERROR_STATUSES,
-  ...EVENT_ERROR_STATUSES,
-  ...CHAT_ERROR_STATUSES,
-  ...LIVE_ERROR_STATUSES,
-};
+import { ERROR_STATUSES } from './error-statuses.js';
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;
 

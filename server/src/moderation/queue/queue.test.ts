@@ -15,7 +15,7 @@ import {
 import { insertPost } from '../../../test/factories/posts.js';
 import { createTestUser, insertFollow } from '../../../test/factories/users.js';
 import { startTestServer } from '../../../test/test-server.js';
-import { ChatService } from '../../chat/chat.service.js';
+import { ChatDeletionService } from '../../chat/chat-deletion.service.js';
 
 const server = await startTestServer();
 const editor = await createTestUser(server, { isEditor: true });
@@ -115,7 +115,7 @@ describe('the moderation queue', () => {
     const { owner, targets } = await createTargets(server);
     await createReporters(server, targets.message);
     await server.app
-      .get(ChatService)
+      .get(ChatDeletionService)
       .deleteMessage(targets.message.targetId, owner.id);
     expect(await findQueueItem(editor, targets.message)).toBeUndefined();
   });

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 
 import { DeactivationService } from '../../account/deactivation.service.js';
-import { ChatService } from '../../chat/chat.service.js';
+import { ChatDeletionService } from '../../chat/chat-deletion.service.js';
 import { DomainEvents } from '../../domain-events/domain-events.js';
 import { ApiError } from '../../errors/api-error.js';
 import { EventsService } from '../../events/events.service.js';
@@ -19,7 +19,7 @@ export class TargetRemover {
     private readonly reports: ReportsRepository,
     private readonly users: UsersService,
     private readonly deactivation: DeactivationService,
-    private readonly chat: ChatService,
+    private readonly chatDeletion: ChatDeletionService,
     private readonly layers: LayersService,
     private readonly events: EventsService,
     private readonly domainEvents: DomainEvents,
@@ -32,7 +32,7 @@ export class TargetRemover {
       case 'user':
         return this.suspendUser(targetId);
       case 'message':
-        return this.chat.removeMessage(targetId);
+        return this.chatDeletion.removeMessage(targetId);
       case 'layer':
         return this.layers.removeLayer(targetId);
       case 'event':

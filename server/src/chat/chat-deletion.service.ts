@@ -15,7 +15,7 @@ import type { ChatRoom } from './chat.schemas.js';
 
 /** Deletes messages, and takes them off open screens. */
 @Injectable()
-export class ChatService {
+export class ChatDeletionService {
   constructor(
     private readonly accessRepository: ChatAccessRepository,
     private readonly database: Database,
