@@ -4,8 +4,7 @@ import type { LayoutChangeEvent } from 'react-native';
 export function trackHeight(onHeight: (height: number) => void) {
   return ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
     if (layout.height > 0) {
-      // Rounding up would show a sliver of the cards beneath the collapsed sheet's handle.
-      onHeight(Math.floor(layout.height));
+      onHeight(Math.round(layout.height));
     }
   };
 }

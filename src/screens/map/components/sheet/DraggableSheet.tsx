@@ -126,7 +126,8 @@ const useStyles = createThemedStyles(({ colors, radius, shadow }) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.background,
   },
-  cards: { minHeight: ESTIMATED_HEIGHTS.cards },
+  // The header's measured height is rounded, so the collapsed sheet can show this view's top edge.
+  cards: { minHeight: ESTIMATED_HEIGHTS.cards, paddingTop: 2 },
   list: {
     position: 'absolute',
     left: 0,
