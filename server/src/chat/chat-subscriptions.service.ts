@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 
+import { groupBy } from '../common/group-by.js';
 import { ApiError, createNotFoundError } from '../errors/api-error.js';
 import {
   RealtimeService,
@@ -86,9 +87,12 @@ export class ChatSubscriptionsService {
     const subscriptions = this.listLocalSubscriptions().filter(
       createScopeFilter(scope),
     );
+    const groups = groupBy(subscriptions, ({ room }) =>
+      getSubscriberRoom(room),
+    );
     try {
-      for (const { room, members } of groupByRoom(subscriptions)) {
-        await this.checkAccess(room, members);
+      for (const members of groups.values()) {
+        await this.checkAccess(members[0].room, members);
       }
     } catch (error) {
       // Their access is unknown. The clients reconnect and join again.
@@ -141,18 +145,4 @@ function createScopeFilter(
   }
   const keys = new Set(scope.rooms.map(getSubscriberRoom));
   return ({ room }) => keys.has(getSubscriberRoom(room));
-}
-
-function groupByRoom(subscriptions: ChatSubscription[]) {
-  const groups = new Map<
-    string,
-    { room: ChatRoom; members: ChatSubscription[] }
-  >();
-  for (const subscription of subscriptions) {
-    const { room } = subscription;
-    const group = groups.get(getSubscriberRoom(room)) ?? { room, members: [] };
-    group.members.push(subscription);
-    groups.set(getSubscriberRoom(room), group);
-  }
-  return groups.values();
 }

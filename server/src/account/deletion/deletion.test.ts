@@ -13,8 +13,9 @@ import {
   createTestLayer,
 } from '../../../test/factories/layers.js';
 import { finishStream, startLiveStream } from '../../../test/factories/live.js';
+import { insertPostsAt } from '../../../test/factories/map.js';
 import { getSaveCount } from '../../../test/factories/people.js';
-import { insertPost } from '../../../test/factories/posts.js';
+import { insertPost, SAN_FRANCISCO } from '../../../test/factories/posts.js';
 import {
   createTestUser,
   type TestUser,
@@ -77,6 +78,34 @@ function pauseErasure(): void {
   onTestFinished(() => {
     spy.mockRestore();
   });
+}
+
+/** Erases an account with two batches of posts. The second fails on its first attempt. */
+async function eraseWithInterruption() {
+  const deletion = server.app.get(DeletionService);
+  await deletion.eraseMarkedAccounts();
+  const user = await createTestUser(server);
+  await insertPostsAt(
+    server,
+    user,
+    Array(ERASURE_BATCH_SIZE + 1).fill(SAN_FRANCISCO),
+  );
+  await server.app
+    .get(DeletionRepository)
+    .markForDeletion(user.id, server.clock.now());
+  const posts = server.app.get(PostsService);
+  const deletePosts = posts.deletePosts.bind(posts);
+  const spy = vi
+    .spyOn(posts, 'deletePosts')
+    .mockImplementationOnce(deletePosts)
+    .mockRejectedValueOnce(new Error('Interrupted'));
+  onTestFinished(() => {
+    spy.mockRestore();
+  });
+
+  await expect(deletion.eraseMarkedAccounts()).rejects.toThrow('Interrupted');
+  await deletion.eraseMarkedAccounts();
+  return { user, batchSizes: spy.mock.calls.map(([ids]) => ids.length) };
 }
 
 describe('account deletion', () => {
@@ -189,32 +218,14 @@ describe('account deletion', () => {
     expect(newUser.id).not.toBe(user.id);
   });
 
-  it('resumes after a failed batch without repeating the earlier ones', async () => {
-    const deletion = server.app.get(DeletionService);
-    await deletion.eraseMarkedAccounts();
-    const user = await createTestUser(server);
-    for (let postCount = 0; postCount <= ERASURE_BATCH_SIZE; postCount++) {
-      await insertPost(server, user);
-    }
-    await server.app
-      .get(DeletionRepository)
-      .markForDeletion(user.id, server.clock.now());
-    const posts = server.app.get(PostsService);
-    const deletePosts = posts.deletePosts.bind(posts);
-    const spy = vi
-      .spyOn(posts, 'deletePosts')
-      .mockImplementationOnce(deletePosts)
-      .mockRejectedValueOnce(new Error('Interrupted'));
-
-    await expect(deletion.eraseMarkedAccounts()).rejects.toThrow('Interrupted');
-    await deletion.eraseMarkedAccounts();
-
-    expect(spy.mock.calls.map(([ids]) => ids.length).slice(0, 3)).toEqual([
-      ERASURE_BATCH_SIZE,
-      1,
-      1,
-    ]);
+  it('finishes after a failed batch', async () => {
+    const { user } = await eraseWithInterruption();
     expect(await listTablesMentioning(user)).toEqual([]);
+  });
+
+  it('keeps the batches that preceded a failed one', async () => {
+    const { batchSizes } = await eraseWithInterruption();
+    expect(batchSizes.slice(0, 3)).toEqual([ERASURE_BATCH_SIZE, 1, 1]);
   });
 });
 

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { type Group, groupBy } from '../../common/group-by.js';
 import type { Database } from '../../database/database.js';
 import { isAnyUuid } from '../../database/expressions.js';
 import { encloseBounds, getCenter } from '../bounds.js';
@@ -17,32 +18,16 @@ const NEIGHBOURHOOD_RADIUS_M = 500;
 /** More than `NEIGHBOURHOOD_RADIUS_M` at every inhabited latitude. */
 const LINK_MARGIN_DEGREES = 0.03;
 
-type FeatureGroup = [NamedFeature, ...NamedFeature[]];
-
 /** Features of one name in one cell of about 1 km, such as the segments of a street, share a key. */
 function createImportKey({ name, geometry }: NamedFeature): string {
   const { lat, lng } = getCenter(getGeometryBounds(geometry));
   return `${lat.toFixed(2)},${lng.toFixed(2)},${toSearchText(name)}`;
 }
 
-function groupByImportKey(features: NamedFeature[]): Map<string, FeatureGroup> {
-  const groups = new Map<string, FeatureGroup>();
-  for (const feature of features) {
-    const importKey = createImportKey(feature);
-    const group = groups.get(importKey);
-    if (group) {
-      group.push(feature);
-    } else {
-      groups.set(importKey, [feature]);
-    }
-  }
-  return groups;
-}
-
 async function upsertPlace(
   database: Database,
   importKey: string,
-  features: FeatureGroup,
+  features: Group<NamedFeature>,
 ): Promise<string[]> {
   const [{ name, kind }] = features;
   const geometries = features.map(feature => feature.geometry);
@@ -115,7 +100,7 @@ export function importPlaces(
 ): Promise<number> {
   return database.runInTransaction(async () => {
     const placeIds: string[] = [];
-    for (const [importKey, group] of groupByImportKey(features)) {
+    for (const [importKey, group] of groupBy(features, createImportKey)) {
       placeIds.push(...(await upsertPlace(database, importKey, group)));
     }
     await relinkPlaces(database, placeIds);
