@@ -166,6 +166,17 @@ describe('session', () => {
     expect(await findMapTab()).toBeOnTheScreen();
   });
 
+  it('opens with the cached account after an app update', async () => {
+    const platform = createSignedInPlatform();
+    const { unmount } = render(<App platform={platform} />);
+    await waitForStoredCache();
+    unmount();
+    mockApiError('get', '/me', 'network');
+    const deviceInfo = { ...platform.deviceInfo, appVersion: '1.1.0' };
+    render(<App platform={{ ...platform, deviceInfo }} />);
+    expect(await findMapTab()).toBeOnTheScreen();
+  });
+
   it('offers a retry when the account is neither cached nor reachable', async () => {
     const platform = createSignedInPlatform();
     mockApiError('get', '/me', 'unknown', 404);

@@ -4,7 +4,6 @@ import {
 } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { usePlatform } from '../platform/PlatformContext';
 import { logError } from '../utils/logError';
 import { hasToken } from './axiosInstance';
 import { createQueryClient } from './queryClient';
@@ -20,10 +19,9 @@ export function AccountQueryProvider({
   token,
   children,
 }: AccountQueryProviderProps) {
-  const { appVersion } = usePlatform().deviceInfo;
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() =>
-    createPersistOptions(appVersion, () => token !== null && hasToken(token)),
+    createPersistOptions(() => token !== null && hasToken(token)),
   );
 
   useEffect(() => () => queryClient.clear(), [queryClient]);

@@ -5,6 +5,12 @@ import type { PersistQueryClientProviderProps } from '@tanstack/react-query-pers
 
 const STORAGE_KEY = 'queryCache';
 
+/**
+ * A stored cache with another value is discarded, so the next launch needs a connection. Change it only when
+ * the app can no longer read the data that a persisted query stored.
+ */
+const CACHE_FORMAT_VERSION = '1.0.0';
+
 /** Spread into a query's options to keep its data across restarts. Use it with a bounded set of keys. */
 export const persistedQueryOptions = {
   meta: { isPersisted: true },
@@ -15,9 +21,7 @@ export function isPersistedQuery({ meta }: Query): boolean {
   return meta?.isPersisted === true;
 }
 
-/** `cacheVersion` discards a stored cache that another version of the app wrote. */
 export function createPersistOptions(
-  cacheVersion: string,
   isSessionActive: () => boolean,
 ): PersistQueryClientProviderProps['persistOptions'] {
   const persister = createAsyncStoragePersister({
@@ -35,7 +39,7 @@ export function createPersistOptions(
   });
   return {
     persister,
-    buster: cacheVersion,
+    buster: CACHE_FORMAT_VERSION,
     maxAge: Infinity,
     dehydrateOptions: {
       // Data outlives a failed refresh, so the query's status is not checked.
