@@ -16,6 +16,7 @@ import * as jobLeases from './0013-job-leases.js';
 import * as layerRemovalNotifications from './0014-layer-removal-notifications.js';
 import * as vietnamContexts from './0015-vietnam-contexts.js';
 import * as deletedAccounts from './0016-deleted-accounts.js';
+import * as suspendedLayerFollowers from './0017-suspended-layer-followers.js';
 
 export const MIGRATIONS: Record<string, Migration> = {
   '0001-accounts': accounts,
@@ -34,4 +35,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0014-layer-removal-notifications': layerRemovalNotifications,
   '0015-vietnam-contexts': vietnamContexts,
   '0016-deleted-accounts': deletedAccounts,
+  '0017-suspended-layer-followers': suspendedLayerFollowers,
 };
