@@ -11,7 +11,7 @@ export const auth = {
     sendCode: 'Email me a code',
     google: 'Continue with Google',
     expiredTitle: 'You’ve been signed out',
-    expiredMessage: 'Sign in again to continue. Your drafts are safe.',
+    expiredMessage: 'Sign in again to continue.',
   },
   code: {
     title: 'Check your email',
