@@ -1,5 +1,6 @@
 import { version } from '../../package.json';
 import type { PlatformServices } from '../../src/platform/PlatformServices';
+import { EXAMPLE_OPERATOR_URLS } from '../fakes/operatorUrls';
 import { FakeKeepAwake, FakeLinks, FakeSharing } from '../fakes/systemFakes';
 import { BrowserMapMarker } from '../map/BrowserMapMarker';
 import {
@@ -46,7 +47,11 @@ export function createBrowserDevice(apiUrl: string) {
     MediaPlayer: BrowserMediaPlayer,
     Skeleton: BrowserSkeleton,
     audioRecorder: capture,
-    config: { apiUrl, allowsMockedFixes: false },
+    config: {
+      apiUrl,
+      allowsMockedFixes: false,
+      operatorUrls: EXAMPLE_OPERATOR_URLS,
+    },
     deviceInfo: {
       appVersion: version,
       buildNumber: '1',

@@ -10,6 +10,7 @@ import { createFakeMediaPlayer, FakePlayer } from './FakeMediaPlayer';
 import { FakePermissions } from './FakePermissions';
 import { FakePushService } from './FakePushService';
 import { FakeDateTimePicker, FakeSkeleton } from './fakeSystemComponents';
+import { EXAMPLE_OPERATOR_URLS } from './operatorUrls';
 import {
   FakeGoogleSignIn,
   FakeKeepAwake,
@@ -29,6 +30,7 @@ export function createFakePlatform() {
   const config: AppConfig = {
     apiUrl: 'http://api.hereabouts.test',
     allowsMockedFixes: false,
+    operatorUrls: { ...EXAMPLE_OPERATOR_URLS },
   };
   const deviceInfo: DeviceInfo = {
     appVersion: '1.0.0',

@@ -8,8 +8,11 @@ test('settings', async ({ account, openDevice }) => {
   const { page } = await openDevice({ account });
   await openSettings(page);
   await captureScreen(page, 'settings/top');
-  await page.getByText(/^Hereabouts \d/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'settings/bottom');
+  await captureScreen(
+    page,
+    'settings/bottom',
+    page.getByText(/^Hereabouts \d/),
+  );
   await page.getByRole('button', { name: 'Data credits' }).click();
   await captureScreen(page, 'settings/credits');
   await page.getByRole('button', { name: 'Back', exact: true }).click();
@@ -24,6 +27,11 @@ test('settings with large text', async ({ account, openDevice }) => {
   const { page } = await openDevice({ account, textScale: 2 });
   await openSettings(page);
   await captureScreen(page, 'settings/large-text');
+  await captureScreen(
+    page,
+    'settings/links-large-text',
+    page.getByRole('link', { name: 'Privacy Policy' }),
+  );
   await page.getByRole('button', { name: 'Sign out' }).click();
   await captureScreen(page, 'settings/sign-out-dialog-large-text');
 });

@@ -29,6 +29,11 @@ test('sign-in with large text', async ({ openDevice }) => {
   const { page } = await openDevice({ textScale: 2 });
   await expect(page.getByText('Continue with Google')).toBeVisible();
   await captureScreen(page, 'sign-in/large-text');
+  await captureScreen(
+    page,
+    'sign-in/agreement-large-text',
+    page.getByRole('link', { name: 'Privacy Policy' }),
+  );
 });
 
 test('expired session', async ({ openDevice }) => {

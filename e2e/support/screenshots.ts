@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { PHONE_SIZES } from '../../dev/device/phoneSizes';
 import { DEFAULT_POSITION } from '../../dev/fakes/FakeGeolocation';
@@ -48,8 +48,13 @@ export async function waitUntilDrawn(page: Page): Promise<void> {
 /**
  * Saves the current screen as `screenshots/<name>.<variant>.png` in each variant, such as
  * `dark-320`. `SCREENSHOT_VARIANTS` is a regular expression that narrows the variants.
+ * `scrollTarget` is scrolled into view in each variant, because a resize moves it.
  */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+export async function captureScreen(
+  page: Page,
+  name: string,
+  scrollTarget?: Locator,
+): Promise<void> {
   const variantPattern = new RegExp(process.env.SCREENSHOT_VARIANTS ?? '');
   for (const { colorScheme, size } of VARIANTS) {
     const variantName = `${colorScheme}-${size.width}`;
@@ -57,6 +62,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
       await page.emulateMedia({ colorScheme });
       await page.setViewportSize(size);
       await waitUntilDrawn(page);
+      await scrollTarget?.scrollIntoViewIfNeeded();
       await page.screenshot({
         path: path.join(
           PROJECT_DIRECTORY,

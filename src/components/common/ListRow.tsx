@@ -12,6 +12,8 @@ export interface ListRowProps extends RowContentProps {
   /** Sits outside the pressable area, so it may hold buttons. Replaces the chevron. */
   trailing?: ReactNode;
   hasChevron?: boolean;
+  /** The row opens a web page: it has the link role, and an arrow replaces the chevron. */
+  isExternalLink?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -21,6 +23,7 @@ export function ListRow({
   onPress,
   trailing,
   hasChevron = !trailing,
+  isExternalLink = false,
   isDisabled = false,
   style,
   ...content
@@ -31,6 +34,7 @@ export function ListRow({
     <View style={[styles.row, canWrap && styles.wrappingRow, style]}>
       {onPress ? (
         <Touchable
+          role={isExternalLink ? 'link' : 'button'}
           aria-label={getRowLabel(content)}
           disabled={isDisabled}
           onPress={() => onPress()}
@@ -38,7 +42,11 @@ export function ListRow({
         >
           <RowContent {...content} />
           {hasChevron && (
-            <Icon name="chevron-forward" size={18} color="textMuted" />
+            <Icon
+              name={isExternalLink ? 'open-outline' : 'chevron-forward'}
+              size={18}
+              color="textMuted"
+            />
           )}
         </Touchable>
       ) : (

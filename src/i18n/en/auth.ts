@@ -10,6 +10,8 @@ export const auth = {
     emailInvalid: 'Enter an email address like name@example.com.',
     sendCode: 'Email me a code',
     google: 'Continue with Google',
+    agreement: 'By continuing, you agree\u00A0to\u00A0our',
+    agreementConjunction: 'and',
     expiredTitle: 'You’ve been signed out',
     expiredMessage: 'Sign in again to continue.',
   },

@@ -6,7 +6,22 @@ export const settings = {
     editors: 'For editors',
     privacy: 'Privacy and safety',
     app: 'App',
+    operator: 'Help and legal',
     account: 'Your account',
+  },
+  operator: {
+    support: {
+      title: 'Contact support',
+      description: 'Ask a question or report a problem',
+    },
+    terms: {
+      title: 'Terms of Service',
+      description: 'The rules for using Hereabouts',
+    },
+    privacy: {
+      title: 'Privacy Policy',
+      description: 'How your data is used',
+    },
   },
   queue: {
     clear: 'Reports, picks and the action log',

@@ -1,10 +1,17 @@
 import type { ComponentType, ReactElement } from 'react';
 
+/** The operator's own web pages. Null when the build does not set one. */
+export type OperatorUrls = Record<
+  'support' | 'terms' | 'privacy',
+  string | null
+>;
+
 export interface AppConfig {
   /** The server's origin, without a trailing slash. */
   apiUrl: string;
   /** False in release builds, which refuse a fix that the OS marks as mocked. */
   allowsMockedFixes: boolean;
+  operatorUrls: OperatorUrls;
 }
 
 export interface DeviceInfo {

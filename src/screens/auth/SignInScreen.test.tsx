@@ -1,11 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { createFakePlatform } from '../../../dev/fakes/createFakePlatform';
 import { buildCurrentUser } from '../../../test/builders';
 import { mockApi, mockApiError } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/render';
+import type { OperatorUrls } from '../../platform/types/system';
 import { SignInScreen } from './SignInScreen';
 
-const renderSignIn = () => renderScreen(SignInScreen, { name: 'SignIn' });
+function renderSignIn(operatorUrls: Partial<OperatorUrls> = {}) {
+  const platform = createFakePlatform();
+  Object.assign(platform.config.operatorUrls, operatorUrls);
+  return renderScreen(SignInScreen, { name: 'SignIn', platform });
+}
 
 async function submitEmail(email: string) {
   const context = await renderSignIn();
@@ -62,4 +68,33 @@ it('shows no error when Google sign-in is cancelled', async () => {
     busy: false,
   });
   expect(screen.queryByRole('alert')).toBeNull();
+});
+
+it.each([
+  ['Terms of Service', 'https://example.com/terms'],
+  ['Privacy Policy', 'https://example.com/privacy'],
+])('the link %s opens %s', async (name, expectedUrl) => {
+  const { user, platform } = await renderSignIn();
+  await user.press(screen.getByRole('link', { name }));
+  expect(platform.links.openedUrls).toEqual([expectedUrl]);
+});
+
+it('leaves an unset document out of the agreement', async () => {
+  await renderSignIn({ terms: null });
+  expect(screen.getByRole('link')).toHaveTextContent('Privacy Policy');
+  expect(screen.queryByText('and')).toBeNull();
+});
+
+it('has no agreement when neither document is set', async () => {
+  await renderSignIn({ terms: null, privacy: null });
+  expect(screen.queryByText(/^By continuing/)).toBeNull();
+});
+
+it('reports a link that the phone cannot open', async () => {
+  const { user, platform } = await renderSignIn();
+  jest
+    .spyOn(platform.links, 'openUrl')
+    .mockRejectedValue(new Error('No browser'));
+  await user.press(screen.getByRole('link', { name: 'Privacy Policy' }));
+  expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
 });

@@ -13,6 +13,7 @@ import { ErrorBanner } from '../../components/common/ErrorBanner';
 import { TextField } from '../../components/common/TextField';
 import type { RootScreenProps } from '../../navigation/routes';
 import { usePlatform } from '../../platform/PlatformContext';
+import { AgreementNotice } from './components/AgreementNotice';
 import { HeroScreen } from './components/HeroScreen';
 import { Wordmark } from './components/Wordmark';
 
@@ -118,6 +119,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
         isLoading={googleRequest.isPending}
         onPress={submitGoogle}
       />
+      <AgreementNotice />
     </HeroScreen>
   );
 }

@@ -8,7 +8,7 @@ test('a credit opens its source', async () => {
     name: 'Credits',
   });
 
-  await user.press(screen.getByRole('button', { name: /^GeoNames.*CC BY/s }));
+  await user.press(screen.getByRole('link', { name: /^GeoNames.*CC BY/s }));
 
   expect(platform.links.openedUrls).toEqual(['https://www.geonames.org']);
 });

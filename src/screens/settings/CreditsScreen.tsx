@@ -42,6 +42,7 @@ export function CreditsScreen() {
             icon={icon}
             title={t(`settings.credits.${key}.title`)}
             description={t(`settings.credits.${key}.description`)}
+            isExternalLink
             onPress={() => void links.openUrl(url).catch(showErrorToast)}
           />
         ))}

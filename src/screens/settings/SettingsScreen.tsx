@@ -10,6 +10,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { usePlatform } from '../../platform/PlatformContext';
 import { EditorSection } from './components/EditorSection';
 import { ExportRow } from './components/ExportRow';
+import { OperatorSection } from './components/OperatorSection';
 import { PrivacySection } from './components/PrivacySection';
 import { SettingsSection } from './components/SettingsSection';
 import { SignOutRow } from './components/SignOutRow';
@@ -48,6 +49,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
           onPress={() => navigation.navigate('Credits')}
         />
       </SettingsSection>
+      <OperatorSection />
       <SettingsSection title={t('settings.sections.account')}>
         <ExportRow />
         <SignOutRow />
