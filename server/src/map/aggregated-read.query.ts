@@ -16,14 +16,17 @@ import { compareCellWithRegions, isInRegions } from './map-regions.query.js';
 import type { MapView, PostCell } from './map-view.js';
 
 /** Reading this many posts costs less than descending to a cell's children. */
-const MAX_SCANNED_POST_COUNT = 32;
+const MAX_SCANNED_POST_COUNT = 128;
+/** Lower, because each post then takes a lookup of its regions. */
+const MAX_SCANNED_REGION_POST_COUNT = 32;
 
 export interface AggregatedCell extends PostCell {
   /** True when the bounds and `topRank` may come from a blocked author's post. */
   hasHiddenPosts: boolean;
 }
 
-/** Totals a group of posts in the column order of `map_cells`. */
+const CELL_TOTALS = sql`post_count, lat_sum, lng_sum, west, south, east, north, top_rank`;
+/** The `CELL_TOTALS` of a group of posts. */
 const POST_TOTALS = sql`
   count(*), sum(lat), sum(lng), min(lng), min(lat), max(lng), max(lat), max(rank)
 `;
@@ -41,32 +44,35 @@ function selectVisitedCells(view: MapView): RawBuilder<unknown> {
   const { grid } = view;
   const area = compareCellWithArea(view.area);
   const regions = compareCellWithRegions(view);
+  const maxScannedCount =
+    view.regionIds.length > 0
+      ? MAX_SCANNED_REGION_POST_COUNT
+      : MAX_SCANNED_POST_COUNT;
   const action = sql`CASE
     WHEN ${area.isInside} AND ${regions.isInside} THEN 'count'
     WHEN ${area.isOutside} OR (NOT ${regions.isInside} AND ${regions.isOutside}) THEN 'skip'
-    WHEN post_count > ${sql.lit(MAX_SCANNED_POST_COUNT)}
+    WHEN post_count > ${sql.lit(maxScannedCount)}
       AND bit_count < ${sql.lit(MAX_STORED_BIT_COUNT)} THEN 'split'
     ELSE 'scan'
   END`;
   return sql`
-    SELECT prefix AS grid_prefix, map_cells.*, ${action} AS action
+    SELECT prefix AS grid_prefix, bit_count, prefix, ${CELL_TOTALS}, ${action} AS action
     FROM map_cells
     WHERE bit_count = ${grid.bitCount} AND prefix = ANY(${grid.prefixes}::bigint[])
     UNION ALL
     SELECT parents.grid_prefix, children.*
     FROM visited_cells AS parents, LATERAL (
-      SELECT map_cells.*, ${action} FROM map_cells
+      SELECT bit_count, prefix, ${CELL_TOTALS}, ${action} AS action FROM map_cells
       WHERE bit_count = parents.bit_count + 2
         AND prefix >= parents.prefix << 2 AND prefix < (parents.prefix + 1) << 2
       LIMIT 4
     ) AS children
-    WHERE parents.action = 'split'
+    WHERE parents.action = 'split' AND children.action <> 'skip'
   `;
 }
 
 const INTERIOR_TOTALS = sql`
-  SELECT grid_prefix, post_count, lat_sum, lng_sum, west, south, east, north, top_rank
-  FROM visited_cells WHERE action = 'count'
+  SELECT grid_prefix, ${CELL_TOTALS} FROM visited_cells WHERE action = 'count'
 `;
 
 function selectEdgeTotals(view: MapView): RawBuilder<unknown> {

@@ -176,6 +176,35 @@ describe('the aggregated read', () => {
     );
   });
 
+  it.each(['global', 'local'])(
+    'equals the direct read where a %s edge splits full cells',
+    async scope => {
+      await deleteMapContent(server);
+      await deleteRelations();
+      await insertPostsAt(
+        server,
+        viewer,
+        createLattice(SAN_FRANCISCO, 60, 0.0001),
+      );
+      // The corner of the box and the rim of the Local circle both lie inside the lattice.
+      const corner = {
+        lat: SAN_FRANCISCO.lat + 0.00205,
+        lng: SAN_FRANCISCO.lng + 0.00205,
+      };
+      const bbox = {
+        west: corner.lng,
+        south: corner.lat,
+        east: -122,
+        north: 38.2,
+      };
+      const localCenter = { ...corner, lat: corner.lat + 0.2268 };
+      await expectEqualReads({
+        ...createMapView({ bbox, scope, ...localCenter }, viewer.id),
+        isLive: false,
+      });
+    },
+  );
+
   it('counts every post of simultaneous transactions', async () => {
     await deleteMapContent(server);
     await Promise.all(

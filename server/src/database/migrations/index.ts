@@ -17,6 +17,7 @@ import * as layerRemovalNotifications from './0014-layer-removal-notifications.j
 import * as vietnamContexts from './0015-vietnam-contexts.js';
 import * as deletedAccounts from './0016-deleted-accounts.js';
 import * as suspendedLayerFollowers from './0017-suspended-layer-followers.js';
+import * as mapEdgeIndex from './0018-map-edge-index.js';
 
 export const MIGRATIONS: Record<string, Migration> = {
   '0001-accounts': accounts,
@@ -36,4 +37,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0015-vietnam-contexts': vietnamContexts,
   '0016-deleted-accounts': deletedAccounts,
   '0017-suspended-layer-followers': suspendedLayerFollowers,
+  '0018-map-edge-index': mapEdgeIndex,
 };
