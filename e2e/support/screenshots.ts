@@ -62,7 +62,10 @@ export async function captureScreen(
       await page.emulateMedia({ colorScheme });
       await page.setViewportSize(size);
       await waitUntilDrawn(page);
-      await scrollTarget?.scrollIntoViewIfNeeded();
+      if (scrollTarget) {
+        await scrollTarget.scrollIntoViewIfNeeded();
+        await waitUntilDrawn(page);
+      }
       await page.screenshot({
         path: path.join(
           PROJECT_DIRECTORY,

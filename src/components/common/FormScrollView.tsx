@@ -23,7 +23,7 @@ export const RevealFieldContext = createContext<((field: View) => void) | null>(
 
 interface FormScrollViewProps extends Pick<
   ScrollViewProps,
-  'bounces' | 'alwaysBounceVertical' | 'contentContainerStyle'
+  'bounces' | 'alwaysBounceVertical' | 'contentContainerStyle' | 'onScroll'
 > {
   children: ReactNode;
 }
@@ -34,6 +34,7 @@ interface FormScrollViewProps extends Pick<
  */
 export function FormScrollView({
   contentContainerStyle,
+  onScroll,
   children,
   ...scrollProps
 }: FormScrollViewProps) {
@@ -66,8 +67,9 @@ export function FormScrollView({
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
-      onScroll={({ nativeEvent }) => {
-        offsetRef.current = nativeEvent.contentOffset.y;
+      onScroll={event => {
+        offsetRef.current = event.nativeEvent.contentOffset.y;
+        onScroll?.(event);
       }}
       onLayout={({ nativeEvent }) =>
         setViewportHeight(nativeEvent.layout.height)
