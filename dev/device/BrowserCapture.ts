@@ -20,24 +20,18 @@ export class BrowserCapture implements MediaPicker, AudioRecorder {
 
   constructor(private readonly fileSystem: BrowserFileSystem) {}
 
-  async capturePhoto(): Promise<LocalFile | null> {
-    if (this.takeCancellation()) {
-      return null;
-    }
+  async capturePhoto(): Promise<LocalFile> {
     const photo =
       this.takeChosenFile() ??
       (await fetchPhoto(useDeviceStore.getState().photoName));
     return this.fileSystem.createTemporaryFile(photo, 'jpg');
   }
 
-  pickLibraryPhoto(): Promise<LocalFile | null> {
+  pickLibraryPhoto(): Promise<LocalFile> {
     return this.capturePhoto();
   }
 
-  async captureVideo(): Promise<CapturedVideo | null> {
-    if (this.takeCancellation()) {
-      return null;
-    }
+  async captureVideo(): Promise<CapturedVideo> {
     const chosenFile = this.takeChosenFile();
     const video =
       chosenFile ??
@@ -78,19 +72,9 @@ export class BrowserCapture implements MediaPicker, AudioRecorder {
     return this.fileSystem.createTemporaryFile(audio, 'm4a');
   }
 
-  private takeCancellation(): boolean {
-    const isCancelled = this.nextCapture === 'cancel';
-    if (isCancelled) {
-      this.nextCapture = null;
-    }
-    return isCancelled;
-  }
-
   private takeChosenFile(): Blob | null {
     const capture = this.nextCapture;
     this.nextCapture = null;
-    return capture && capture !== 'cancel'
-      ? new Blob([capture.bytes], { type: capture.mimeType })
-      : null;
+    return capture && new Blob([capture.bytes], { type: capture.mimeType });
   }
 }

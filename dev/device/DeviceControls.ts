@@ -1,8 +1,10 @@
 import type { DeviceState } from './deviceState';
 
-/** A file that replaces the next capture, or `cancel` to make the user dismiss the camera. */
-export type NextCapture =
-  { bytes: Uint8Array<ArrayBuffer>; mimeType: string } | 'cancel';
+/** A file that replaces the next capture. */
+export interface NextCapture {
+  bytes: Uint8Array<ArrayBuffer>;
+  mimeType: string;
+}
 
 /** What the panel and the end-to-end tests can do to the running phone. */
 export interface DeviceControls {
