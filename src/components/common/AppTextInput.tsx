@@ -6,6 +6,7 @@ import { createThemedStyles, useTheme } from '../../styles/theme';
 /** A bare input in the app's type and colours. Forms use `TextField`, which frames it. */
 export function AppTextInput({
   style,
+  onChangeText,
   ...inputProps
 }: TextInputProps & { ref?: Ref<TextInput> }) {
   const styles = useStyles();
@@ -17,6 +18,8 @@ export function AppTextInput({
       placeholderTextColor={colors.textMuted}
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={2}
+      // Pasted text can contain NUL, which is invisible and which the server refuses.
+      onChangeText={text => onChangeText?.(text.replaceAll('\0', ''))}
       style={[styles.input, style]}
       {...inputProps}
     />

@@ -47,6 +47,14 @@ describe('posting', () => {
     });
   });
 
+  it('drops a NUL character from a pasted caption', async () => {
+    const { press, takePhoto } = await renderComposer();
+    await takePhoto();
+    await enterCaption('First\0 figs');
+    await press('Drop pin here');
+    expect(await waitForPostBody()).toMatchObject({ caption: 'First figs' });
+  });
+
   it('leads to the post', async () => {
     const { press, takePhoto, navigations } = await renderComposer();
     await takePhoto();
