@@ -179,6 +179,7 @@ export const layers = {
     },
     problem: {
       tooFewVertices: 'Find a place, or draw at least three points.',
+      collinear: 'The points are all in one line. Move one, or add another.',
       crossing: 'Two edges cross. Move a point, or undo.',
     },
   },

@@ -83,6 +83,11 @@ it('flags crossing edges while drawing', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/Two edges cross/);
 });
 
+it('flags collinear points while drawing', async () => {
+  await drawBoundary([10, 10], [10, 11], [10, 12]);
+  expect(screen.getByRole('alert')).toHaveTextContent(/all in one line/);
+});
+
 it('does not accept a boundary with crossing edges', async () => {
   await drawBowTie();
   expect(getButton('Use this boundary')).toBeDisabled();

@@ -44,6 +44,19 @@ it('needs three vertices', () => {
   );
 });
 
+it.each([
+  ['a parallel', buildOutline([5, 0], [5, 1], [5, 3], [5, 2])],
+  ['a diagonal', buildOutline([10.1, 20.1], [10.2, 20.3], [10.4, 20.7])],
+  ['a line across 180°', buildOutline([0, 179], [1, -179], [2, -177])],
+])('refuses an outline that lies on %s', (_lineName, outline) => {
+  expect(findBoundaryProblem(outline)).toBe('collinear');
+});
+
+it('accepts a triangle with sides of one metre', () => {
+  const triangle = buildOutline([50, 8], [50.00001, 8], [50, 8.00001]);
+  expect(findBoundaryProblem(triangle)).toBeNull();
+});
+
 it('accepts a simple outline across the antimeridian', () => {
   expect(findBoundaryProblem(antimeridianOutline)).toBeNull();
 });

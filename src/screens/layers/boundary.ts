@@ -9,6 +9,8 @@ export type Boundary = Schemas['LayerBoundary'];
 export const MIN_VERTEX_COUNT = 3;
 /** Each vertex is a draggable marker, and a phone's map slows down with more. */
 export const MAX_EDITABLE_VERTEX_COUNT = 100;
+/** In square degrees, about 0.01 m². It absorbs floating-point error. */
+const COLLINEARITY_TOLERANCE = 1e-12;
 
 /** One ring that the user can edit. `vertices` does not repeat the first vertex. */
 export interface Outline {
@@ -25,7 +27,7 @@ interface Region {
 }
 
 export type BoundaryDraft = Outline | Region;
-type BoundaryProblem = 'tooFewVertices' | 'crossing';
+type BoundaryProblem = 'tooFewVertices' | 'collinear' | 'crossing';
 
 export const EMPTY_OUTLINE: Outline = {
   type: 'outline',
@@ -90,6 +92,21 @@ export function findCrossings({ vertices }: Outline): Coordinate[] {
   );
 }
 
+/** `kinks` ignores parallel edges, so it finds no crossing in an outline that lies on one line. */
+function isCollinear({ vertices }: Outline): boolean {
+  const [ring = []] = buildPolygon(vertices).coordinates;
+  const [originX = 0, originY = 0] = ring[0] ?? [];
+  const offsets = ring.map(([x = 0, y = 0]) => ({
+    x: x - originX,
+    y: y - originY,
+  }));
+  return offsets.every(a =>
+    offsets.every(
+      b => Math.abs(a.x * b.y - a.y * b.x) < COLLINEARITY_TOLERANCE,
+    ),
+  );
+}
+
 export function findBoundaryProblem(
   draft: BoundaryDraft,
 ): BoundaryProblem | null {
@@ -98,6 +115,9 @@ export function findBoundaryProblem(
   }
   if (draft.vertices.length < MIN_VERTEX_COUNT) {
     return 'tooFewVertices';
+  }
+  if (isCollinear(draft)) {
+    return 'collinear';
   }
   return findCrossings(draft).length > 0 ? 'crossing' : null;
 }

@@ -24,12 +24,13 @@ export function BoundaryHint({ draft, isLoading }: BoundaryHintProps) {
       <StatusPill icon="lock-closed" label={t('layers.boundary.hint.region')} />
     );
   }
-  if (findBoundaryProblem(draft) === 'crossing') {
+  const problem = findBoundaryProblem(draft);
+  if (problem && problem !== 'tooFewVertices') {
     return (
       <Banner
         isFloating
         tone="danger"
-        title={t('layers.boundary.problem.crossing')}
+        title={t(`layers.boundary.problem.${problem}`)}
       />
     );
   }
