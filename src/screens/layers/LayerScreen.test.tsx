@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPage } from '../../../test/builders';
 import { buildLayer, buildRegionalLayer } from '../../../test/layerBuilders';
@@ -78,6 +78,35 @@ it('leaves the screen after the owner deletes the Layer', async () => {
   await screen.findByText('Golden hour was deleted.');
   expect(hasGoneBack()).toBe(true);
 });
+
+it.each([
+  ['deletion', 'delete', '/layers/{id}', 'owner', /^Delete/, /was deleted/],
+  ['block', 'put', '/users/{id}/block', null, /^Block/, /blocked/],
+] as const)(
+  'closes no other screen when a slow %s ends',
+  async (_requestName, method, route, viewerRole, buttonName, doneMessage) => {
+    let sendResponse: (() => void) | undefined;
+    mockApi(
+      method,
+      route,
+      () => new Promise(resolve => (sendResponse = resolve)),
+    );
+    const { pressButton, navigationRef } = await renderLayer(
+      buildLayer({ viewerRole }),
+    );
+    await pressButton('More options');
+    await pressButton(buttonName);
+    await pressButton(buttonName);
+    await waitFor(() => expect(sendResponse).toBeDefined());
+    act(() => navigationRef.navigate('LocationPrompt'));
+    const expectedRouteKey = navigationRef.getCurrentRoute()?.key;
+
+    sendResponse?.();
+
+    await screen.findByText(doneMessage);
+    expect(navigationRef.getCurrentRoute()?.key).toBe(expectedRouteKey);
+  },
+);
 
 it('says when the Layer is not found', async () => {
   mockApiError('get', '/layers/{id}', 'not_found', 404);

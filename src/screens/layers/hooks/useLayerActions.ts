@@ -9,23 +9,25 @@ import { useDeleteLayer, type Layer } from '../../../api/layersApi';
 import { useCurrentUser } from '../../../auth/useCurrentUser';
 import type { MenuAction } from '../../../components/common/ActionMenu';
 import { runLayerAction } from '../../../components/layer/runLayerAction';
+import { useCloseScreen } from '../../../navigation/useCloseScreen';
 
 /** What the viewer's role lets them do to the Layer itself: edit and delete it, or leave it. */
 export function useLayerActions({ id, name, viewerRole }: Layer): MenuAction[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const userId = useCurrentUser().id;
   const deletion = useDeleteLayer(id);
   const departure = useModeratorMutation(() => removeModerator(id, userId));
 
   async function deleteLayer() {
     await deletion.mutateAsync();
-    navigation.dispatch(StackActions.popToTop());
+    closeScreen(StackActions.popToTop());
   }
 
   async function leaveLayer() {
     await departure.mutateAsync();
-    navigation.dispatch(StackActions.popToTop());
+    closeScreen(StackActions.popToTop());
   }
 
   switch (viewerRole) {

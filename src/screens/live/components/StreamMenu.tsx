@@ -9,11 +9,13 @@ import { IconButton } from '../../../components/common/IconButton';
 import { ReportSheet } from '../../../components/moderation/ReportSheet';
 import { useBlockActions } from '../../../components/people/useBlockActions';
 import { getPostKindText } from '../../../components/post/postText';
+import { useCloseScreen } from '../../../navigation/useCloseScreen';
 import { useShareStream } from '../hooks/useShareStream';
 
 export function StreamMenu({ post }: { post: Post }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const shareStream = useShareStream(post.id);
   const { buildBlockAction } = useBlockActions();
   const [openSheet, setOpenSheet] = useState<'menu' | 'report' | null>(null);
@@ -53,7 +55,7 @@ export function StreamMenu({ post }: { post: Post }) {
             icon: 'flag-outline',
             onPress: () => setOpenSheet('report'),
           },
-          isOthersStream && buildBlockAction(author, () => navigation.goBack()),
+          isOthersStream && buildBlockAction(author, closeScreen),
         ]}
       />
       <ReportSheet

@@ -13,6 +13,7 @@ import { usePickAction } from '../../../components/moderation/usePickAction';
 import { useBlockActions } from '../../../components/people/useBlockActions';
 import { getPostTitle } from '../../../components/post/postText';
 import { useOpenDirections } from '../../../hooks/useOpenDirections';
+import { useCloseScreen } from '../../../navigation/useCloseScreen';
 import { useShareLink } from '../../../navigation/useShareLink';
 
 interface PostHeaderActionsProps {
@@ -23,6 +24,7 @@ interface PostHeaderActionsProps {
 export function PostHeaderActions({ post, variant }: PostHeaderActionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const shareLink = useShareLink();
   const { mutateAsync: deletePost } = useDeletePost(post.id);
   const pickAction = usePickAction(post);
@@ -33,13 +35,6 @@ export function PostHeaderActions({ post, variant }: PostHeaderActionsProps) {
   const { id: postId, placeId, placeName } = post;
   const title = getPostTitle(post);
   const openDirections = useOpenDirections(post, placeName ?? title);
-
-  /** A slow request can end after the user has left, when going back would close another screen. */
-  function closeScreen() {
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
 
   async function confirmDeletion() {
     const isDeleted = await runConfirmedRequest({

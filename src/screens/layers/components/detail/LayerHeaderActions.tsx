@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,12 +6,13 @@ import { ActionMenu } from '../../../../components/common/ActionMenu';
 import { IconButton } from '../../../../components/common/IconButton';
 import { ReportSheet } from '../../../../components/moderation/ReportSheet';
 import { useBlockActions } from '../../../../components/people/useBlockActions';
+import { useCloseScreen } from '../../../../navigation/useCloseScreen';
 import { useShareLink } from '../../../../navigation/useShareLink';
 import { useLayerActions } from '../../hooks/useLayerActions';
 
 export function LayerHeaderActions({ layer }: { layer: Layer }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const shareLink = useShareLink();
   const { buildBlockAction } = useBlockActions();
   const roleActions = useLayerActions(layer);
@@ -42,7 +42,7 @@ export function LayerHeaderActions({ layer }: { layer: Layer }) {
             label: t('common.report'),
             onPress: () => setOpenSheet('report'),
           },
-          !isOwner && buildBlockAction(layer.owner, navigation.goBack),
+          !isOwner && buildBlockAction(layer.owner, closeScreen),
           ...roleActions,
         ]}
       />
