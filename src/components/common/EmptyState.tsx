@@ -1,5 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../styles/tokens';
 import type { Tone } from '../../styles/tones';
@@ -16,6 +17,8 @@ interface EmptyStateProps {
   tone?: Tone;
   /** Drops the padding and stretches the action, for use inside a card. */
   isCompact?: boolean;
+  /** Has the screen reader speak the title, for a state that appears away from its focus. */
+  isAnnounced?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -26,8 +29,10 @@ export function EmptyState({
   action,
   tone = 'action',
   isCompact = false,
+  isAnnounced = false,
   style,
 }: EmptyStateProps) {
+  useAnnouncement(isAnnounced ? title : null);
   // The icon is decorative, and large text needs its height on a small phone.
   const hasIcon = !useIsLargeText();
   return (

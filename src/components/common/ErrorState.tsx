@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { isNotFoundError } from '../../api/ApiError';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { EmptyState } from './EmptyState';
 
@@ -14,25 +13,24 @@ interface ErrorStateProps {
 export function ErrorState({ error, onRetry }: ErrorStateProps) {
   const { t } = useTranslation();
   const message = getErrorMessage(error);
-  const isNotFound = isNotFoundError(error);
-  const title = t(`common.loadError.${isNotFound ? 'notFoundTitle' : 'title'}`);
-  useAnnouncement(title);
 
-  if (isNotFound) {
+  if (isNotFoundError(error)) {
     return (
       <EmptyState
+        isAnnounced
         icon="eye-off-outline"
         tone="neutral"
-        title={title}
+        title={t('common.loadError.notFoundTitle')}
         message={message}
       />
     );
   }
   return (
     <EmptyState
+      isAnnounced
       icon="alert-circle-outline"
       tone="danger"
-      title={title}
+      title={t('common.loadError.title')}
       message={message}
       action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
     />

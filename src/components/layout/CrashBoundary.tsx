@@ -6,7 +6,6 @@ import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { isPersistedQuery } from '../../api/queryPersistence';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles } from '../../styles/theme';
 import { logError } from '../../utils/logError';
 import { EmptyState } from '../common/EmptyState';
@@ -44,16 +43,15 @@ function CrashFallback({ header }: { header: ReactNode }) {
   const { resetBoundary } = useErrorBoundary();
   const { t } = useTranslation();
   const styles = useStyles();
-  const title = t('common.crash.title');
-  useAnnouncement(title);
   return (
     <SafeAreaView style={styles.screen}>
       {header}
       <ScrollView contentContainerStyle={styles.content}>
         <EmptyState
+          isAnnounced
           icon="alert-circle-outline"
           tone="danger"
-          title={title}
+          title={t('common.crash.title')}
           message={t('common.crash.message')}
           action={{
             label: t('common.retry'),

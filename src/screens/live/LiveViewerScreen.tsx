@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useStream, type Stream } from '../../api/liveApi';
 import { usePost } from '../../api/postsApi';
 import type { Post } from '../../api/types';
+import { EmptyState } from '../../components/common/EmptyState';
 import type { RootScreenProps } from '../../navigation/routes';
 import { LiveView } from './components/LiveView';
 import { NoticeFrame } from './components/NoticeFrame';
 import { ReplayView } from './components/ReplayView';
-import { StoppedNotice } from './components/StoppedNotice';
 import { StreamQueryState } from './components/StreamQueryState';
 
 /** A stream that ends on screen becomes its replay only when the viewer asks. */
@@ -40,7 +40,9 @@ export function LiveViewerScreen({ route }: RootScreenProps<'LiveViewer'>) {
   if (streamQuery.data && hasStreamFailed(streamQuery.data)) {
     return (
       <NoticeFrame>
-        <StoppedNotice
+        <EmptyState
+          isAnnounced
+          tone="neutral"
           icon="videocam-off-outline"
           title={t('live.viewer.failed.title')}
           message={t('live.viewer.failed.message')}

@@ -12,8 +12,8 @@ import {
   type Stream,
 } from '../../../api/liveApi';
 import type { ButtonAction } from '../../../components/common/Button';
+import { EmptyState } from '../../../components/common/EmptyState';
 import { showToast } from '../../../components/common/toast';
-import { StoppedNotice } from './StoppedNotice';
 import { StreamNotice } from './StreamNotice';
 
 const OUTCOME_ICONS = {
@@ -53,7 +53,9 @@ export function BroadcastOutcome({ stream }: { stream: Stream }) {
     action: ButtonAction,
   ) {
     return (
-      <StoppedNotice
+      <EmptyState
+        isAnnounced
+        tone="neutral"
         icon={OUTCOME_ICONS[outcome]}
         title={t(`live.broadcaster.outcome.${outcome}.title`)}
         message={t(`live.broadcaster.outcome.${outcome}.message`)}

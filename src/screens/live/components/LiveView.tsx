@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Stream } from '../../../api/liveApi';
 import type { Post } from '../../../api/types';
 import { ChatOverlay } from '../../../chat/components/ChatOverlay';
+import { EmptyState } from '../../../components/common/EmptyState';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useStreamRoom } from '../../../live/useStreamRoom';
 import { useLivePlayback } from '../hooks/useLivePlayback';
@@ -13,7 +14,6 @@ import { LiveVideo } from './LiveVideo';
 import { NoticeFrame } from './NoticeFrame';
 import { ScrollArea } from './ScrollArea';
 import { ShareStreamButton } from './ShareStreamButton';
-import { StoppedNotice } from './StoppedNotice';
 import { StreamBadges } from './StreamBadges';
 import { StreamDetails } from './StreamDetails';
 import { StreamFrame } from './StreamFrame';
@@ -41,7 +41,8 @@ export function LiveView({ stream, post, onWatchReplay }: LiveViewProps) {
     } as const;
     return (
       <NoticeFrame background={<DimmedPoster post={post} />}>
-        <StoppedNotice
+        <EmptyState
+          isAnnounced
           icon="radio-outline"
           tone="translucent"
           title={t('live.viewer.ended.title')}

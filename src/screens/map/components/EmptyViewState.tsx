@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../../components/common/EmptyState';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useOpenCreate } from '../../../navigation/useOpenCreate';
 import { spacing } from '../../../styles/tokens';
 import { NO_FILTERS } from '../chipFilters';
@@ -28,8 +27,6 @@ export function EmptyViewState({ emptyView, state }: EmptyViewStateProps) {
   const { t } = useTranslation();
   const openCreate = useOpenCreate();
   const { reason } = emptyView;
-  const title = t(`map.empty.${reason}.title`);
-  useAnnouncement(title);
 
   function runAction() {
     switch (emptyView.reason) {
@@ -53,9 +50,10 @@ export function EmptyViewState({ emptyView, state }: EmptyViewStateProps) {
 
   return (
     <EmptyState
+      isAnnounced
       isCompact
       icon={icons[reason]}
-      title={title}
+      title={t(`map.empty.${reason}.title`)}
       message={t(`map.empty.${reason}.message`)}
       action={{
         label: t(`map.empty.${reason}.action`),

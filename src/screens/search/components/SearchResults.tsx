@@ -70,13 +70,12 @@ export function SearchResults({ query }: { query: string }) {
 
 function NoResults({ query, isHandle }: { query: string; isHandle: boolean }) {
   const { t } = useTranslation();
-  const title = t('map.search.noResultsTitle', { query });
-  useAnnouncement(title);
   return (
     <EmptyState
+      isAnnounced
       icon="search"
       tone="neutral"
-      title={title}
+      title={t('map.search.noResultsTitle', { query })}
       message={t(
         isHandle ? 'map.search.noPeopleMessage' : 'map.search.noResultsMessage',
       )}
