@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { PHONE_SIZES } from '../../dev/device/phoneSizes';
 import type { Stream } from '../../src/api/liveApi';
 import {
   createAccount,
@@ -110,6 +111,10 @@ test('viewer with long text', async ({ account, openDevice }) => {
   await captureWhenShown(page, 'Reconnecting', 'live/viewer-disconnected');
   await device.updateState({ textScale: 2 });
   await captureScreen(page, 'live/viewer-large-text');
+  await page.setViewportSize(PHONE_SIZES.small);
+  await expect(
+    page.getByRole('status').filter({ hasText: 'Reconnecting' }),
+  ).toBeInViewport({ ratio: 1 });
   await host.api.delete('/me');
 });
 

@@ -4,6 +4,7 @@ import type { Stream } from '../../../api/liveApi';
 import type { Post } from '../../../api/types';
 import { ChatOverlay } from '../../../chat/components/ChatOverlay';
 import { EmptyState } from '../../../components/common/EmptyState';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useStreamRoom } from '../../../live/useStreamRoom';
 import { useLivePlayback } from '../hooks/useLivePlayback';
@@ -28,6 +29,7 @@ interface LiveViewProps {
 export function LiveView({ stream, post, onWatchReplay }: LiveViewProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const chat = useStreamRoom(stream);
   const playback = useLivePlayback(stream);
   const { status } = playback;
@@ -56,6 +58,17 @@ export function LiveView({ stream, post, onWatchReplay }: LiveViewProps) {
     );
   }
 
+  const notice = status !== 'playing' && (
+    <StreamNotice
+      title={t(`live.viewer.${status}.title`)}
+      message={
+        isOnline
+          ? t(`live.viewer.${status}.message`, { handle })
+          : t('common.offline.bar')
+      }
+    />
+  );
+
   return (
     <StreamFrame
       background={
@@ -75,17 +88,10 @@ export function LiveView({ stream, post, onWatchReplay }: LiveViewProps) {
       }
     >
       <ScrollArea>
+        {/* With large text, a small phone has the height for only one of the two. */}
+        {isLargeText && notice}
         <StreamDetails post={post} />
-        {status !== 'playing' && (
-          <StreamNotice
-            title={t(`live.viewer.${status}.title`)}
-            message={
-              isOnline
-                ? t(`live.viewer.${status}.message`, { handle })
-                : t('common.offline.bar')
-            }
-          />
-        )}
+        {!isLargeText && notice}
       </ScrollArea>
     </StreamFrame>
   );

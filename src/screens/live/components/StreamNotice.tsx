@@ -5,6 +5,7 @@ import { Button, type ButtonAction } from '../../../components/common/Button';
 import { Spinner } from '../../../components/common/Spinner';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { createThemedStyles } from '../../../styles/theme';
+import { COMPACT_MAX_FONT_SCALE } from '../../../styles/tokens';
 
 interface StreamNoticeProps {
   title: string;
@@ -20,11 +21,21 @@ export function StreamNotice({ title, message, action }: StreamNoticeProps) {
     <View style={styles.area}>
       <View role="status" style={styles.card}>
         <Spinner color="onFill" />
-        <AppText variant="heading" color="onFill" align="center">
+        <AppText
+          variant="heading"
+          color="onFill"
+          align="center"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
           {title}
         </AppText>
         {Boolean(message) && (
-          <AppText variant="metadata" color="onFill" align="center">
+          <AppText
+            variant="metadata"
+            color="onFill"
+            align="center"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {message}
           </AppText>
         )}
