@@ -80,6 +80,22 @@ test('offline until the timeout', async ({ account, openDevice }) => {
   await captureWhenShown(page, 'was interrupted', 'broadcast/stopped-timeout');
 });
 
+test('camera interrupted', async ({ account, openDevice }) => {
+  const { page } = await openDevice({ account, photoName: 'kite.jpg' });
+  await startBroadcast(page);
+  // The preview's camera writes each segment to IndexedDB, so every recording now fails.
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new Error('The segment cannot be written');
+    };
+  });
+  await captureWhenShown(
+    page,
+    'Camera interrupted',
+    'broadcast/camera-interrupted',
+  );
+});
+
 test('no video arrives', async ({ account, openDevice }) => {
   const { page } = await openDevice({ account, photoName: 'kite.jpg' });
   await page.route('**/segments', route => route.abort());
