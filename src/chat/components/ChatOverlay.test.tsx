@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
+import { listAnnouncements } from '../../../test/announcements';
 import { buildCurrentUser, createId } from '../../../test/builders';
 import { buildChatMessage, mockChat } from '../../../test/chatBuilders';
 import { mockApi } from '../../../test/mockApi';
@@ -71,15 +71,12 @@ describe('the live overlay', () => {
     'decides whether to announce a new message to %s',
     async (_role, hostId, expectedCount) => {
       const { realtime } = await renderLiveChat({ hostId });
-      const announce = jest
-        .mocked(AccessibilityInfo.announceForAccessibilityWithOptions)
-        .mockClear();
       jest.useFakeTimers();
       realtime.receive('chat:message', buildChatMessage(room, { sequence: 2 }));
       await screen.findByText('Hello');
       act(() => jest.runOnlyPendingTimers());
       jest.useRealTimers();
-      expect(announce).toHaveBeenCalledTimes(expectedCount);
+      expect(listAnnouncements()).toHaveLength(expectedCount);
     },
   );
 

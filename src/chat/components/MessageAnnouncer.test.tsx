@@ -1,8 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
+import { listAnnouncements } from '../../../test/announcements';
 import { buildCurrentUser, buildUserSummary } from '../../../test/builders';
 import { buildChatMessage } from '../../../test/chatBuilders';
 import { renderComponent } from '../../../test/render';
@@ -15,9 +15,6 @@ const room = { roomType: 'event', roomId: 'event-id' } as const;
 const currentUser = buildCurrentUser();
 const otherUser = buildUserSummary({ handle: 'highflyer' });
 const useMessages = create<ChatMessage[]>(() => []);
-const announce = jest.mocked(
-  AccessibilityInfo.announceForAccessibilityWithOptions,
-);
 
 function ConnectedAnnouncer() {
   return <MessageAnnouncer messages={useMessages()} />;
@@ -35,13 +32,8 @@ function receiveMessage(text: string, sender = otherUser) {
   advanceTime(0);
 }
 
-function listAnnouncements(): string[] {
-  return announce.mock.calls.map(([text]) => text);
-}
-
 beforeEach(async () => {
   jest.useFakeTimers();
-  announce.mockClear();
   useMessages.setState([buildChatMessage(room, { text: 'Earlier' })], true);
   await renderComponent(<ConnectedAnnouncer />, { currentUser });
 });

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 
+import { listAnnouncements } from '../../../test/announcements';
 import {
   buildCurrentUser,
   buildUserSummary,
@@ -102,9 +102,7 @@ describe('the messages', () => {
     });
     act(() => realtime.receive('chat:message', message));
     await waitFor(() =>
-      expect(
-        AccessibilityInfo.announceForAccessibilityWithOptions,
-      ).toHaveBeenCalledWith('highflyer: Wind!', { queue: true }),
+      expect(listAnnouncements()).toContain('highflyer: Wind!'),
     );
   });
 
@@ -275,11 +273,7 @@ describe('sending', () => {
   it('announces a ban to a screen reader', async () => {
     const { realtime } = await openChat();
     act(() => realtime.receive('chat:status', { ...room, access: 'banned' }));
-    expect(
-      AccessibilityInfo.announceForAccessibilityWithOptions,
-    ).toHaveBeenLastCalledWith(expect.stringMatching(/banned you/), {
-      queue: true,
-    });
+    expect(listAnnouncements().at(-1)).toMatch(/banned you/);
   });
 
   it('keeps typed text for the next visit', async () => {

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 
 import { DEFAULT_POSITION } from '../../../dev/fakes/FakeGeolocation';
+import { listAnnouncements } from '../../../test/announcements';
 import { buildPost } from '../../../test/builders';
 import { findButton, queryButton } from '../../../test/buttonQueries';
 import { buildMapContent, buildPostPin } from '../../../test/mapBuilders';
@@ -59,9 +59,5 @@ test.each([
   const { user } = await renderWithPin();
   mockApi('get', '/map', buildMapContent(pins));
   await user.press(screen.getByRole('checkbox', { name: 'Picks' }));
-  await waitFor(() =>
-    expect(
-      AccessibilityInfo.announceForAccessibilityWithOptions,
-    ).toHaveBeenLastCalledWith(expectedMessage, expect.anything()),
-  );
+  await waitFor(() => expect(listAnnouncements().at(-1)).toBe(expectedMessage));
 });

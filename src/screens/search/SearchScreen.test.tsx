@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 
+import { listAnnouncements } from '../../../test/announcements';
 import { buildPage } from '../../../test/builders';
 import { findButton } from '../../../test/buttonQueries';
 import { buildPlaceSummary } from '../../../test/mapBuilders';
@@ -65,11 +65,7 @@ describe('results', () => {
   test('are counted for a screen reader', async () => {
     await renderSearch();
     typeText('lis');
-    await waitFor(() =>
-      expect(
-        AccessibilityInfo.announceForAccessibilityWithOptions,
-      ).toHaveBeenLastCalledWith('2 results', expect.anything()),
-    );
+    await waitFor(() => expect(listAnnouncements().at(-1)).toBe('2 results'));
   });
 
   test('a place moves the map', async () => {
