@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakePlatform } from '../../../dev/fakes/createFakePlatform';
 import { DEFAULT_POSITION } from '../../../dev/fakes/FakeGeolocation';
+import { listAnnouncements } from '../../../test/announcements';
 import { buildPage } from '../../../test/builders';
 import { getPositionNorth, loadStore } from '../../../test/draftBuilders';
 import { buildEvent } from '../../../test/eventBuilders';
@@ -61,6 +62,26 @@ describe('posting', () => {
     await press('Drop pin here');
     const postId = (await waitForPostBody())?.id;
     expect(navigations).toEqual([{ name: 'Post', params: { postId } }]);
+  });
+
+  it('announces each phase of the upload once', async () => {
+    let sendResponse: (() => void) | undefined;
+    mockApi(
+      'post',
+      '/media',
+      () =>
+        new Promise(
+          resolve => (sendResponse = () => resolve({ id: 'media-1' })),
+        ),
+    );
+    mockPendingApi('post', '/posts');
+    const { press, takePhoto } = await renderComposer();
+    await takePhoto();
+    await press('Drop pin here');
+    await screen.findByText('Uploading');
+    await act(async () => sendResponse?.());
+    await screen.findByText('Dropping your pin…');
+    expect(listAnnouncements()).toEqual(['Uploading', 'Dropping your pin…']);
   });
 
   it('does not wait for the place name', async () => {

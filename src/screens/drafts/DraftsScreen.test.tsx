@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { createFakePlatform } from '../../../dev/fakes/createFakePlatform';
+import { listAnnouncements } from '../../../test/announcements';
 import {
   addPhotoDraft,
   buildFix,
@@ -85,6 +86,12 @@ it('uploads an expired draft only after the user confirms the location', async (
   expect(await screen.findByText(POSTED_MESSAGE)).toBeOnTheScreen();
 });
 
+it('announces that a draft has expired', async () => {
+  await renderDrafts(buildExpiredFields());
+  await screen.findByText('Confirm your location again');
+  expect(listAnnouncements()).toEqual(['Confirm your location again']);
+});
+
 it('refuses to verify again over 250 m away', async () => {
   const platform = createFakePlatform();
   platform.geolocation.setFix(getPositionNorth(300));
@@ -119,6 +126,13 @@ it('retries a failed upload', async () => {
   mockPublishing();
   await user.press(retryButton);
   expect(await screen.findByText(POSTED_MESSAGE)).toBeOnTheScreen();
+});
+
+it('announces that an upload has failed', async () => {
+  mockApiError('post', '/media', 'network');
+  await renderDrafts({ status: 'queued', fix: buildFix() });
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(listAnnouncements()).toContain('Couldn’t get through. Retrying…');
 });
 
 it('says that editing takes a draft out of the queue', async () => {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { listAnnouncements } from '../../../test/announcements';
 import { buildPage, buildUserSummary } from '../../../test/builders';
 import { buildLayer, buildQueueItem } from '../../../test/layerBuilders';
 import { mockApi, mockApiError, mockPendingApi } from '../../../test/mockApi';
@@ -107,6 +108,24 @@ describe('the pending queue', () => {
     await pressButton('Approve');
     await screen.findByText('Post approved.');
     expect(requests).toHaveLength(1);
+  });
+
+  it('announces the item that replaces a decided one in the preview', async () => {
+    mockDecisions();
+    const { pressButton } = await renderModeration(buildItems(2));
+    await pressButton(/^Wall 1, /);
+    await pressButton('Approve');
+    await screen.findByText('Post approved.');
+    expect(listAnnouncements()).toContainEqual(
+      expect.stringMatching(/^Wall 2, /),
+    );
+  });
+
+  it('announces the size of the selection', async () => {
+    const { pressButton } = await renderModeration(buildItems(2));
+    await pressButton('Select');
+    await pressButton('Select all');
+    expect(listAnnouncements()).toEqual(['0 selected', '2 selected']);
   });
 
   it('empties a complete selection', async () => {

@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { listAnnouncements } from '../../../test/announcements';
 import { buildChatMessage, mockChat } from '../../../test/chatBuilders';
 import { mockStream } from '../../../test/liveBuilders';
 import { mockApi, mockApiError, mockPendingApi } from '../../../test/mockApi';
@@ -118,7 +119,13 @@ describe('a warning', () => {
     expect(screen.getByText('Camera interrupted')).toBeOnTheScreen();
   });
 
-  it('announces the time limit', async () => {
+  it('is announced', async () => {
+    const { platform } = await renderBroadcaster();
+    await act(async () => platform.segmentRecorder.failSegment(new Error()));
+    expect(listAnnouncements()).toEqual(['Camera interrupted']);
+  });
+
+  it('appears before the time limit', async () => {
     const startedAt = new Date(Date.now() - 56.5 * 60_000).toISOString();
     await renderBroadcaster({ startedAt });
     expect(screen.getByText('4 min left')).toBeOnTheScreen();
@@ -161,6 +168,13 @@ describe('End', () => {
     expect(await screen.findByText('End your stream?')).toBeOnTheScreen();
     expect(hasGoneBack()).toBe(false);
   });
+});
+
+it('announces that the server has stopped the stream', async () => {
+  const { stopOnServer } = await renderBroadcaster();
+  stopOnServer({ state: 'ended', endReason: 'organizer' });
+  await screen.findByText('The organizer ended your stream');
+  expect(listAnnouncements().at(-1)).toBe('The organizer ended your stream');
 });
 
 it.each([

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { listAnnouncements } from '../../../test/announcements';
 import { buildPost } from '../../../test/builders';
 import { buildChatMessage, mockChat } from '../../../test/chatBuilders';
 import { mockStream } from '../../../test/liveBuilders';
@@ -90,6 +91,12 @@ describe('a running stream', () => {
     expect(screen.queryByText('Reconnecting')).toBeNull();
   });
 
+  it('announces that it is reconnecting', async () => {
+    const { player } = await renderViewer();
+    act(() => player.props?.onError?.(new Error('The playlist is stuck')));
+    expect(listAnnouncements().at(-1)).toBe('Reconnecting');
+  });
+
   it('reports a long stall', async () => {
     const { player } = await renderViewer();
     act(() => player.props?.onFirstFrame?.());
@@ -134,6 +141,12 @@ describe('a stream that stops', () => {
     expect(screen.queryByText('This stream has ended')).toBeNull();
     act(() => player.props?.onEnd?.());
     expect(screen.getByText('This stream has ended')).toBeOnTheScreen();
+  });
+
+  it('is announced', async () => {
+    const { changeStream } = await renderViewer();
+    await changeStream('live:state', { state: 'ended' });
+    expect(listAnnouncements().at(-1)).toBe('This stream has ended');
   });
 
   it('leads to its replay', async () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { listAnnouncements } from '../../../test/announcements';
 import { answerDialog } from '../../../test/answerDialog';
 import {
   buildCurrentUser,
@@ -117,6 +118,27 @@ test('Dismiss clears the target from the queue', async () => {
     targetType: 'post',
     targetId: TARGET_ID,
   });
+});
+
+test('a decision is announced', async () => {
+  mockApi('post', '/moderation/dismissals');
+  const { user } = await renderQueue();
+
+  await user.press(await findButton('Dismiss: Post by @ana'));
+
+  await screen.findByText('All clear');
+  expect(listAnnouncements()).toEqual(['Reports dismissed']);
+});
+
+test('the loss of the editor flag is announced', async () => {
+  mockApiError('post', '/moderation/dismissals', 'forbidden', 403);
+  const { user } = await renderQueue();
+  mockApi('get', '/me', buildCurrentUser({ isEditor: false }));
+
+  await user.press(await findButton('Dismiss: Post by @ana'));
+
+  await screen.findByText('For editors only');
+  expect(listAnnouncements()).toContain('For editors only');
 });
 
 test('a double tap on Dismiss decides one target', async () => {

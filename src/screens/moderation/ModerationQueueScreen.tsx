@@ -15,6 +15,7 @@ export function ModerationQueueScreen() {
         <EditorTabs />
       ) : (
         <EmptyState
+          isAnnounced
           icon="lock-closed-outline"
           tone="neutral"
           title={t('moderation.forbidden.title')}
