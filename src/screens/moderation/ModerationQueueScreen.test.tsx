@@ -9,9 +9,11 @@ import {
   buildUserSummary,
 } from '../../../test/builders';
 import { findButton } from '../../../test/buttonQueries';
+import { buildMapContent, buildPostPin } from '../../../test/mapBuilders';
 import { mockApi, mockApiError, mockPendingApi } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/render';
 import { getTab } from '../../../test/tabQueries';
+import { mapKeys } from '../../api/mapApi';
 import type { QueueItem } from '../../api/moderationApi';
 import { ModerationQueueScreen } from './ModerationQueueScreen';
 
@@ -174,6 +176,24 @@ test('the queue closes when a decision shows that the editor flag was revoked', 
   await user.press(await findButton('Dismiss: Post by @ana'));
 
   expect(await screen.findByText('For editors only')).toBeOnTheScreen();
+});
+
+test('a removed post’s pin leaves the offline cache', async () => {
+  mockApi('post', '/moderation/removals');
+  const { user, queryClient } = await renderQueue();
+  const otherPin = buildPostPin();
+  queryClient.setQueryData(
+    mapKeys.offlineCache,
+    buildMapContent([buildPostPin({ postId: TARGET_ID }), otherPin]),
+  );
+
+  await user.press(await findButton('Remove: Post by @ana'));
+  await answerDialog('Remove this post?', 'Remove');
+
+  await screen.findByText('All clear');
+  expect(queryClient.getQueryData(mapKeys.offlineCache).pins).toEqual([
+    otherPin,
+  ]);
 });
 
 test('Remove on an account says that it suspends', async () => {
