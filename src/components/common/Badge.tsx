@@ -13,6 +13,7 @@ interface BadgeProps {
   tone?: Tone;
   /** Makes the badge a link, such as a Layer tag. */
   onPress?: () => void;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -21,6 +22,7 @@ export function Badge({
   icon,
   tone = 'neutral',
   onPress,
+  maxFontSizeMultiplier,
   style,
 }: BadgeProps) {
   const { colors } = useTheme();
@@ -33,6 +35,7 @@ export function Badge({
         variant="tag"
         color={content}
         numberOfLines={1}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}
       >
         {label}

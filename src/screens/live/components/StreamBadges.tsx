@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Stream } from '../../../api/liveApi';
 import { Badge } from '../../../components/common/Badge';
+import { COMPACT_MAX_FONT_SCALE } from '../../../styles/tokens';
 import { formatCount } from '../../../utils/formatCount';
 
 /** The LIVE tag and the viewer count. */
@@ -15,11 +16,7 @@ export function StreamBadges({ stream }: { stream: Stream }) {
   }
   return (
     <>
-      <Badge
-        label={t('common.post.liveTag')}
-        tone="live"
-        style={styles.badge}
-      />
+      <StreamBadge label={t('common.post.liveTag')} tone="live" />
       <View
         accessible
         role="img"
@@ -32,9 +29,16 @@ export function StreamBadges({ stream }: { stream: Stream }) {
 }
 
 export function StreamBadge(
-  props: Pick<ComponentProps<typeof Badge>, 'icon' | 'label'>,
+  props: Pick<ComponentProps<typeof Badge>, 'icon' | 'label' | 'tone'>,
 ) {
-  return <Badge {...props} tone="translucent" style={styles.badge} />;
+  return (
+    <Badge
+      tone="translucent"
+      {...props}
+      maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      style={styles.badge}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
