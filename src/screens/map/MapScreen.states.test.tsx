@@ -95,6 +95,21 @@ describe('an empty view', () => {
     expect(await findButton('Photo pin')).toBeOnTheScreen();
   });
 
+  test('does not invite the first post while the unfiltered pins load', async () => {
+    mockMap();
+    mockApi('get', '/map', ({ query }) =>
+      buildMapContent(query.picks ? [] : [buildPostPin()]),
+    );
+    const { user, platform } = await renderMap();
+    await pressChip(user, 'Picks');
+    // No unfiltered response is cached for the new view.
+    panMap(platform, 0.01);
+    await findButton('Clear filters');
+    mockPendingApi('get', '/map');
+    await user.press(await findButton('Clear filters'));
+    expect(screen.queryByText('Be the first to drop a pin here.')).toBeNull();
+  });
+
   test('offers Global beyond the local area, without moving the camera', async () => {
     mockMap();
     const { user, platform } = await renderMap();

@@ -1,3 +1,6 @@
+import { useState } from 'react';
+import { shallow } from 'zustand/shallow';
+
 import {
   useMapContent,
   type MapFilters,
@@ -64,6 +67,17 @@ export function useEmptyView({
     isActive && isEmpty && !isBeyondLocal,
   );
 
+  // The previous responses stand in during a pan, but say nothing about other filters.
+  const [loadedFilters, setLoadedFilters] = useState(filters);
+  const areFiltersLoaded = shallow(filters, loadedFilters);
+  if (
+    !areFiltersLoaded &&
+    !contentQuery.isPlaceholderData &&
+    !searchQuery.isPlaceholderData
+  ) {
+    setLoadedFilters(filters);
+  }
+
   if (!content && isFiltered && contentQuery.isPaused) {
     return { reason: 'filteredOffline' };
   }
@@ -73,7 +87,7 @@ export function useEmptyView({
   if (isBeyondLocal) {
     return { reason: 'beyondLocal' };
   }
-  if (searchQuery.isLoading) {
+  if (searchQuery.isLoading || !areFiltersLoaded) {
     return null;
   }
   const pins = searchQuery.data?.pins ?? [];
