@@ -35,7 +35,7 @@ export const mapKeys = {
   ) => ['map', resource, query, clusterKey] as const,
 };
 
-/** Drops a post, and any pin that it fronts, from every loaded view and from the offline cache. */
+/** Drops a post, and any pin whose cover it is, from every loaded view and from the offline cache. */
 export function removePostFromMap(
   queryClient: QueryClient,
   postId: string,
