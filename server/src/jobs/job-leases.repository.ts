@@ -38,6 +38,13 @@ export class JobLeasesRepository {
       .execute();
   }
 
+  async renewAllLeases(): Promise<void> {
+    await this.database.query
+      .updateTable('jobLeases')
+      .set({ expiresAt: LEASE_EXPIRY })
+      .execute();
+  }
+
   async releaseLease(jobId: string): Promise<void> {
     await this.database.query
       .deleteFrom('jobLeases')

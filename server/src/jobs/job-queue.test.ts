@@ -15,11 +15,12 @@ import { JobQueue } from './job-queue.js';
 
 // Its application never starts, so only the queues below maintain leases.
 const server = await createTestApplication({});
-const { database } = server;
+const { clock, database } = server;
 
 /** Each queue stands for one server process. */
 function createQueue(queueDatabase = database): JobQueue {
-  return new JobQueue(queueDatabase, new JobLeasesRepository(queueDatabase));
+  const leases = new JobLeasesRepository(queueDatabase);
+  return new JobQueue(queueDatabase, leases, clock);
 }
 
 async function startQueue(queue: JobQueue): Promise<void> {
@@ -40,6 +41,14 @@ async function startBlockedJob(queue = createQueue()) {
   await vi.waitUntil(() => run.mock.calls.length > 0, { timeout: 20_000 });
   const listStates = () => listJobStates(server, name, name);
   return { queue, finishJob, listStates };
+}
+
+/** Runs the checks of `queue` before and after a minute in which no process renews a lease. */
+async function checkLeasesAfterOutage(queue: JobQueue): Promise<void> {
+  await queue.maintainLeases();
+  clock.advanceBy(MINUTE_MS);
+  await expireJobLeases(server);
+  await queue.maintainLeases();
 }
 
 /** pg-boss measures its grace period with `Date`. */
@@ -64,12 +73,33 @@ describe('the lease of a job', () => {
     expect(await listStates()).toEqual(['active']);
   });
 
+  it('outlasts a database outage that also stopped the other process', async () => {
+    const { listStates } = await startBlockedJob();
+    await checkLeasesAfterOutage(createQueue());
+    expect(await listStates()).toEqual(['active']);
+  });
+
   it('is deleted when the job completes', async () => {
     const { finishJob, listStates } = await startBlockedJob();
     finishJob();
     await expect.poll(listStates).toEqual(['completed']);
     const leases = database.query.selectFrom('jobLeases').selectAll();
     expect(await leases.execute()).toEqual([]);
+  });
+});
+
+describe("a dead process's job", () => {
+  it('is requeued once the checks are regular again after an outage', async () => {
+    const otherQueue = createQueue();
+    const { listStates } = await startBlockedJob();
+    await database.query
+      .updateTable('jobLeases')
+      .set({ processId: randomUUID() })
+      .execute();
+    await checkLeasesAfterOutage(otherQueue);
+    await expireJobLeases(server);
+    await otherQueue.maintainLeases();
+    expect(await listStates()).toEqual(['retry']);
   });
 });
 

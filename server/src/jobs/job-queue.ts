@@ -7,6 +7,7 @@ import {
 import { CompiledQuery } from 'kysely';
 import PgBoss from 'pg-boss';
 
+import { Clock } from '../common/clock.js';
 import { PeriodicTask } from '../common/periodic-task.js';
 import { Database } from '../database/database.js';
 import {
@@ -18,6 +19,8 @@ import { JobQueueConnection } from './job-queue-connection.js';
 const RETRY_OPTIONS = { retryLimit: 10, retryDelay: 2, retryBackoff: true };
 /** With the exponential back-off above, this outlasts a storage outage of a day. */
 export const STORAGE_JOB_OPTIONS = { retryLimit: 16 };
+/** A longer time between two renewals means that the database was unreachable or stalled. */
+const MAX_RENEWAL_GAP_MS = 2 * LEASE_RENEWAL_INTERVAL_MS;
 
 type WorkerOptions = Pick<PgBoss.Queue, 'expireInSeconds' | 'retryLimit'>;
 
@@ -43,6 +46,7 @@ export class JobQueue implements OnApplicationBootstrap, OnModuleDestroy {
     LEASE_RENEWAL_INTERVAL_MS,
     () => this.maintainLeases(),
   );
+  private leasesRenewedAt: Date | undefined;
   /** Makes a pg-boss call part of the current transaction. */
   private readonly inTransaction: PgBoss.ConnectionOptions = {
     db: {
@@ -54,6 +58,7 @@ export class JobQueue implements OnApplicationBootstrap, OnModuleDestroy {
   constructor(
     private readonly database: Database,
     private readonly leases: JobLeasesRepository,
+    private readonly clock: Clock,
   ) {
     this.connection = new JobQueueConnection(database.pool);
     this.boss = new PgBoss({ db: this.connection });
@@ -98,17 +103,25 @@ export class JobQueue implements OnApplicationBootstrap, OnModuleDestroy {
 
   /** Keeps this process's running jobs, and returns those of dead processes to the queue. */
   async maintainLeases(): Promise<void> {
-    await this.leases.renewOwnLeases();
+    await this.renewLeases();
     await this.database.runInTransaction(async () => {
-      for (const {
-        jobId,
-        jobName,
-      } of await this.leases.deleteExpiredLeases()) {
+      const expiredLeases = await this.leases.deleteExpiredLeases();
+      for (const { jobId, jobName } of expiredLeases) {
         const message = `The process that ran job ${jobName} stopped renewing its lease`;
         this.logger.warn(message);
         await this.boss.fail(jobName, jobId, { message }, this.inTransaction);
       }
     });
+  }
+
+  /** No process can renew during a database outage, so the first one back renews every lease. */
+  private async renewLeases(): Promise<void> {
+    await this.leases.renewOwnLeases();
+    const gapStart = this.clock.getOffsetTime(-MAX_RENEWAL_GAP_MS);
+    if (this.leasesRenewedAt && this.leasesRenewedAt < gapStart) {
+      await this.leases.renewAllLeases();
+    }
+    this.leasesRenewedAt = this.clock.now();
   }
 
   private async startWorker(name: string, worker: Worker): Promise<void> {
