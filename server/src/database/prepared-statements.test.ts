@@ -46,6 +46,20 @@ describe('listPreparedRows', () => {
     );
   });
 
+  it('recovers from a migration that changes the type of a result column', async () => {
+    const database = openDatabase();
+    const statement = sql`SELECT value FROM migrated`;
+    await database.pool.query('CREATE TABLE migrated AS SELECT 1 AS value');
+    await database.listPreparedRows(statement);
+    await database.pool.query('ALTER TABLE migrated ALTER value TYPE text');
+    await expect(database.listPreparedRows(statement)).rejects.toThrow(
+      'cached plan must not change result type',
+    );
+    expect(await database.listPreparedRows(statement)).toEqual([
+      { value: '1' },
+    ]);
+  });
+
   it('sees the uncommitted rows of the current transaction', async () => {
     const database = openDatabase();
     const rows = await database.runInTransaction(async () => {

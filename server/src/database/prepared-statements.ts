@@ -29,8 +29,16 @@ export async function runPreparedQuery(
   try {
     const name = getStatementName(client, text);
     const values = [...parameters];
-    return (await client.query<pg.QueryResultRow>({ name, text, values })).rows;
-  } finally {
+    const result = await client.query<pg.QueryResultRow>({
+      name,
+      text,
+      values,
+    });
     client.release();
+    return result.rows;
+  } catch (error) {
+    // Closes the connection: a statement whose result type a migration changed fails on every run.
+    client.release(true);
+    throw error;
   }
 }
