@@ -76,8 +76,8 @@ function listNameMatches(text: string): Matches[] {
 /** Matches a word that begins with `word`, or words with its initials: "bc" is British Columbia. */
 function toContextPattern(word: string): string {
   return word.length <= MAX_INITIALS_LENGTH
-    ? `\\m(${word}|${Array.from(word).join('\\S* ')})`
-    : `\\m${word}`;
+    ? `(^| )(${word}|${Array.from(word).join('\\S* ')})`
+    : `(^| )${word}`;
 }
 
 /** Reads "paris texas" as a name followed by words of its context, at each possible split. */

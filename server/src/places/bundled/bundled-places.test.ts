@@ -63,6 +63,13 @@ describe('GET /places/search', () => {
     expect(await findPlace(query)).toMatchObject({ name, kind, context });
   });
 
+  it('finds a state with a non-ASCII initial in the C locale', async () => {
+    await server.database.pool.query(
+      'ALTER TABLE places ALTER search_context TYPE text COLLATE "C"',
+    );
+    expect(await findPlace('Uniejów Łódź')).toMatchObject({ name: 'Uniejów' });
+  });
+
   it('prefers places near the user', async () => {
     const [place] = await searchPlaces(user, 'london', { lat: 43, lng: -81.2 });
     expect(place.context).toBe('Ontario, Canada');
@@ -128,6 +135,7 @@ describe('the posts of a bundled place', () => {
 describe('GET /places/:id/boundary', () => {
   it.each([
     ['norway', 'region'],
+    ['fiji', 'region'],
     ['alaska', 'region'],
     ['san francisco', 'outline'],
   ])('gives %s the type %s', async (query, expectedType) => {
