@@ -91,6 +91,13 @@ describe('POST /me/posts/make-private', () => {
     expect(body.items).toMatchObject(Array(3).fill({ visibility: 'private' }));
   });
 
+  it('hides the posts from other users', async () => {
+    const user = await createAuthorOfEachVisibility();
+    await user.api.post('/me/posts/make-private').expect(200);
+    const { body } = await stranger.api.get(`/users/${user.id}/posts`);
+    expect(body.items).toEqual([]);
+  });
+
   it('counts the posts that it changed', async () => {
     const user = await createAuthorOfEachVisibility();
     const { body } = await user.api.post('/me/posts/make-private');

@@ -131,12 +131,15 @@ describe('a corrupt segment', () => {
     },
   );
 
-  it('does not delay the next segment', async () => {
-    const stream = await startLiveStream(server);
-    await sendSegment(stream, 1, Buffer.from('not a video')).expect(422);
-    await uploadSegments(stream, [2]);
-    expect(await countSegments(stream)).toBe(2);
-  });
+  it.each(Object.entries(CORRUPT_FILES))(
+    'does not delay the next segment: %s',
+    async (_name, generateFile) => {
+      const stream = await startLiveStream(server);
+      await sendSegment(stream, 1, await generateFile()).expect(422);
+      await uploadSegments(stream, [2]);
+      expect(await countSegments(stream)).toBe(2);
+    },
+  );
 
   it('leaves its number free for a valid one', async () => {
     const stream = await startStream(server);
