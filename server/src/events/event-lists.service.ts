@@ -6,11 +6,11 @@ import type { Page } from '../common/pagination.js';
 import { LIMITS } from '../config/limits.js';
 import { EventListsRepository } from './event-lists.repository.js';
 import { EventMapper } from './event.mapper.js';
-import {
-  type EventDetails,
-  type JoinedEventsQuery,
-  type NearbyEventsQuery,
-  type PostableEventList,
+import type {
+  EventDetails,
+  JoinedEventsQuery,
+  NearbyEventsQuery,
+  PostableEventList,
 } from './events.schemas.js';
 
 @Injectable()

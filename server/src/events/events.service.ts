@@ -23,10 +23,10 @@ import {
 } from './event-schedule.js';
 import { EventMapper } from './event.mapper.js';
 import { EventsRepository } from './events.repository.js';
-import {
-  type EventDetails,
-  type EventCreation,
-  type EventUpdate,
+import type {
+  EventCreation,
+  EventDetails,
+  EventUpdate,
 } from './events.schemas.js';
 import { findTimeZone } from './time-zone.js';
 
