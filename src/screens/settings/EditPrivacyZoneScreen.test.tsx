@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakePlatform } from '../../../dev/fakes/createFakePlatform';
 import { DEFAULT_POSITION } from '../../../dev/fakes/FakeGeolocation';
@@ -37,6 +37,32 @@ test('a new zone starts around the user', async () => {
     ...DEFAULT_POSITION,
     radiusM: 200,
   });
+});
+
+test('a new zone follows a later fix', async () => {
+  const requests = mockApi('post', '/me/privacy-zones', home);
+  const { nameField, platform, pressButton } = await renderEditor();
+  const lat = DEFAULT_POSITION.lat + 0.001;
+  fireEvent.changeText(nameField, 'Home');
+
+  act(() => platform.geolocation.setFix({ lat }));
+  await pressButton('Save zone');
+
+  await screen.findByText('Zone saved');
+  expect(requests[0]?.body).toMatchObject({ lat });
+});
+
+test('a new zone that the user placed ignores a later fix', async () => {
+  const requests = mockApi('post', '/me/privacy-zones', home);
+  const { nameField, platform, pressButton } = await renderEditor();
+  fireEvent.changeText(nameField, 'Home');
+  fireEvent.press(screen.getByTestId('map'), { lat: 11, lng: 21 });
+
+  act(() => platform.geolocation.setFix({ lat: DEFAULT_POSITION.lat + 0.001 }));
+  await pressButton('Save zone');
+
+  await screen.findByText('Zone saved');
+  expect(requests[0]?.body).toMatchObject({ lat: 11, lng: 21 });
 });
 
 test('a tap on the map moves a zone', async () => {

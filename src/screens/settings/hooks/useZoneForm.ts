@@ -11,7 +11,7 @@ import { confirmAction } from '../../../components/common/confirmAction';
 import { showErrorToast, showToast } from '../../../components/common/toast';
 import { LIMITS } from '../../../config/limits';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
-import { getCurrentPosition } from '../../../location/position';
+import { useCurrentPosition } from '../../../location/position';
 import { wrapLongitude } from '../../../utils/geo';
 import type { Coordinate } from '../../../utils/geoTypes';
 import { countGraphemes } from '../../../utils/text';
@@ -27,7 +27,7 @@ interface ZoneValues {
 function getInitialValues(zone: PrivacyZone | undefined): ZoneValues {
   return zone
     ? { name: zone.name, center: zone, radiusM: zone.radiusM }
-    : { name: '', center: getCurrentPosition(), radiusM: DEFAULT_RADIUS_M };
+    : { name: '', center: null, radiusM: DEFAULT_RADIUS_M };
 }
 
 /** Edits `zone`, or a new zone around the user when it is undefined. */
@@ -40,7 +40,10 @@ export function useZoneForm(zone: PrivacyZone | undefined) {
   const [values, setAllValues] = useState(initialValues);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const allowLeaving = useDiscardGuard(values !== initialValues);
-  const { center, radiusM } = values;
+  const position = useCurrentPosition();
+  // An unplaced zone follows the position, because the first one may be a low-power fix that is 100 m off.
+  const center = values.center ?? position;
+  const { radiusM } = values;
   const name = values.name.trim();
 
   function leaveScreen(message: string) {
@@ -77,7 +80,7 @@ export function useZoneForm(zone: PrivacyZone | undefined) {
   }
 
   return {
-    values,
+    values: { ...values, center },
     nameError:
       isSubmitted && name === '' ? t('settings.zones.nameRequired') : null,
     centerError:
