@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { DEFAULT_POSITION } from '../../../dev/fakes/FakeGeolocation';
 import { findButton } from '../../../test/buttonQueries';
@@ -77,6 +77,21 @@ describe('a new event', () => {
       placeName: 'Haight-Ashbury',
       ...DEFAULT_POSITION,
     });
+  });
+
+  it('takes a fix that arrives after the map has opened', async () => {
+    const requests = mockApi('post', '/events', buildEvent());
+    const { user, platform, pressButton } = await renderEditor();
+    const expectedLat = DEFAULT_POSITION.lat + 0.0008;
+    await user.paste(screen.getByLabelText('Title'), 'Sketch club');
+    await pressButton('Where I am');
+    await findButton('Event pin');
+    act(() => platform.geolocation.setFix({ lat: expectedLat }));
+    await pressButton('Use this spot');
+    await screen.findByDisplayValue('Haight-Ashbury');
+    await pressButton('Create event');
+    await screen.findByText('Event created');
+    expect(requests[0]?.body.lat).toBe(expectedLat);
   });
 
   it('takes the position of a dragged pin', async () => {

@@ -10,7 +10,7 @@ import {
 import { DiscMarker } from '../../../../components/map/DiscMarker';
 import { STREET_ZOOM } from '../../../../components/map/mapGeometry';
 import { PointPickerMap } from '../../../../components/map/PointPickerMap';
-import { getCurrentPosition } from '../../../../location/position';
+import { useCurrentPosition } from '../../../../location/position';
 import type { MapViewHandle } from '../../../../platform/types/map';
 import { spacing } from '../../../../styles/tokens';
 import type { Coordinate } from '../../../../utils/geoTypes';
@@ -39,16 +39,19 @@ export function PinSheet({
   );
 }
 
-/** Mounts each time that the sheet opens, so it starts from the form's pin or the user's position. */
+/** Mounts each time that the sheet opens, so it starts from the form's pin. Without one, the pin follows the user. */
 function PinPicker({ initialPin, onConfirm }: PinPickerProps) {
   const { t } = useTranslation();
-  const [pin, setPin] = useState(() => initialPin ?? getCurrentPosition());
+  const [chosenPin, setChosenPin] = useState(initialPin);
+  // The position can be a low-power fix until the map's precise watch reports.
+  const position = useCurrentPosition();
+  const pin = chosenPin ?? position;
   const mapRef = useRef<MapViewHandle>(null);
 
-  function movePinToUser(position: Coordinate) {
-    setPin(position);
+  function movePinToUser(center: Coordinate) {
+    setChosenPin(center);
     mapRef.current?.moveCamera(
-      { center: position, zoom: STREET_ZOOM },
+      { center, zoom: STREET_ZOOM },
       { animated: true },
     );
   }
@@ -59,7 +62,7 @@ function PinPicker({ initialPin, onConfirm }: PinPickerProps) {
         ref={mapRef}
         initialCamera={pin && { center: pin, zoom: STREET_ZOOM }}
         hint={t('events.pin.hint')}
-        onPress={setPin}
+        onPress={setChosenPin}
         onLocate={movePinToUser}
       >
         {pin && (
@@ -69,7 +72,7 @@ function PinPicker({ initialPin, onConfirm }: PinPickerProps) {
             label={t('events.pin.marker')}
             lat={pin.lat}
             lng={pin.lng}
-            onDragEnd={setPin}
+            onDragEnd={setChosenPin}
           />
         )}
       </PointPickerMap>
