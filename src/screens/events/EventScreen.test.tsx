@@ -95,6 +95,11 @@ describe('posting', () => {
     expect(queryButton('Post to this event')).toBeNull();
   });
 
+  it('is judged by a precise position', async () => {
+    const { platform } = await renderEvent({ attendanceState: 'joined' });
+    expect(platform.geolocation.watchModes).toContain('precise');
+  });
+
   it('becomes possible when the attendee walks into range', async () => {
     const { platform } = await renderEvent({
       attendanceState: 'joined',

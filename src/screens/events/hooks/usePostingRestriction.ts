@@ -1,6 +1,7 @@
 import type { EventDetails } from '../../../api/eventsApi';
 import { LIMITS } from '../../../config/limits';
 import { useLocationStore } from '../../../location/locationStore';
+import { usePreciseWatch } from '../../../location/usePreciseWatch';
 import { getDistanceM } from '../../../utils/geo';
 import { getPostingRestriction, type PostingRestriction } from '../eventRules';
 
@@ -8,6 +9,8 @@ import { getPostingRestriction, type PostingRestriction } from '../eventRules';
 export function usePostingRestriction(
   event: EventDetails,
 ): PostingRestriction | null {
+  // A low-power fix can put an attendee who is within the radius outside it.
+  usePreciseWatch();
   const isOutOfRange = useLocationStore(
     ({ position }) =>
       position !== null &&
