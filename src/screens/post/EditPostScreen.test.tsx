@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPost } from '../../../test/builders';
 import { mockApi, mockApiError } from '../../../test/mockApi';
@@ -30,6 +30,29 @@ describe('EditPostScreen', () => {
     await user.press(getSaveButton());
     await waitFor(() => expect(hasGoneBack()).toBe(true));
     expect(requests[0].body).toEqual({ caption: 'After' });
+  });
+
+  it('closes only itself when a slow save ends beneath another screen', async () => {
+    let sendResponse;
+    mockApi(
+      'patch',
+      '/posts/{id}',
+      () => new Promise(resolve => (sendResponse = resolve)),
+    );
+    const { user, navigationRef } = await renderEditor();
+    typeCaption('After');
+    await user.press(getSaveButton());
+    await waitFor(() => expect(sendResponse).toBeDefined());
+    act(() => navigationRef.navigate('LocationPrompt'));
+
+    await act(async () => sendResponse(post));
+
+    await waitFor(() =>
+      expect(navigationRef.getState().routes.map(({ name }) => name)).toEqual([
+        'LocationPrompt',
+        'LocationPrompt',
+      ]),
+    );
   });
 
   it('sends nothing when nothing changed', async () => {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +13,7 @@ import { Header } from '../../components/layout/Header';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { PostThumbnail } from '../../components/post/PostThumbnail';
 import { LIMITS } from '../../config/limits';
+import { useCloseScreen } from '../../navigation/useCloseScreen';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { RootScreenProps } from '../../navigation/routes';
 import { spacing } from '../../styles/tokens';
@@ -36,7 +36,7 @@ function EditPostHeader() {
 
 function EditPostForm({ post }: { post: Post }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const update = useUpdatePost(post.id);
   // Only what the user changed is sent, so a stale copy of the other field overwrites nothing.
   const [changes, setChanges] = useState<
@@ -51,7 +51,7 @@ function EditPostForm({ post }: { post: Post }) {
       onSuccess: () => {
         showToast(t('posts.edit.done'));
         allowLeaving();
-        navigation.goBack();
+        closeScreen();
       },
     });
   }
@@ -65,7 +65,7 @@ function EditPostForm({ post }: { post: Post }) {
           label={t('common.save')}
           isLoading={update.isPending}
           isDisabled={countGraphemes(caption) > LIMITS.maxCaptionLength}
-          onPress={hasChanges ? saveChanges : navigation.goBack}
+          onPress={hasChanges ? saveChanges : () => closeScreen()}
         />
       }
     >

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,7 @@ import {
 } from '../../../api/eventsApi';
 import { useReversePlaceName } from '../../../api/placesApi';
 import { showToast } from '../../../components/common/toast';
+import { useCloseScreen } from '../../../navigation/useCloseScreen';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useEnableEventNotifications } from '../../../notifications/useEnableEventNotifications';
 import { usePlatform } from '../../../platform/PlatformContext';
@@ -34,7 +35,7 @@ import { isEventOpen } from '../eventRules';
 /** The state of the form that creates an event, or edits `event`. */
 export function useEventForm(event: EventDetails | undefined) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const queryClient = useQueryClient();
   const { deviceInfo } = usePlatform();
   const enableNotifications = useEnableEventNotifications();
@@ -83,7 +84,7 @@ export function useEventForm(event: EventDetails | undefined) {
     allowLeaving();
     enableNotifications();
     showToast(t(event ? 'events.form.saved' : 'events.form.created'));
-    navigation.dispatch(
+    closeScreen(
       event
         ? StackActions.pop()
         : StackActions.replace('Event', { eventId: id }),

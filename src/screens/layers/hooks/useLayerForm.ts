@@ -1,10 +1,11 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
 
 import { useSaveLayer, type Layer } from '../../../api/layersApi';
 import { showToast } from '../../../components/common/toast';
+import { useCloseScreen } from '../../../navigation/useCloseScreen';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import {
   convertToGeoJson,
@@ -24,7 +25,7 @@ export type LayerForm = ReturnType<typeof useLayerForm>;
 /** Edits `layer`, or a new Layer when it is undefined. */
 export function useLayerForm(layer: Layer | undefined) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const [initialValues] = useState(() => getInitialValues(layer));
   const [initialDraft] = useState(() =>
     layer?.boundary ? createBoundaryDraft(layer.boundary) : EMPTY_OUTLINE,
@@ -50,11 +51,9 @@ export function useLayerForm(layer: Layer | undefined) {
     allowLeaving();
     showToast(t(layer ? 'layers.form.saved' : 'layers.form.created'));
     if (layer) {
-      navigation.goBack();
+      closeScreen();
     } else {
-      navigation.dispatch(
-        StackActions.replace('Layer', { layerId: savedLayer.id }),
-      );
+      closeScreen(StackActions.replace('Layer', { layerId: savedLayer.id }));
     }
   }
 

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +6,7 @@ import { findHandleProblem, normalizeHandle } from '../../../auth/handle';
 import { useCurrentUser } from '../../../auth/useCurrentUser';
 import { showToast } from '../../../components/common/toast';
 import { LIMITS } from '../../../config/limits';
+import { useCloseScreen } from '../../../navigation/useCloseScreen';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { countGraphemes } from '../../../utils/text';
 
@@ -24,7 +24,7 @@ function isValidProfile({ displayName, handle, bio }: ProfileFields): boolean {
 
 export function useProfileForm() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const currentUser = useCurrentUser();
   const update = useUpdateMe();
   const [edits, setEdits] = useState<Partial<ProfileFields>>({});
@@ -58,7 +58,7 @@ export function useProfileForm() {
       onSuccess: () => {
         showToast(t('profile.edit.done'));
         allowLeaving();
-        navigation.goBack();
+        closeScreen();
       },
     });
   }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +9,7 @@ import {
 import { confirmAction } from '../../../components/common/confirmAction';
 import { showErrorToast, showToast } from '../../../components/common/toast';
 import { LIMITS } from '../../../config/limits';
+import { useCloseScreen } from '../../../navigation/useCloseScreen';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useCurrentPosition } from '../../../location/position';
 import { wrapLongitude } from '../../../utils/geo';
@@ -33,7 +33,7 @@ function getInitialValues(zone: PrivacyZone | undefined): ZoneValues {
 /** Edits `zone`, or a new zone around the user when it is undefined. */
 export function useZoneForm(zone: PrivacyZone | undefined) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const save = useSavePrivacyZone(zone?.id);
   const deletion = useDeletePrivacyZone();
   const [initialValues] = useState(() => getInitialValues(zone));
@@ -49,7 +49,7 @@ export function useZoneForm(zone: PrivacyZone | undefined) {
   function leaveScreen(message: string) {
     showToast(message);
     allowLeaving();
-    navigation.goBack();
+    closeScreen();
   }
 
   function saveZone() {
