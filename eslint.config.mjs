@@ -182,6 +182,8 @@ export default defineConfig(
   {
     files: [...TEST_FILES, 'jest.setup.js'],
     languageOptions: { globals: globals.jest },
+    // `it` inside `describe`, and `test` outside.
+    rules: { 'jest/consistent-test-it': 'error' },
   },
   {
     files: ['*.config.{js,mjs}', 'scripts/**/*.mjs'],

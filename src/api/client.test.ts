@@ -5,7 +5,7 @@ import { api } from './client';
 
 afterEach(() => setCredentials(null));
 
-it('encodes a path parameter', async () => {
+test('encodes a path parameter', async () => {
   const requests = mockApi('get', '/handles/{handle}/availability', {
     isAvailable: true,
   });
@@ -13,13 +13,13 @@ it('encodes a path parameter', async () => {
   expect(requests[0].config.url).toBe('/handles/a%2Fb%3F/availability');
 });
 
-it('applies the default timeout', async () => {
+test('applies the default timeout', async () => {
   const requests = mockApi('get', '/me', buildCurrentUser());
   await api.get('/me');
   expect(requests[0].config.timeout).toBe(axiosInstance.defaults.timeout);
 });
 
-it.each([
+test.each([
   ['network', true],
   ['timeout', true],
   ['handle_taken', false],
@@ -28,7 +28,7 @@ it.each([
   await expect(api.get('/me')).rejects.toMatchObject({ code, isTransient });
 });
 
-it('does not report an aborted request as a network failure', async () => {
+test('does not report an aborted request as a network failure', async () => {
   const controller = new AbortController();
   controller.abort();
   await expect(
@@ -36,7 +36,7 @@ it('does not report an aborted request as a network failure', async () => {
   ).rejects.toMatchObject({ name: 'CanceledError' });
 });
 
-it('ignores a late 401 for the previous account', async () => {
+test('ignores a late 401 for the previous account', async () => {
   const onRejected = jest.fn();
   mockApiError('get', '/me', 'unauthenticated', 401);
   setCredentials({ token: 'previous', onRejected });

@@ -15,7 +15,7 @@ function createCache(entries: Record<string, unknown>) {
   return queryClient;
 }
 
-it('patches a copy nested in a paged list', () => {
+test('patches a copy nested in a paged list', () => {
   const cache = createCache({
     list: { pages: [{ items: [{ post: first }, { post: second }] }] },
   });
@@ -27,26 +27,26 @@ it('patches a copy nested in a paged list', () => {
   });
 });
 
-it('adds no field to a summary', () => {
+test('adds no field to a summary', () => {
   const cache = createCache({ summary: { id: 'first' } });
   patchCachedEntity<typeof first>(cache, 'first', { isSaved: true });
   expect(cache.getQueryData(['summary'])).toEqual({ id: 'first' });
 });
 
-it('keeps the identity of the other items', () => {
+test('keeps the identity of the other items', () => {
   const cache = createCache({ list: [first, second] });
   patchCachedEntity<typeof first>(cache, 'first', { isSaved: true });
   expect(cache.getQueryData<unknown[]>(['list'])?.[1]).toBe(second);
 });
 
-it('leaves an invalidated query due for its refetch', async () => {
+test('leaves an invalidated query due for its refetch', async () => {
   const cache = createCache({ detail: first });
   await cache.invalidateQueries();
   patchCachedEntity<typeof first>(cache, 'first', { isSaved: true });
   expect(cache.getQueryState(['detail'])?.isInvalidated).toBe(true);
 });
 
-it('removes an entity only from the lists under the given key', () => {
+test('removes an entity only from the lists under the given key', () => {
   const cache = createCache({ saved: [first, second], all: [first] });
   removeCachedEntity(cache, 'first', ['saved']);
   expect([cache.getQueryData(['saved']), cache.getQueryData(['all'])]).toEqual([

@@ -27,7 +27,7 @@ function Detail({ useDetail }) {
   );
 }
 
-it.each([
+test.each([
   ['/posts/{id}', usePost, post],
   [
     '/live/{id}',

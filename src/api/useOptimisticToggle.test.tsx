@@ -26,7 +26,7 @@ function SaveButton({ sendRequest }: { sendRequest: () => Promise<void> }) {
   );
 }
 
-it('shows the new state before the server answers', async () => {
+test('shows the new state before the server answers', async () => {
   const { user } = await renderComponent(
     <SaveButton sendRequest={() => new Promise(() => {})} />,
   );
@@ -36,7 +36,7 @@ it('shows the new state before the server answers', async () => {
   ).toBeOnTheScreen();
 });
 
-it('restores the state when the request fails', async () => {
+test('restores the state when the request fails', async () => {
   const { user } = await renderComponent(
     <SaveButton
       sendRequest={() => Promise.reject(new ApiError('network', ''))}

@@ -23,7 +23,7 @@ function Captions({ usePosts }) {
   ));
 }
 
-it.each([
+test.each([
   ['/layers/{id}/posts', useLayerPosts],
   ['/places/{id}/posts', usePlacePosts],
 ])(

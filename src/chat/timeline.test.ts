@@ -20,7 +20,7 @@ function receiveMessages(...messages: (typeof first)[]) {
   );
 }
 
-it('sorts messages that arrive out of order', () => {
+test('sorts messages that arrive out of order', () => {
   expect(receiveMessages(third, first, second).messages).toEqual([
     first,
     second,
@@ -28,25 +28,25 @@ it('sorts messages that arrive out of order', () => {
   ]);
 });
 
-it('holds a repeated message once', () => {
+test('holds a repeated message once', () => {
   expect(receiveMessages(first, first).messages).toEqual([first]);
 });
 
-it('does not count past a missing change', () => {
+test('does not count past a missing change', () => {
   expect(receiveMessages(first, third)).toMatchObject({
     syncedSequence: 1,
     laterSequences: [3],
   });
 });
 
-it('closes a gap when the missing change arrives', () => {
+test('closes a gap when the missing change arrives', () => {
   expect(receiveMessages(first, third, second)).toMatchObject({
     syncedSequence: 3,
     laterSequences: [],
   });
 });
 
-it('closes a gap that the catch-up shows to hold nothing visible', () => {
+test('closes a gap that the catch-up shows to hold nothing visible', () => {
   const changes = {
     messages: [],
     deletedMessageIds: [],
@@ -59,12 +59,12 @@ it('closes a gap that the catch-up shows to hold nothing visible', () => {
   });
 });
 
-it('drops a message that arrives after its deletion', () => {
+test('drops a message that arrives after its deletion', () => {
   const timeline = applyChange(empty, 2, { deletedMessageIds: [first.id] });
   expect(applyChange(timeline, 1, { messages: [first] }).messages).toEqual([]);
 });
 
-it('puts an older page before the loaded messages', () => {
+test('puts an older page before the loaded messages', () => {
   const page = { items: [second, first], nextCursor: 'next', lastSequence: 3 };
   expect(applyOlderPage(receiveMessages(third), page)).toMatchObject({
     messages: [first, second, third],

@@ -72,7 +72,7 @@ afterEach(async () => {
   await server.stop();
 });
 
-it('has every message once, in order, and no deleted one after a reconnection', async () => {
+test('has every message once, in order, and no deleted one after a reconnection', async () => {
   const messages = listNumbers(1, 10).map(text =>
     server.addMessage(sender, text),
   );
@@ -86,7 +86,7 @@ it('has every message once, in order, and no deleted one after a reconnection', 
   await waitForItems([...listNumbers(1, 6), ...listNumbers(8, 130)]);
 });
 
-it('fetches a message whose broadcast was lost', async () => {
+test('fetches a message whose broadcast was lost', async () => {
   server.isResponding = false;
   server.addMessage(sender, 'Lost');
   server.isResponding = true;
@@ -95,7 +95,7 @@ it('fetches a message whose broadcast was lost', async () => {
   await waitForItems(['Lost', 'Delivered']);
 });
 
-it('shows a message once when its acknowledgement was lost', async () => {
+test('shows a message once when its acknowledgement was lost', async () => {
   server.isResponding = false;
   act(() => chat.sendMessage('Hello'));
   await waitFor(() => expect(server.getHistory().items).toHaveLength(1));

@@ -19,13 +19,13 @@ async function renderCleanup(...userIds: string[]) {
   return fileSystem;
 }
 
-it('erases the drafts of a deleted account', async () => {
+test('erases the drafts of a deleted account', async () => {
   mockApi('get', STATUS_ROUTE, { isDeleted: true });
   const fileSystem = await renderCleanup('ana');
   expect((await loadStore(fileSystem, 'ana')).listDrafts()).toEqual([]);
 });
 
-it('erases the media of the deleted account only', async () => {
+test('erases the media of the deleted account only', async () => {
   mockApi('get', STATUS_ROUTE, ({ path }) => ({
     isDeleted: path.id === 'ana',
   }));
@@ -33,7 +33,7 @@ it('erases the media of the deleted account only', async () => {
   expect(fileSystem.filePaths).toEqual([expect.stringContaining('/ben/')]);
 });
 
-it.each([
+test.each([
   ['network', undefined],
   ['unauthenticated', 401],
   ['not_found', 404],
@@ -43,7 +43,7 @@ it.each([
   expect(fileSystem.filePaths).toHaveLength(1);
 });
 
-it('repeats a failed request after reconnecting', async () => {
+test('repeats a failed request after reconnecting', async () => {
   mockApiError('get', STATUS_ROUTE, 'network');
   const fileSystem = await renderCleanup('ana');
   setOnline(false);

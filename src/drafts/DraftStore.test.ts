@@ -24,27 +24,27 @@ function failWrites() {
   jest.spyOn(AsyncStorage, 'setItem').mockRejectedValue(new Error('Disk full'));
 }
 
-it('restores a draft after a restart', async () => {
+test('restores a draft after a restart', async () => {
   const { fileSystem, store } = await storePhotoDraft();
   expect((await loadStore(fileSystem)).listDrafts()).toEqual(
     store.listDrafts(),
   );
 });
 
-it('moves captured media out of the cache', async () => {
+test('moves captured media out of the cache', async () => {
   const { fileSystem, id } = await storePhotoDraft();
   expect(fileSystem.filePaths).toEqual([
     expect.stringMatching(`^${DIRECTORY}/${id}/.+\\.jpg$`),
   ]);
 });
 
-it('stores no absolute path', async () => {
+test('stores no absolute path', async () => {
   const { id } = await storePhotoDraft();
   const entry = await AsyncStorage.getItem(`drafts/${DRAFT_OWNER_ID}/${id}`);
   expect(entry).not.toContain('/documents');
 });
 
-it('stores the last of many quick edits', async () => {
+test('stores the last of many quick edits', async () => {
   const { fileSystem, store, id } = await storePhotoDraft();
   await Promise.all(
     ['F', 'Fi', 'Fig'].map(caption => store.updateDraft(id, { caption })),
@@ -52,7 +52,7 @@ it('stores the last of many quick edits', async () => {
   expect((await loadStore(fileSystem)).getDraft(id).caption).toBe('Fig');
 });
 
-it('does not store a draft without content', async () => {
+test('does not store a draft without content', async () => {
   const store = await loadStore(new FakeFileSystem());
   const draft = createDraft({});
   store.addDraft(draft);
@@ -60,7 +60,7 @@ it('does not store a draft without content', async () => {
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
-it('deletes the previous file after a retake', async () => {
+test('deletes the previous file after a retake', async () => {
   const { fileSystem, store, id } = await storePhotoDraft();
   const photo = fileSystem.createTemporaryFile('jpg', 'image/jpeg');
   const media = await store.attachMedia(id, photo);
@@ -68,7 +68,7 @@ it('deletes the previous file after a retake', async () => {
   expect(fileSystem.filePaths).toEqual([store.getMediaFile(id, media).path]);
 });
 
-it('keeps the previous file when a retake cannot be written', async () => {
+test('keeps the previous file when a retake cannot be written', async () => {
   const { fileSystem, store, id } = await storePhotoDraft();
   const [previousPath] = fileSystem.filePaths;
   failWrites();
@@ -78,7 +78,7 @@ it('keeps the previous file when a retake cannot be written', async () => {
   expect(fileSystem.filePaths).toContain(previousPath);
 });
 
-it('reports a failed write and keeps the change in memory', async () => {
+test('reports a failed write and keeps the change in memory', async () => {
   const { store, id } = await storePhotoDraft();
   failWrites();
   await store.updateDraft(id, { caption: 'Plums' });
@@ -86,21 +86,21 @@ it('reports a failed write and keeps the change in memory', async () => {
   expect(store.getDraft(id).caption).toBe('Plums');
 });
 
-it('deletes the entry and the file of a discarded draft', async () => {
+test('deletes the entry and the file of a discarded draft', async () => {
   const { fileSystem, store, id } = await storePhotoDraft();
   await store.discardDraft(id);
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
   expect(fileSystem.filePaths).toEqual([]);
 });
 
-it('does not revive a discarded draft with a late change', async () => {
+test('does not revive a discarded draft with a late change', async () => {
   const { fileSystem, store, id } = await storePhotoDraft();
   await store.discardDraft(id);
   await store.updateDraft(id, { status: 'queued' });
   expect((await loadStore(fileSystem)).listDrafts()).toEqual([]);
 });
 
-it('deletes orphaned files at launch', async () => {
+test('deletes orphaned files at launch', async () => {
   const { fileSystem, id } = await storePhotoDraft();
   const expectedPaths = fileSystem.filePaths;
   fileSystem.writeFile(`${DIRECTORY}/no-entry/photo.jpg`);
@@ -109,7 +109,7 @@ it('deletes orphaned files at launch', async () => {
   expect(fileSystem.filePaths).toEqual(expectedPaths);
 });
 
-it('deletes no file when the entries cannot be read', async () => {
+test('deletes no file when the entries cannot be read', async () => {
   const { fileSystem } = await storePhotoDraft();
   jest.spyOn(console, 'error').mockImplementation(() => {});
   jest.spyOn(AsyncStorage, 'getAllKeys').mockRejectedValue(new Error('Locked'));
@@ -118,7 +118,7 @@ it('deletes no file when the entries cannot be read', async () => {
   expect(fileSystem.filePaths).toHaveLength(1);
 });
 
-it.each([
+test.each([
   ['truncated', '{"version":1,"draft":{"id":'],
   ['incomplete', '{"version":1,"draft":{"id":"other"}}'],
   [
@@ -139,12 +139,12 @@ it.each([
   expect(fileSystem.filePaths).toEqual([`${DIRECTORY}/other/voice.m4a`]);
 });
 
-it('hides a draft from another account', async () => {
+test('hides a draft from another account', async () => {
   const { fileSystem } = await storePhotoDraft();
   expect((await loadStore(fileSystem, 'stranger')).listDrafts()).toEqual([]);
 });
 
-it('erases one account’s drafts and leaves the other’s', async () => {
+test('erases one account’s drafts and leaves the other’s', async () => {
   const { fileSystem, store } = await storePhotoDraft();
   await store.rememberVisibility('followers');
   const strangerStore = await loadStore(fileSystem, 'stranger');
@@ -158,7 +158,7 @@ it('erases one account’s drafts and leaves the other’s', async () => {
   expect(fileSystem.filePaths).toEqual([expect.stringContaining('/stranger/')]);
 });
 
-it('remembers the last visibility across a restart', async () => {
+test('remembers the last visibility across a restart', async () => {
   const { fileSystem, store } = await storePhotoDraft();
   await store.rememberVisibility('followers');
   const { lastVisibility } = (await loadStore(fileSystem)).state.getState();

@@ -36,20 +36,20 @@ async function submitDraft(options?: { isOnline: boolean }) {
   return { ...app, id, fix, getStatus: () => app.store.getDraft(id).status };
 }
 
-it('posts a queued draft and deletes its file', async () => {
+test('posts a queued draft and deletes its file', async () => {
   const { id, onPosted } = await submitDraft();
   await advanceTime(2000);
   expect(onPosted.mock.calls).toEqual([[expect.objectContaining({ id })]]);
   expect(fileSystem.filePaths).toEqual([]);
 });
 
-it('does not send a draft that was only saved', async () => {
+test('does not send a draft that was only saved', async () => {
   await addPhotoDraft((await launchApp()).store, fileSystem);
   await advanceTime(MINUTE_MS);
   expect(server.uploadCount).toBe(0);
 });
 
-it('reports upload progress', async () => {
+test('reports upload progress', async () => {
   server.uploadDurationMs = 4000;
   const { queue, id } = await submitDraft();
   await advanceTime(1000);
@@ -59,7 +59,7 @@ it('reports upload progress', async () => {
   });
 });
 
-it('posts at the original fix after reconnecting within five minutes', async () => {
+test('posts at the original fix after reconnecting within five minutes', async () => {
   const { queue, fix } = await submitDraft({ isOnline: false });
   await advanceTime(4 * MINUTE_MS);
   queue.setIsOnline(true);
@@ -69,7 +69,7 @@ it('posts at the original fix after reconnecting within five minutes', async () 
   ]);
 });
 
-it('expires a draft that stays offline for five minutes', async () => {
+test('expires a draft that stays offline for five minutes', async () => {
   const { queue, getStatus } = await submitDraft({ isOnline: false });
   await advanceTime(5 * MINUTE_MS);
   expect(getStatus()).toBe('expired');
@@ -77,14 +77,14 @@ it('expires a draft that stays offline for five minutes', async () => {
   expect(server.uploadCount).toBe(0);
 });
 
-it('does not count the upload toward the five minutes', async () => {
+test('does not count the upload toward the five minutes', async () => {
   server.uploadDurationMs = 12 * MINUTE_MS;
   const { getStatus } = await submitDraft();
   await advanceTime(13 * MINUTE_MS);
   expect(getStatus()).toBe('posted');
 });
 
-it('does not make a draft wait behind a slow upload', async () => {
+test('does not make a draft wait behind a slow upload', async () => {
   server.uploadDurationMs = 10 * MINUTE_MS;
   const { store } = await submitDraft();
   await enqueueDraft(store, await addPhotoDraft(store, fileSystem), buildFix());
@@ -92,7 +92,7 @@ it('does not make a draft wait behind a slow upload', async () => {
   expect(server.posts).toHaveLength(2);
 });
 
-it('leaves one post after a lost response, even once the fix has expired', async () => {
+test('leaves one post after a lost response, even once the fix has expired', async () => {
   server.losesPostResponses = true;
   const { getStatus } = await submitDraft();
   await advanceTime(10 * MINUTE_MS);
@@ -103,7 +103,7 @@ it('leaves one post after a lost response, even once the fix has expired', async
   expect(server.uploadCount).toBe(1);
 });
 
-it.each([
+test.each([
   ['during the upload', 500],
   ['before the post request arrives', 1050],
   ['before the post response arrives', 1150],
@@ -117,7 +117,7 @@ it.each([
   expect(server.posts).toHaveLength(1);
 });
 
-it.each([70, 150, 400, 1100, 1170])(
+test.each([70, 150, 400, 1100, 1170])(
   'leaves one post when connectivity flaps every %d ms',
   async periodMs => {
     const { queue, onPosted } = await submitDraft();
@@ -132,7 +132,7 @@ it.each([70, 150, 400, 1100, 1170])(
   },
 );
 
-it('asks for a new fix once the server confirms that no post exists', async () => {
+test('asks for a new fix once the server confirms that no post exists', async () => {
   const { queue, store, id } = await submitDraft();
   await advanceTime(1050);
   server.isReachable = false;
@@ -149,7 +149,7 @@ it('asks for a new fix once the server confirms that no post exists', async () =
   });
 });
 
-it('uploads again when the server has swept the media', async () => {
+test('uploads again when the server has swept the media', async () => {
   const { getStatus } = await submitDraft();
   await advanceTime(1050);
   server.uploads.clear();
@@ -158,7 +158,7 @@ it('uploads again when the server has swept the media', async () => {
   expect(server.uploadCount).toBe(2);
 });
 
-it('doubles the delay between attempts', async () => {
+test('doubles the delay between attempts', async () => {
   server.isReachable = false;
   await submitDraft();
   // Each attempt takes 1 s, so they start at 0, 2, 5, 10 and 19 s.
@@ -166,7 +166,7 @@ it('doubles the delay between attempts', async () => {
   expect(server.uploadCount).toBe(4);
 });
 
-it('ends a backoff on request', async () => {
+test('ends a backoff on request', async () => {
   server.isReachable = false;
   const { queue } = await submitDraft();
   await advanceTime(12_000);
@@ -174,7 +174,7 @@ it('ends a backoff on request', async () => {
   expect(server.uploadCount).toBe(5);
 });
 
-it('restarts an upload that makes no progress', async () => {
+test('restarts an upload that makes no progress', async () => {
   server.uploadDurationMs = 15 * MINUTE_MS;
   server.isStalled = true;
   await submitDraft();
@@ -182,7 +182,7 @@ it('restarts an upload that makes no progress', async () => {
   expect(server.uploadCount).toBe(2);
 });
 
-it('keeps a draft that its Layer refuses, and posts it without another upload', async () => {
+test('keeps a draft that its Layer refuses, and posts it without another upload', async () => {
   server.postError = new ApiError('post_outside_layer', 'Outside', 422);
   const { store, id, getStatus } = await submitDraft();
   await advanceTime(MINUTE_MS);
@@ -195,7 +195,7 @@ it('keeps a draft that its Layer refuses, and posts it without another upload', 
   expect(server.uploadCount).toBe(1);
 });
 
-it('keeps the file of refused media and does not retry', async () => {
+test('keeps the file of refused media and does not retry', async () => {
   server.uploadError = new ApiError('media_corrupt', 'Truncated', 422);
   await submitDraft();
   await advanceTime(MINUTE_MS);
@@ -203,7 +203,7 @@ it('keeps the file of refused media and does not retry', async () => {
   expect(fileSystem.filePaths).toHaveLength(1);
 });
 
-it('does not post a draft that is discarded during its upload', async () => {
+test('does not post a draft that is discarded during its upload', async () => {
   const { store, id } = await submitDraft();
   await advanceTime(500);
   await store.discardDraft(id);
@@ -211,7 +211,7 @@ it('does not post a draft that is discarded during its upload', async () => {
   expect(server.postRequests).toEqual([]);
 });
 
-it('sends a draft only while its own account is signed in', async () => {
+test('sends a draft only while its own account is signed in', async () => {
   const { stop } = await submitDraft();
   await advanceTime(500);
   stop();

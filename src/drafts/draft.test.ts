@@ -16,7 +16,7 @@ function buildMedia(overrides: Partial<DraftMedia>): DraftMedia {
   };
 }
 
-it.each([
+test.each([
   ['photo', { sizeBytes: LIMITS.maxPhotoBytes }, null],
   ['photo', { sizeBytes: LIMITS.maxPhotoBytes + 1 }, 'photoTooLarge'],
   ['video', { sizeBytes: LIMITS.maxVideoBytes + 1 }, 'videoTooLarge'],
@@ -27,7 +27,7 @@ it.each([
   expect(findDraftProblem(draft)).toBe(expectedProblem);
 });
 
-it.each([
+test.each([
   [500, null],
   [501, 'captionTooLong'],
 ])('judges a caption of %d emoji', (emojiCount, expectedProblem) => {
@@ -36,7 +36,7 @@ it.each([
   expect(findDraftProblem(draft)).toBe(expectedProblem);
 });
 
-it('sends no place name once the user has cleared the suggestion', () => {
+test('sends no place name once the user has cleared the suggestion', () => {
   const draft = createDraft({ placeName: '', suggestedPlaceName: 'Haight' });
   expect(getPlaceName(draft)).toBeNull();
 });

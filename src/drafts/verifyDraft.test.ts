@@ -36,31 +36,31 @@ async function capturePhoto(platform = createFakePlatform()) {
   return { store, id, retakePhoto, verifyAt };
 }
 
-it('verifies at the new fix within 250 m of the capture', async () => {
+test('verifies at the new fix within 250 m of the capture', async () => {
   const { verifyAt } = await capturePhoto();
   expect(await verifyAt(250)).toMatchObject({ fix: getPositionNorth(250) });
 });
 
-it('refuses a first submission far from the capture', async () => {
+test('refuses a first submission far from the capture', async () => {
   const { verifyAt } = await capturePhoto();
   expect(await verifyAt(400)).toEqual({ status: 'tooFar' });
 });
 
-it('accepts the new spot after a retake there', async () => {
+test('accepts the new spot after a retake there', async () => {
   const { retakePhoto, verifyAt } = await capturePhoto();
   await verifyAt(400);
   await retakePhoto();
   expect(await verifyAt(400)).toMatchObject({ status: 'verified' });
 });
 
-it('allows for the error of an inaccurate capture position', async () => {
+test('allows for the error of an inaccurate capture position', async () => {
   const platform = createFakePlatform();
   platform.geolocation.setFix({ accuracyM: 300 });
   const { verifyAt } = await capturePhoto(platform);
   expect(await verifyAt(400)).toMatchObject({ status: 'verified' });
 });
 
-it('ties a capture without a position to its first verified fix', async () => {
+test('ties a capture without a position to its first verified fix', async () => {
   const platform = createFakePlatform();
   platform.geolocation.setHasSignal(false);
   const { store, id, verifyAt } = await capturePhoto(platform);
@@ -69,14 +69,14 @@ it('ties a capture without a position to its first verified fix', async () => {
   expect(await verifyAt(0)).toEqual({ status: 'tooFar' });
 });
 
-it('does not let repeated verification move a draft in steps', async () => {
+test('does not let repeated verification move a draft in steps', async () => {
   const { store, id, verifyAt } = await capturePhoto();
   await enqueueDraft(store, id, buildFix(getPositionNorth(200)));
   await jest.advanceTimersByTimeAsync(300_000);
   expect(await verifyAt(400)).toEqual({ status: 'tooFar' });
 });
 
-it('keeps an unexpired fix when the user has moved on', async () => {
+test('keeps an unexpired fix when the user has moved on', async () => {
   const { store, id, verifyAt } = await capturePhoto();
   const fix = buildFix();
   await enqueueDraft(store, id, fix);

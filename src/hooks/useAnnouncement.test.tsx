@@ -12,20 +12,20 @@ const announce = jest.mocked(
 
 beforeEach(() => announce.mockClear());
 
-it('announces a status of the focused screen', async () => {
+test('announces a status of the focused screen', async () => {
   await renderComponent(<OfflineBar />);
   setOnline(false);
   expect(announce).toHaveBeenCalledWith('You’re offline.', { queue: true });
 });
 
-it('announces nothing from a covered screen', async () => {
+test('announces nothing from a covered screen', async () => {
   const { navigationRef } = await renderComponent(<OfflineBar />);
   act(() => navigationRef.dispatch(StackActions.push('LocationPrompt')));
   setOnline(false);
   expect(announce).not.toHaveBeenCalled();
 });
 
-it('announces a repeated toast again', async () => {
+test('announces a repeated toast again', async () => {
   await renderComponent(<OfflineBar />);
   act(() => showToast('Saved'));
   act(() => showToast('Saved'));

@@ -19,12 +19,12 @@ async function answerGuard(name: string) {
   return hasGoneBack;
 }
 
-it('stays when the user keeps editing', async () => {
+test('stays when the user keeps editing', async () => {
   const hasGoneBack = await answerGuard('Keep editing');
   expect(hasGoneBack()).toBe(false);
 });
 
-it('leaves when the user discards the changes', async () => {
+test('leaves when the user discards the changes', async () => {
   const hasGoneBack = await answerGuard('Discard');
   await waitFor(() => expect(hasGoneBack()).toBe(true));
 });

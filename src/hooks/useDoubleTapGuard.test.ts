@@ -4,7 +4,7 @@ import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 beforeEach(() => jest.useFakeTimers());
 
-it.each([
+test.each([
   [499, 1],
   [500, 2],
 ])('runs two actions %d ms apart %d time(s)', (intervalMs, expectedCount) => {

@@ -18,19 +18,19 @@ async function renderDistance() {
   return platform;
 }
 
-it('shows the distance from the latest fix', async () => {
+test('shows the distance from the latest fix', async () => {
   await renderDistance();
   expect(screen.getByText('1.1 km')).toBeOnTheScreen();
 });
 
-it('ignores jitter of a few metres', async () => {
+test('ignores jitter of a few metres', async () => {
   const { geolocation } = await renderDistance();
   const position = getCurrentPosition();
   act(() => geolocation.setFix({ ...origin, lat: origin.lat + 0.00003 }));
   expect(getCurrentPosition()).toBe(position);
 });
 
-it('forgets the position when the app returns with the permission revoked', async () => {
+test('forgets the position when the app returns with the permission revoked', async () => {
   const addEventListener = jest.mocked(AppState.addEventListener).mockClear();
   const { permissions } = await renderDistance();
   permissions.setStatus('location', 'blocked');

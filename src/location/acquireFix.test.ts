@@ -13,44 +13,44 @@ async function startWithWeakSignal(signal?: AbortSignal) {
   return { geolocation: platform.geolocation, result };
 }
 
-it('samples until the accuracy is good enough', async () => {
+test('samples until the accuracy is good enough', async () => {
   const { geolocation, result } = await startWithWeakSignal();
   await jest.advanceTimersByTimeAsync(SAMPLING_TIMEOUT_MS - 1);
   geolocation.setFix({ accuracyM: 100 });
   expect(await result).toMatchObject({ fix: { accuracyM: 100 } });
 });
 
-it('gives up after 20 seconds', async () => {
+test('gives up after 20 seconds', async () => {
   const { result } = await startWithWeakSignal();
   await jest.advanceTimersByTimeAsync(20_000);
   expect(await result).toEqual({ status: 'unconfirmed' });
 });
 
-it('samples in the precise mode', async () => {
+test('samples in the precise mode', async () => {
   const { geolocation } = await startWithWeakSignal();
   expect(geolocation.watchModes).toEqual(['precise']);
 });
 
-it('skips an accurate fix that is over a minute old', async () => {
+test('skips an accurate fix that is over a minute old', async () => {
   const { geolocation, result } = await startWithWeakSignal();
   geolocation.emitFix({ accuracyM: 5, timestampMs: Date.now() - 61_000 });
   geolocation.setFix({ accuracyM: 40 });
   expect(await result).toMatchObject({ fix: { accuracyM: 40 } });
 });
 
-it('dates a fix from the future to the present', async () => {
+test('dates a fix from the future to the present', async () => {
   const { geolocation, result } = await startWithWeakSignal();
   geolocation.emitFix({ accuracyM: 5, timestampMs: Date.now() + 600_000 });
   expect(await result).toMatchObject({ fix: { timestampMs: Date.now() } });
 });
 
-it('refuses a mocked fix at once', async () => {
+test('refuses a mocked fix at once', async () => {
   const { geolocation, result } = await startWithWeakSignal();
   geolocation.setFix({ accuracyM: 5, isMocked: true });
   expect(await result).toEqual({ status: 'mocked' });
 });
 
-it('releases the receiver when it is cancelled', async () => {
+test('releases the receiver when it is cancelled', async () => {
   const controller = new AbortController();
   const { geolocation, result } = await startWithWeakSignal(controller.signal);
   controller.abort();
@@ -58,7 +58,7 @@ it('releases the receiver when it is cancelled', async () => {
   expect(geolocation.watchModes).toEqual([]);
 });
 
-it('takes a new fix after the user has walked 400 m', async () => {
+test('takes a new fix after the user has walked 400 m', async () => {
   const platform = createFakePlatform();
   await acquireFix(platform);
   platform.geolocation.setFix(getPositionNorth(400));
@@ -67,14 +67,14 @@ it('takes a new fix after the user has walked 400 m', async () => {
   });
 });
 
-it('asks for precise location, and fails if it stays approximate', async () => {
+test('asks for precise location, and fails if it stays approximate', async () => {
   const platform = createFakePlatform();
   platform.permissions.setStatus('location', 'approximate');
   expect(await acquireFix(platform)).toEqual({ status: 'approximate' });
   expect(platform.permissions.requestedNames).toEqual(['location']);
 });
 
-it('fails without the location permission', async () => {
+test('fails without the location permission', async () => {
   const platform = createFakePlatform();
   platform.permissions.setStatus('location', 'blocked');
   expect(await acquireFix(platform)).toEqual({ status: 'denied' });

@@ -7,7 +7,7 @@ const NOW_MS = Date.parse('2027-01-10T12:00:00Z');
 beforeEach(() => jest.useFakeTimers({ now: NOW_MS }));
 afterEach(() => jest.useRealTimers());
 
-it.each([
+test.each([
   ['an accuracy of exactly 100 m', { accuracyM: 100 }, null],
   ['an accuracy of 100.1 m', { accuracyM: 100.1 }, 'inaccurate'],
   ['a negative accuracy', { accuracyM: -1 }, 'invalid'],
@@ -20,11 +20,11 @@ it.each([
   expect(findFixProblem(buildFix(overrides), false)).toBe(expectedProblem);
 });
 
-it('accepts a mocked fix in a build that allows it', () => {
+test('accepts a mocked fix in a build that allows it', () => {
   expect(findFixProblem(buildFix({ isMocked: true }), true)).toBeNull();
 });
 
-it.each([
+test.each([
   [250, 8, true],
   [251, 8, false],
   [550, 300, true],
@@ -38,7 +38,7 @@ it.each([
   },
 );
 
-it('corrects fixAt by a clock offset that was measured after the fix', () => {
+test('corrects fixAt by a clock offset that was measured after the fix', () => {
   const fix = buildFix();
   recordServerDate('Sun, 10 Jan 2027 12:10:00 GMT');
   expect(convertToServerFix(fix).fixAt).toBe('2027-01-10T12:10:00.000Z');

@@ -13,24 +13,24 @@ function PreciseScreen() {
 
 afterEach(() => act(() => focusManager.setFocused(undefined)));
 
-it('adds a precise watch while the screen is on top', async () => {
+test('adds a precise watch while the screen is on top', async () => {
   const { platform } = await renderComponent(<PreciseScreen />);
   expect(platform.geolocation.watchModes).toContain('precise');
 });
 
-it('leaves only the low-power watch when another screen covers it', async () => {
+test('leaves only the low-power watch when another screen covers it', async () => {
   const { navigationRef, platform } = await renderComponent(<PreciseScreen />);
   act(() => navigationRef.dispatch(CommonActions.navigate('LocationPrompt')));
   expect(platform.geolocation.watchModes).toEqual(['lowPower']);
 });
 
-it('leaves no watch in the background', async () => {
+test('leaves no watch in the background', async () => {
   const { platform } = await renderComponent(<PreciseScreen />);
   act(() => focusManager.setFocused(false));
   expect(platform.geolocation.watchModes).toEqual([]);
 });
 
-it('starts no watch without the location permission', async () => {
+test('starts no watch without the location permission', async () => {
   const platform = createFakePlatform();
   platform.permissions.setStatus('location', 'blocked');
   await renderComponent(<PreciseScreen />, { platform });

@@ -2,7 +2,7 @@ import { parseLink } from './deepLinks';
 
 const API_URL = 'https://hereabouts.example';
 
-it.each([
+test.each([
   ['hereabouts://p/1', 'Post', { postId: '1' }],
   ['hereabouts://e/1/chat', 'EventChat', { eventId: '1' }],
   [`${API_URL}/e/1?invite=abc`, 'Event', { eventId: '1', invite: 'abc' }],
@@ -12,7 +12,7 @@ it.each([
   expect(parseLink(url, API_URL)).toEqual({ name, params });
 });
 
-it.each([
+test.each([
   `${API_URL}.other.example/p/1`,
   'hereabouts://',
   'hereabouts://DeleteAccount',

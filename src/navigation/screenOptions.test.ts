@@ -1,9 +1,9 @@
 import { getScreenOptions } from './screenOptions';
 
-it('slides a composer up', () => {
+test('slides a composer up', () => {
   expect(getScreenOptions('Create', false).animation).toBe('slide_from_bottom');
 });
 
-it('opens a composer without a transition under reduced motion', () => {
+test('opens a composer without a transition under reduced motion', () => {
   expect(getScreenOptions('Create', true).animation).toBe('none');
 });

@@ -52,7 +52,7 @@ async function renderReminders(events: object[]) {
   return { ...result, scheduledMessages };
 }
 
-it('schedules a reminder 30 minutes before a joined event', async () => {
+test('schedules a reminder 30 minutes before a joined event', async () => {
   const event = buildEventStartingIn(90);
   const { scheduledMessages } = await renderReminders([
     buildEventStartingIn(10),
@@ -66,7 +66,7 @@ it('schedules a reminder 30 minutes before a joined event', async () => {
   ]);
 });
 
-it('cancels the reminder of an event that the user has left', async () => {
+test('cancels the reminder of an event that the user has left', async () => {
   const { queryClient, scheduledMessages } = await renderReminders([
     buildEventStartingIn(90),
   ]);
@@ -75,7 +75,7 @@ it('cancels the reminder of an event that the user has left', async () => {
   await waitFor(() => expect(scheduledMessages.size).toBe(0));
 });
 
-it('cancels the reminder of an event that its organizer has cancelled', async () => {
+test('cancels the reminder of an event that its organizer has cancelled', async () => {
   const { scheduledMessages, user } = await renderReminders([
     buildEventStartingIn(90),
   ]);
@@ -84,7 +84,7 @@ it('cancels the reminder of an event that its organizer has cancelled', async ()
   await waitFor(() => expect(scheduledMessages.size).toBe(0));
 });
 
-it('cancels the reminders when they are switched off', async () => {
+test('cancels the reminders when they are switched off', async () => {
   const { queryClient, scheduledMessages } = await renderReminders([
     buildEventStartingIn(90),
   ]);
@@ -94,7 +94,7 @@ it('cancels the reminders when they are switched off', async () => {
   await waitFor(() => expect(scheduledMessages.size).toBe(0));
 });
 
-it('asks for permission at the first join only', async () => {
+test('asks for permission at the first join only', async () => {
   const { platform, queryClient, user } = await renderReminders([
     buildEventStartingIn(90),
   ]);
@@ -104,7 +104,7 @@ it('asks for permission at the first join only', async () => {
   expect(platform.pushService.permissionRequestCount).toBe(1);
 });
 
-it('schedules again after the permission prompt, before which the system may refuse', async () => {
+test('schedules again after the permission prompt, before which the system may refuse', async () => {
   const { scheduledMessages, user } = await renderReminders([
     buildEventStartingIn(90),
   ]);
@@ -113,7 +113,7 @@ it('schedules again after the permission prompt, before which the system may ref
   await waitFor(() => expect(scheduledMessages.size).toBe(1));
 });
 
-it('clears the reminders at sign-out', async () => {
+test('clears the reminders at sign-out', async () => {
   function SignedOutApp() {
     useClearNotificationsAtSignOut();
     return null;

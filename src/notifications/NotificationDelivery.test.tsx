@@ -51,14 +51,14 @@ beforeEach(() => {
   acceptReceipts();
 });
 
-it("registers the installation's token", async () => {
+test("registers the installation's token", async () => {
   const { registrations } = await renderDelivery([]);
   expect(registrations).toMatchObject([
     { body: { token: 'fake-installation-token' } },
   ]);
 });
 
-it('shows an announced notification with the link to its target', async () => {
+test('shows an announced notification with the link to its target', async () => {
   const { announceChange, shownMessages } = await renderDelivery([]);
   const event = { id: 'event-id', title: 'Kites & <cake>' };
   undisplayed = [buildNotification({ type: 'event_cancelled', event })];
@@ -74,7 +74,7 @@ it('shows an announced notification with the link to its target', async () => {
   );
 });
 
-it('shows what it missed when the socket reconnects', async () => {
+test('shows what it missed when the socket reconnects', async () => {
   const { realtime, shownMessages } = await renderDelivery([]);
   act(() => realtime.setConnected(false));
   undisplayed = [buildNotification()];
@@ -82,7 +82,7 @@ it('shows what it missed when the socket reconnects', async () => {
   await waitFor(() => expect(shownMessages).toHaveLength(1));
 });
 
-it('shows a notification once when two announcements overlap', async () => {
+test('shows a notification once when two announcements overlap', async () => {
   const { announceChange, fetches, shownMessages } = await renderDelivery([]);
   undisplayed = [buildNotification()];
   announceChange();
@@ -91,7 +91,7 @@ it('shows a notification once when two announcements overlap', async () => {
   expect(shownMessages).toHaveLength(1);
 });
 
-it('does not show a notification again after its receipt failed', async () => {
+test('does not show a notification again after its receipt failed', async () => {
   const failedReceipts = mockApiError('post', RECEIPT_ROUTE, 'network');
   const { announceChange, fetches, shownMessages } = await renderDelivery([
     buildNotification(),
@@ -103,7 +103,7 @@ it('does not show a notification again after its receipt failed', async () => {
   expect(shownMessages).toHaveLength(1);
 });
 
-it('shows a large backlog as one summary', async () => {
+test('shows a large backlog as one summary', async () => {
   const backlog = Array.from({ length: 6 }, () => buildNotification());
   const { shownMessages } = await renderDelivery(backlog);
   await waitFor(() =>
@@ -116,7 +116,7 @@ it('shows a large backlog as one summary', async () => {
   );
 });
 
-it.each([
+test.each([
   ['follow_accepted', postKeys.byAuthor('user-1')],
   ['content_removed', layerKeys.lists],
   ['content_removed', eventKeys.lists],

@@ -7,7 +7,7 @@ const layer = { id: 'layer-id', name: 'Street art' };
 const event = { id: 'event-id', title: 'Kites' };
 const post = { id: 'post-id', caption: '', thumbUrl: null, thumbhash: null };
 
-it.each([
+test.each([
   ['UserProfile', { type: 'follow' }],
   ['FollowRequests', { type: 'follow_request' }],
   ['Layer', { type: 'layer_invitation', layer }],
@@ -20,7 +20,7 @@ it.each([
   expect(parseLink(buildAppLink(path), 'https://api')?.name).toBe(screenName);
 });
 
-it('neither names nor links an event that the user may no longer see', () => {
+test('neither names nor links an event that the user may no longer see', () => {
   expect(
     describeNotification(
       buildNotification({ type: 'attendee_removed' }),
@@ -32,7 +32,7 @@ it('neither names nor links an event that the user may no longer see', () => {
   });
 });
 
-it('identifies a removed event by its start', () => {
+test('identifies a removed event by its start', () => {
   const notification = buildNotification({
     type: 'event_cancelled',
     removedEvent: { startAt: '2099-07-10T18:00:00Z', timeZone: clock.timeZone },
@@ -42,7 +42,7 @@ it('identifies a removed event by its start', () => {
   );
 });
 
-it('describes a type from a newer server', () => {
+test('describes a type from a newer server', () => {
   expect(
     describeNotification(buildNotification({ type: 'future_type' }), clock)
       .body,

@@ -42,14 +42,14 @@ async function openConnection() {
   await new Promise(resolve => connection.subscribe('connect', resolve));
 }
 
-it('resolves to the acknowledgement of an event', async () => {
+test('resolves to the acknowledgement of an event', async () => {
   await openConnection();
   await expect(connection.emit('echo', { ok: true })).resolves.toEqual({
     ok: true,
   });
 });
 
-it('rejects a refused event with its code and delay', async () => {
+test('rejects a refused event with its code and delay', async () => {
   await openConnection();
   const refusal = {
     code: 'rate_limited',
@@ -61,14 +61,14 @@ it('rejects a refused event with its code and delay', async () => {
   ).rejects.toMatchObject(refusal);
 });
 
-it('rejects an event while disconnected instead of buffering it', async () => {
+test('rejects an event while disconnected instead of buffering it', async () => {
   connection = createRealtimeConnection(apiUrl, 'valid', jest.fn());
   await expect(connection.emit('echo', {})).rejects.toMatchObject({
     code: 'network',
   });
 });
 
-it('reports a refused handshake', async () => {
+test('reports a refused handshake', async () => {
   await new Promise<void>(resolve => {
     connection = createRealtimeConnection(apiUrl, 'revoked', resolve);
     connection.connect();

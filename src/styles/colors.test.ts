@@ -41,7 +41,7 @@ const pairs: ColorName[][] = [
   ['onFill', 'countBadge'],
 ];
 
-it.each([
+test.each([
   ['light', lightColors],
   ['dark', darkColors],
 ])('gives every text colour of the %s scheme enough contrast', (_, colors) => {

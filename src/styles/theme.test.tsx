@@ -5,13 +5,13 @@ import { darkColors } from './colors';
 import { createThemedStyles, useTheme } from './theme';
 import { ThemeProvider } from './ThemeProvider';
 
-it('follows the colour scheme of the system', () => {
+test('follows the colour scheme of the system', () => {
   jest.mocked(useColorScheme).mockReturnValue('dark');
   const { result } = renderHook(useTheme, { wrapper: ThemeProvider });
   expect(result.current.colors).toBe(darkColors);
 });
 
-it('shares one style sheet between component instances', () => {
+test('shares one style sheet between component instances', () => {
   const useStyles = createThemedStyles(({ colors }) => ({
     text: { color: colors.text },
   }));

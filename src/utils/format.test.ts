@@ -12,7 +12,7 @@ const MINUTE_MS = 60_000;
 const nowMs = new Date(2027, 5, 15, 12).getTime();
 const replaceNoBreakSpaces = (text: string) => text.replaceAll('\u00A0', ' ');
 
-it.each([
+test.each([
   [999, '999'],
   [1299, '1.2k'],
   [999_999, '999k'],
@@ -21,7 +21,7 @@ it.each([
   expect(formatCount(count)).toBe(expected);
 });
 
-it.each([
+test.each([
   [8.4, true, '8 m'],
   [423, true, '420 m'],
   [998, true, '1 km'],
@@ -37,7 +37,7 @@ it.each([
   },
 );
 
-it.each([
+test.each([
   [-5, 'now', 'just now'],
   [12, '12 min', '12 min ago'],
   [150, '2 h', '2 h ago'],
@@ -53,7 +53,7 @@ it.each([
   ).toEqual(expected);
 });
 
-it.each([
+test.each([
   [14, 'Yesterday'],
   [15, 'Today'],
   [19, 'Sat, Jun 19'],
@@ -61,7 +61,7 @@ it.each([
   expect(formatDay(new Date(2027, 5, day, 23), nowMs)).toBe(expected);
 });
 
-it.each([
+test.each([
   [0.2, '1 min'],
   [100, '1 h 40 min'],
   [120, '2 h'],
@@ -72,7 +72,7 @@ it.each([
   );
 });
 
-it.each([
+test.each([
   [7.9, '0:07'],
   [750, '12:30'],
   [3600, '1:00:00'],

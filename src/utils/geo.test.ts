@@ -8,17 +8,17 @@ import {
   wrapLongitude,
 } from './geo';
 
-it('measures a distance across the antimeridian', () => {
+test('measures a distance across the antimeridian', () => {
   expect(
     getDistanceM({ lat: 0, lng: 179.5 }, { lat: 0, lng: -179.5 }) / 1000,
   ).toBeCloseTo(111.2, 0);
 });
 
-it('wraps a longitude beyond 180', () => {
+test('wraps a longitude beyond 180', () => {
   expect([190, -190].map(wrapLongitude)).toEqual([-170, 170]);
 });
 
-it('frames points on both sides of the antimeridian the short way', () => {
+test('frames points on both sides of the antimeridian the short way', () => {
   const points = [
     { lat: -17, lng: 178 },
     { lat: -14, lng: -172 },
@@ -31,7 +31,7 @@ it('frames points on both sides of the antimeridian the short way', () => {
   });
 });
 
-it('frames every point that it is given', () => {
+test('frames every point that it is given', () => {
   const coordinate = fc.record({
     lat: fc.integer({ min: -90, max: 90 }),
     lng: fc.integer({ min: -180, max: 180 }),
@@ -47,7 +47,7 @@ it('frames every point that it is given', () => {
   );
 });
 
-it('frames a circle that crosses the antimeridian', () => {
+test('frames a circle that crosses the antimeridian', () => {
   expect(
     isInBounds(
       { lat: 0, lng: -179.95 },

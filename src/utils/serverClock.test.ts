@@ -5,12 +5,12 @@ beforeEach(() =>
 );
 afterEach(() => jest.useRealTimers());
 
-it('measures a device clock that is minutes slow', () => {
+test('measures a device clock that is minutes slow', () => {
   recordServerDate('Sun, 10 Jan 2027 12:10:00 GMT');
   expect(getServerClockOffsetMs()).toBe(599_100);
 });
 
-it('treats an offset within the header’s resolution as none', () => {
+test('treats an offset within the header’s resolution as none', () => {
   recordServerDate('Sun, 10 Jan 2027 12:00:00 GMT');
   expect(getServerClockOffsetMs()).toBe(0);
 });

@@ -40,22 +40,22 @@ beforeEach(async () => {
 
 afterEach(() => jest.useRealTimers());
 
-it('does not announce the history', () => {
+test('does not announce the history', () => {
   advanceTime(INTERVAL_MS);
   expect(listAnnouncements()).toEqual([]);
 });
 
-it('announces a new message at once', () => {
+test('announces a new message at once', () => {
   receiveMessage('East lawn');
   expect(listAnnouncements()).toEqual(['highflyer: East lawn']);
 });
 
-it("does not announce the user's own message", () => {
+test("does not announce the user's own message", () => {
   receiveMessage('On my way', currentUser);
   expect(listAnnouncements()).toEqual([]);
 });
 
-it('announces the messages of one interval as their count and the latest', () => {
+test('announces the messages of one interval as their count and the latest', () => {
   ['One', 'Two', 'Three', 'Four'].forEach(text => receiveMessage(text));
   advanceTime(INTERVAL_MS);
   expect(listAnnouncements()).toEqual([
@@ -64,19 +64,19 @@ it('announces the messages of one interval as their count and the latest', () =>
   ]);
 });
 
-it('does not announce a message that is deleted within the interval', () => {
+test('does not announce a message that is deleted within the interval', () => {
   ['One', 'Spam'].forEach(text => receiveMessage(text));
   act(() => useMessages.setState(messages => messages.slice(0, -1), true));
   advanceTime(INTERVAL_MS);
   expect(listAnnouncements()).toEqual(['highflyer: One']);
 });
 
-it('truncates a long message', () => {
+test('truncates a long message', () => {
   receiveMessage('x'.repeat(1000));
   expect(listAnnouncements()).toEqual([`highflyer: ${'x'.repeat(120)}…`]);
 });
 
-it('announces nothing in the background', () => {
+test('announces nothing in the background', () => {
   act(() => focusManager.setFocused(false));
   receiveMessage('East lawn');
   expect(listAnnouncements()).toEqual([]);

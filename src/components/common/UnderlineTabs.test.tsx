@@ -15,7 +15,7 @@ function renderTabs() {
   );
 }
 
-it('names the role and position of the selected tab on iOS', async () => {
+test('names the role and position of the selected tab on iOS', async () => {
   setOperatingSystem('ios');
   await renderTabs();
   expect(screen.getByRole('button', { selected: true })).toHaveAccessibleName(
@@ -23,7 +23,7 @@ it('names the role and position of the selected tab on iOS', async () => {
   );
 });
 
-it('gives the selected tab the tab role on Android', async () => {
+test('gives the selected tab the tab role on Android', async () => {
   setOperatingSystem('android');
   await renderTabs();
   expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName(

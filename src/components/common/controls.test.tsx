@@ -10,7 +10,7 @@ import { TextField } from './TextField';
 
 const FAMILY_EMOJI = '👨‍👩‍👧‍👦';
 
-it('ignores a press on a loading button', async () => {
+test('ignores a press on a loading button', async () => {
   const onPress = jest.fn();
   const { user } = await renderComponent(
     <Button label="Save" isLoading onPress={onPress} />,
@@ -19,7 +19,7 @@ it('ignores a press on a loading button', async () => {
   expect(onPress).not.toHaveBeenCalled();
 });
 
-it('counts a multi-code-point emoji as one character', async () => {
+test('counts a multi-code-point emoji as one character', async () => {
   await renderComponent(
     <TextField
       label="Caption"
@@ -30,7 +30,7 @@ it('counts a multi-code-point emoji as one character', async () => {
   expect(screen.getByText('500 / 500')).toBeOnTheScreen();
 });
 
-it('says by how much a text is too long', async () => {
+test('says by how much a text is too long', async () => {
   await renderComponent(
     <TextField
       label="Caption"
@@ -43,12 +43,12 @@ it('says by how much a text is too long', async () => {
   );
 });
 
-it('gives a field its error as its hint', async () => {
+test('gives a field its error as its hint', async () => {
   await renderComponent(<TextField label="Name" value="" error="Required" />);
   expect(screen.getByHintText('Required')).toHaveAccessibleName('Name');
 });
 
-it('clears a search', async () => {
+test('clears a search', async () => {
   const onChangeText = jest.fn();
   const { user } = await renderComponent(
     <SearchField label="Search" value="park" onChangeText={onChangeText} />,
@@ -57,7 +57,7 @@ it('clears a search', async () => {
   expect(onChangeText).toHaveBeenCalledWith('');
 });
 
-it('exposes the selected segment', async () => {
+test('exposes the selected segment', async () => {
   const options = [
     { value: 'local', label: 'Local' },
     { value: 'global', label: 'Global' },
@@ -75,7 +75,7 @@ it('exposes the selected segment', async () => {
   );
 });
 
-it('flips a switch from anywhere in its row', async () => {
+test('flips a switch from anywhere in its row', async () => {
   const onChange = jest.fn();
   const { user } = await renderComponent(
     <SwitchRow title="Approve followers" value={false} onChange={onChange} />,
@@ -84,7 +84,7 @@ it('flips a switch from anywhere in its row', async () => {
   expect(onChange).toHaveBeenCalledWith(true);
 });
 
-it('links a denied permission to Settings', async () => {
+test('links a denied permission to Settings', async () => {
   const { user, platform } = await renderComponent(
     <PermissionDeniedState permission="camera" />,
   );

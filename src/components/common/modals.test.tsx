@@ -39,7 +39,7 @@ function Menu({ onShare }: { onShare: () => void }) {
   );
 }
 
-it.each([
+test.each([
   ['Delete', true],
   ['Cancel', false],
 ])(
@@ -52,7 +52,7 @@ it.each([
   },
 );
 
-it('opens a dialog only after the open sheet has left', async () => {
+test('opens a dialog only after the open sheet has left', async () => {
   await renderSheet();
   requestConfirmation();
   await screen.findByText('Delete this post?');
@@ -61,41 +61,41 @@ it('opens a dialog only after the open sheet has left', async () => {
   ).toBeNull();
 });
 
-it('brings the sheet back after the dialog', async () => {
+test('brings the sheet back after the dialog', async () => {
   const { user } = await renderSheet();
   requestConfirmation();
   await user.press(await screen.findByRole('button', { name: 'Cancel' }));
   expect(await screen.findByText('Reasons')).toBeOnTheScreen();
 });
 
-it('closes a sheet on the Android back button', async () => {
+test('closes a sheet on the Android back button', async () => {
   const onClose = jest.fn();
   await renderSheet(onClose);
   screen.UNSAFE_getByType(Modal).props.onRequestClose();
   expect(onClose).toHaveBeenCalled();
 });
 
-it('closes a sheet on a press of its backdrop', async () => {
+test('closes a sheet on a press of its backdrop', async () => {
   const onClose = jest.fn();
   const { user } = await renderSheet(onClose);
   await user.press(screen.getByTestId('backdrop'));
   expect(onClose).toHaveBeenCalled();
 });
 
-it('shows a toast once while a sheet is open', async () => {
+test('shows a toast once while a sheet is open', async () => {
   await renderSheet();
   act(() => showToast('Saved'));
   expect(screen.getAllByText('Saved')).toHaveLength(1);
 });
 
-it('runs a menu action after the menu has left', async () => {
+test('runs a menu action after the menu has left', async () => {
   const onShare = jest.fn(() => screen.queryByText('Post'));
   const { user } = await renderComponent(<Menu onShare={onShare} />);
   await user.press(screen.getByRole('button', { name: 'Share' }));
   await waitFor(() => expect(onShare).toHaveReturnedWith(null));
 });
 
-it('reports the chosen visibility', async () => {
+test('reports the chosen visibility', async () => {
   const onChange = jest.fn();
   const descriptions = {
     public: 'Anyone',

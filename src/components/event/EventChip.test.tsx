@@ -5,7 +5,7 @@ import { mockApi } from '../../../test/mockApi';
 import { renderComponent } from '../../../test/render';
 import { EventChip } from './EventChip';
 
-it('opens the event that it names', async () => {
+test('opens the event that it names', async () => {
   const event = buildEvent();
   mockApi('get', '/events/{id}', event);
   const { user, navigations } = await renderComponent(

@@ -22,13 +22,13 @@ async function openPicker(layer: Layer, submissions: LayerSubmission[] = []) {
   return { user, option };
 }
 
-it('shows the rules of a Layer and that it covers the post', async () => {
+test('shows the rules of a Layer and that it covers the post', async () => {
   const { option } = await openPicker(buildRegionalLayer({ distanceM: 0 }));
   expect(option).toHaveAccessibleName(/Covers this spot/);
   expect(screen.getByText('The last hour of light only.')).toBeOnTheScreen();
 });
 
-it('says that a submission went to the moderators', async () => {
+test('says that a submission went to the moderators', async () => {
   mockApi(
     'post',
     '/layers/{id}/submissions',
@@ -45,7 +45,7 @@ it('says that a submission went to the moderators', async () => {
   ).toBeOnTheScreen();
 });
 
-it('shows the refusal of a post outside the area', async () => {
+test('shows the refusal of a post outside the area', async () => {
   mockApiError('post', '/layers/{id}/submissions', 'post_outside_layer');
   const { user, option } = await openPicker(
     buildRegionalLayer({ distanceM: 300 }),
@@ -57,14 +57,14 @@ it('shows the refusal of a post outside the area', async () => {
   );
 });
 
-it('does not offer a Layer that rejected the post', async () => {
+test('does not offer a Layer that rejected the post', async () => {
   const { option } = await openPicker(buildLayer(), [
     buildSubmission({ state: 'rejected' }),
   ]);
   expect(option).toBeDisabled();
 });
 
-it('is absent from another person’s restricted post', async () => {
+test('is absent from another person’s restricted post', async () => {
   await renderComponent(
     <AddToLayerButton post={buildPost({ visibility: 'followers' })} />,
   );

@@ -14,7 +14,7 @@ async function renderChips(...items: LayerSubmission[]) {
   return { ...result, pressButton };
 }
 
-it('opens a Layer that holds the post', async () => {
+test('opens a Layer that holds the post', async () => {
   const { pressButton, navigations } = await renderChips(buildSubmission());
   await pressButton('Golden hour');
   expect(navigations).toMatchObject([
@@ -22,7 +22,7 @@ it('opens a Layer that holds the post', async () => {
   ]);
 });
 
-it('has no chip for a Layer that rejected the post', async () => {
+test('has no chip for a Layer that rejected the post', async () => {
   await renderChips(
     buildSubmission(),
     buildSubmission({ layerId: 'layer-2', state: 'rejected' }),
@@ -30,7 +30,7 @@ it('has no chip for a Layer that rejected the post', async () => {
   expect(await screen.findAllByRole('button')).toHaveLength(1);
 });
 
-it('withdraws a pending submission', async () => {
+test('withdraws a pending submission', async () => {
   const requests = mockApi('delete', '/layers/{id}/submissions/{postId}');
   const { pressButton } = await renderChips(
     buildSubmission({ state: 'pending', canWithdraw: true }),

@@ -32,13 +32,13 @@ async function renderCrash() {
   return { queryClient, pressRetry: () => user.press(retryButton) };
 }
 
-it('reloads the response that caused a crash', async () => {
+test('reloads the response that caused a crash', async () => {
   const { pressRetry } = await renderCrash();
   await pressRetry();
   expect(await screen.findByText('Recovered')).toBeOnTheScreen();
 });
 
-it('keeps the data that the app needs offline', async () => {
+test('keeps the data that the app needs offline', async () => {
   const { queryClient, pressRetry } = await renderCrash();
   await queryClient.prefetchQuery({
     ...persistedQueryOptions,

@@ -22,14 +22,14 @@ function renderCluster(onPress = jest.fn()) {
   );
 }
 
-it('shows the compact count of a cluster', async () => {
+test('shows the compact count of a cluster', async () => {
   await renderCluster();
   expect(
     screen.getByText('1.2k', { includeHiddenElements: true }),
   ).toBeOnTheScreen();
 });
 
-it('passes its id to the press handler', async () => {
+test('passes its id to the press handler', async () => {
   const onPress = jest.fn();
   const { user } = await renderCluster(onPress);
   await user.press(screen.getByRole('button', { name: '1,250 posts' }));

@@ -3,7 +3,7 @@ import { fitCamera, getViewportSize, STREET_ZOOM } from './mapGeometry';
 const size = { width: 400, height: 600 };
 
 describe('fitCamera', () => {
-  test('stops at street zoom for a single point', () => {
+  it('stops at street zoom for a single point', () => {
     const bounds = { west: 5, south: 50, east: 5, north: 50 };
     expect(fitCamera(bounds, size)).toEqual({
       center: { lat: expect.closeTo(50), lng: 5 },
@@ -11,12 +11,12 @@ describe('fitCamera', () => {
     });
   });
 
-  test('centres a box that crosses the antimeridian on its short side', () => {
+  it('centres a box that crosses the antimeridian on its short side', () => {
     const bounds = { west: 170, south: -5, east: -160, north: 5 };
     expect(fitCamera(bounds, size).center.lng).toBe(-175);
   });
 
-  test('leaves a margin around the box', () => {
+  it('leaves a margin around the box', () => {
     const bounds = { west: 0, south: 60, east: 1, north: 62 };
     const camera = fitCamera(bounds, size);
     expect(getViewportSize({ ...camera, bounds }).height).toBe(472);

@@ -18,7 +18,7 @@ const renderPosts = (...posts: Post[]) =>
   renderComponent(<Grid fetchPage={async () => buildPage(posts)} />);
 const networkError = new ApiError('network', 'Network Error');
 
-it.each([
+test.each([
   ['Post', buildPost()],
   ['LiveViewer', buildPost({ kind: 'live', isLive: true })],
 ])('opens the %s route from its tile', async (name, post) => {
@@ -29,7 +29,7 @@ it.each([
   expect(navigations).toMatchObject([{ name, params: { postId: post.id } }]);
 });
 
-it('names the kind and the marks of a tile', async () => {
+test('names the kind and the marks of a tile', async () => {
   await renderPosts(
     buildPost({
       kind: 'voice',
@@ -45,18 +45,18 @@ it('names the kind and the marks of a tile', async () => {
   ).toBeOnTheScreen();
 });
 
-it('shows the empty state', async () => {
+test('shows the empty state', async () => {
   await renderPosts();
   expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
 });
 
-it('shows the offline state when nothing is cached', async () => {
+test('shows the offline state when nothing is cached', async () => {
   onlineManager.setOnline(false);
   await renderPosts();
   expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
 });
 
-it('loads again after a failure', async () => {
+test('loads again after a failure', async () => {
   const fetchPage = jest
     .fn()
     .mockRejectedValueOnce(networkError)
@@ -66,7 +66,7 @@ it('loads again after a failure', async () => {
   expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
 });
 
-it('loads the next page when the end is in view', async () => {
+test('loads the next page when the end is in view', async () => {
   const fetchPage = jest
     .fn()
     .mockResolvedValueOnce(buildPage([buildPost()], 'cursor'))
@@ -77,7 +77,7 @@ it('loads the next page when the end is in view', async () => {
   ).toBeOnTheScreen();
 });
 
-it('reports a failed next page', async () => {
+test('reports a failed next page', async () => {
   const fetchPage = jest
     .fn()
     .mockResolvedValueOnce(buildPage([buildPost()], 'cursor'))

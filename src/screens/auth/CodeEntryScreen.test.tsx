@@ -18,7 +18,7 @@ async function pasteCode(text: string) {
 
 afterEach(() => jest.useRealTimers());
 
-it('submits a code that is pasted with spaces', async () => {
+test('submits a code that is pasted with spaces', async () => {
   const requests = mockApi('post', '/auth/sessions', result);
   await pasteCode(' 123 456 ');
   await waitFor(() =>
@@ -26,7 +26,7 @@ it('submits a code that is pasted with spaces', async () => {
   );
 });
 
-it.each([
+test.each([
   ['code_invalid', /isn’t right/],
   ['code_expired', /has expired/],
   ['code_attempts_exceeded', /Too many tries/],
@@ -36,7 +36,7 @@ it.each([
   expect(await screen.findByRole('alert')).toHaveTextContent(expectedText);
 });
 
-it('offers a new code at once when the code has expired', async () => {
+test('offers a new code at once when the code has expired', async () => {
   mockApiError('post', '/auth/sessions', 'code_expired');
   mockApi('post', '/auth/email-codes');
   const { user } = await pasteCode('123456');
@@ -46,7 +46,7 @@ it('offers a new code at once when the code has expired', async () => {
   expect(await screen.findByText('We sent a new code.')).toBeOnTheScreen();
 });
 
-it('retries the same code when the server was unreachable', async () => {
+test('retries the same code when the server was unreachable', async () => {
   mockApiError('post', '/auth/sessions', 'network');
   const { user } = await pasteCode('123456');
   const retryButton = await screen.findByRole('button', { name: 'Try again' });
@@ -55,14 +55,14 @@ it('retries the same code when the server was unreachable', async () => {
   await waitFor(() => expect(requests[0]?.body.code).toBe('123456'));
 });
 
-it('disables resending at first', async () => {
+test('disables resending at first', async () => {
   await renderCodeEntry();
   expect(
     screen.getByRole('button', { name: /Send a new code in/ }),
   ).toBeDisabled();
 });
 
-it('enables resending after 30 seconds', async () => {
+test('enables resending after 30 seconds', async () => {
   jest.useFakeTimers();
   await renderCodeEntry();
   act(() => jest.advanceTimersByTime(30_000));

@@ -14,31 +14,31 @@ async function enterHandle(text: string, isAvailable = true) {
   return () => user.press(screen.getByRole('button', { name: 'Continue' }));
 }
 
-it('saves the handle lower-cased and without its @', async () => {
+test('saves the handle lower-cased and without its @', async () => {
   const requests = mockApi('patch', '/me', buildCurrentUser());
   const submit = await enterHandle('@Ana_B');
   await submit();
   await waitFor(() => expect(requests[0]?.body).toEqual({ handle: 'ana_b' }));
 });
 
-it('confirms an available handle', async () => {
+test('confirms an available handle', async () => {
   await enterHandle('ana');
   expect(await screen.findByText('@ana is available.')).toBeOnTheScreen();
 });
 
-it('reports a taken handle while the user types', async () => {
+test('reports a taken handle while the user types', async () => {
   await enterHandle('ana', false);
   expect(await screen.findByRole('alert')).toHaveTextContent(/is taken/);
 });
 
-it('reports a handle that was taken after its check', async () => {
+test('reports a handle that was taken after its check', async () => {
   mockApiError('patch', '/me', 'handle_taken', 409);
   const submit = await enterHandle('ana');
   await submit();
   expect(await screen.findByRole('alert')).toHaveTextContent(/is taken/);
 });
 
-it.each([
+test.each([
   ['an', /at least 3/],
   ['a'.repeat(21), /no more than 20/],
   ['ana b', /only the letters/],

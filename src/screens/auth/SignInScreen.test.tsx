@@ -22,7 +22,7 @@ async function submitEmail(email: string) {
   return context;
 }
 
-it('opens code entry for the trimmed, lower-cased address', async () => {
+test('opens code entry for the trimmed, lower-cased address', async () => {
   mockApi('post', '/auth/email-codes');
   const { navigations } = await submitEmail(' Ana@Example.com ');
   await waitFor(() =>
@@ -32,12 +32,12 @@ it('opens code entry for the trimmed, lower-cased address', async () => {
   );
 });
 
-it('explains a malformed address without a request', async () => {
+test('explains a malformed address without a request', async () => {
   await submitEmail('ana@example');
   expect(screen.getByRole('alert')).toHaveTextContent(/Enter an email address/);
 });
 
-it('retries when the server was unreachable', async () => {
+test('retries when the server was unreachable', async () => {
   mockApiError('post', '/auth/email-codes', 'network');
   const { user, navigations } = await submitEmail('ana@example.com');
   const retryButton = await screen.findByRole('button', { name: 'Try again' });
@@ -46,7 +46,7 @@ it('retries when the server was unreachable', async () => {
   await waitFor(() => expect(navigations).toHaveLength(1));
 });
 
-it('signs in with the session that a Google token yields', async () => {
+test('signs in with the session that a Google token yields', async () => {
   const result = { token: 'token', user: buildCurrentUser() };
   mockApi('post', '/auth/google-sessions', result);
   const { user, platform, session } = await renderSignIn();
@@ -57,7 +57,7 @@ it('signs in with the session that a Google token yields', async () => {
   await waitFor(() => expect(session.signIn).toHaveBeenCalledWith(result));
 });
 
-it('shows no error when Google sign-in is cancelled', async () => {
+test('shows no error when Google sign-in is cancelled', async () => {
   const { user, platform } = await renderSignIn();
   platform.googleSignIn.idToken = null;
   await user.press(
@@ -70,7 +70,7 @@ it('shows no error when Google sign-in is cancelled', async () => {
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
-it.each([
+test.each([
   ['Terms of Service', 'https://example.com/terms'],
   ['Privacy Policy', 'https://example.com/privacy'],
 ])('the link %s opens %s', async (name, expectedUrl) => {
@@ -79,18 +79,18 @@ it.each([
   expect(platform.links.openedUrls).toEqual([expectedUrl]);
 });
 
-it('leaves an unset document out of the agreement', async () => {
+test('leaves an unset document out of the agreement', async () => {
   await renderSignIn({ terms: null });
   expect(screen.getByRole('link')).toHaveTextContent('Privacy Policy');
   expect(screen.queryByText('and')).toBeNull();
 });
 
-it('has no agreement when neither document is set', async () => {
+test('has no agreement when neither document is set', async () => {
   await renderSignIn({ terms: null, privacy: null });
   expect(screen.queryByText(/^By continuing/)).toBeNull();
 });
 
-it('reports a link that the phone cannot open', async () => {
+test('reports a link that the phone cannot open', async () => {
   const { user, platform } = await renderSignIn();
   jest
     .spyOn(platform.links, 'openUrl')

@@ -10,7 +10,7 @@ function buildMessageAt(localTime: string, overrides = {}) {
   return buildChatMessage(room, { sender, sentAt, ...overrides });
 }
 
-it.each([
+test.each([
   ['a minute later', '2027-01-10T23:51', false],
   ['after local midnight', '2027-01-11T00:01', true],
 ])(
@@ -22,7 +22,7 @@ it.each([
   },
 );
 
-it.each([
+test.each([
   ['the same sender', buildMessageAt('2027-01-10T12:01'), true],
   [
     'the same sender after a long pause',

@@ -17,38 +17,38 @@ async function startRecording() {
   return composer;
 }
 
-it('shows the elapsed time of a recording', async () => {
+test('shows the elapsed time of a recording', async () => {
   await startRecording();
   expect(screen.getByText('0:12 / 3:00')).toBeOnTheScreen();
 });
 
-it('keeps the screen awake while recording', async () => {
+test('keeps the screen awake while recording', async () => {
   const { platform } = await startRecording();
   expect(platform.keepAwake.isScreenKeptAwake).toBe(true);
 });
 
-it('stops and keeps a recording at three minutes', async () => {
+test('stops and keeps a recording at three minutes', async () => {
   const { platform } = await startRecording();
   await act(async () => platform.audioRecorder.emitProgress(180_000));
   expect(await findButton('Record again')).toBeOnTheScreen();
   expect(platform.audioRecorder.isRecording).toBe(false);
 });
 
-it('stops and keeps a recording when the app is backgrounded', async () => {
+test('stops and keeps a recording when the app is backgrounded', async () => {
   const { platform } = await startRecording();
   await act(async () => focusManager.setFocused(false));
   expect(await findButton('Record again')).toBeOnTheScreen();
   expect(platform.audioRecorder.isRecording).toBe(false);
 });
 
-it('keeps a running recording when a switch of kind is declined', async () => {
+test('keeps a running recording when a switch of kind is declined', async () => {
   const { press } = await startRecording();
   await press('Photo', 'radio');
   await press('Keep it');
   expect(await findButton('Record again')).toBeOnTheScreen();
 });
 
-it('deletes the recording when a switch of kind is confirmed', async () => {
+test('deletes the recording when a switch of kind is confirmed', async () => {
   const { press, platform } = await startRecording();
   await press('Photo', 'radio');
   await press('Delete and switch');
@@ -56,13 +56,13 @@ it('deletes the recording when a switch of kind is confirmed', async () => {
   expect(platform.fileSystem.filePaths).toEqual([]);
 });
 
-it('asks whether to keep a running recording on close', async () => {
+test('asks whether to keep a running recording on close', async () => {
   const { press } = await startRecording();
   await press('Close');
   expect(await screen.findByText('Keep this draft?')).toBeOnTheScreen();
 });
 
-it('keeps the photo when a retake is cancelled', async () => {
+test('keeps the photo when a retake is cancelled', async () => {
   const { press, takePhoto, platform } = await renderComposer();
   await takePhoto();
   platform.mediaPicker.isCancelling = true;
@@ -70,7 +70,7 @@ it('keeps the photo when a retake is cancelled', async () => {
   expect(screen.getByLabelText('Your photo')).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   [{ videoDurationSec: 75 }, /over 60 seconds/],
   [{ fileSizeBytes: 120_000_000 }, /over 100 MB/],
 ])('refuses a video with %j and names the cause', async (video, message) => {
@@ -81,7 +81,7 @@ it.each([
   expect(await findButton('Drop pin here')).toBeDisabled();
 });
 
-it.each([
+test.each([
   ['photo', 'camera', 'Take a photo'],
   ['voice', 'microphone', 'Record a voice note'],
   ['video', 'microphone', 'Record a video'],
@@ -97,7 +97,7 @@ it.each([
   },
 );
 
-it('offers the camera again after it is allowed in Settings', async () => {
+test('offers the camera again after it is allowed in Settings', async () => {
   const { press, platform } = await renderComposer();
   platform.permissions.setStatus('camera', 'blocked');
   await press('Take a photo');
@@ -108,7 +108,7 @@ it('offers the camera again after it is allowed in Settings', async () => {
   expect(await findButton('Take a photo')).toBeOnTheScreen();
 });
 
-it('does not render the video again while the caption is typed', async () => {
+test('does not render the video again while the caption is typed', async () => {
   const platform = createFakePlatform();
   const MediaPlayer = jest.fn(() => null);
   const { press } = await renderComposer(

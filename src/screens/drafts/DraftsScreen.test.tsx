@@ -52,7 +52,7 @@ const buildExpiredFields = (): Partial<Draft> => ({
   fix: buildFix({ timestampMs: Date.now() - 600_000 }),
 });
 
-it('neither lists nor uploads another account’s draft', async () => {
+test('neither lists nor uploads another account’s draft', async () => {
   await renderDrafts(
     { status: 'queued', fix: buildFix() },
     { userId: 'other' },
@@ -61,7 +61,7 @@ it('neither lists nor uploads another account’s draft', async () => {
   expect(requests.uploadRequests).toEqual([]);
 });
 
-it('opens a saved draft in Create', async () => {
+test('opens a saved draft in Create', async () => {
   const { press, navigations, id } = await renderDrafts({});
   await press('Continue editing');
   expect(navigations).toMatchObject([
@@ -69,7 +69,7 @@ it('opens a saved draft in Create', async () => {
   ]);
 });
 
-it('discards a draft after a confirmation', async () => {
+test('discards a draft after a confirmation', async () => {
   const { press, platform } = await renderDrafts({});
   await press('Discard');
   await screen.findByText('Discard this draft?');
@@ -78,7 +78,7 @@ it('discards a draft after a confirmation', async () => {
   expect(platform.fileSystem.filePaths).toEqual([]);
 });
 
-it('uploads an expired draft only after the user confirms the location', async () => {
+test('uploads an expired draft only after the user confirms the location', async () => {
   const { press } = await renderDrafts(buildExpiredFields());
   await screen.findByText('Confirm your location again');
   expect(requests.uploadRequests).toEqual([]);
@@ -86,13 +86,13 @@ it('uploads an expired draft only after the user confirms the location', async (
   expect(await screen.findByText(POSTED_MESSAGE)).toBeOnTheScreen();
 });
 
-it('announces that a draft has expired', async () => {
+test('announces that a draft has expired', async () => {
   await renderDrafts(buildExpiredFields());
   await screen.findByText('Confirm your location again');
   expect(listAnnouncements()).toEqual(['Confirm your location again']);
 });
 
-it('refuses to verify again over 250 m away', async () => {
+test('refuses to verify again over 250 m away', async () => {
   const platform = createFakePlatform();
   platform.geolocation.setFix(getPositionNorth(300));
   const { press } = await renderDrafts(buildExpiredFields(), { platform });
@@ -100,7 +100,7 @@ it('refuses to verify again over 250 m away', async () => {
   expect(await screen.findByText(/Go back to within 250/)).toBeOnTheScreen();
 });
 
-it('posts without a Layer that refused the draft', async () => {
+test('posts without a Layer that refused the draft', async () => {
   const { press } = await renderDrafts({
     status: 'refused',
     refusalCode: 'post_outside_layer',
@@ -113,13 +113,13 @@ it('posts without a Layer that refused the draft', async () => {
   expect(requests.postRequests[0]?.body).not.toHaveProperty('layerId');
 });
 
-it('offers no retry for a damaged file', async () => {
+test('offers no retry for a damaged file', async () => {
   await renderDrafts({ status: 'refused', refusalCode: 'media_corrupt' });
   await screen.findByText(/That file is damaged/);
   expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });
 
-it('retries a failed upload', async () => {
+test('retries a failed upload', async () => {
   mockApiError('post', '/media', 'network');
   const { user } = await renderDrafts({ status: 'queued', fix: buildFix() });
   const retryButton = await screen.findByRole('button', { name: 'Retry' });
@@ -128,34 +128,34 @@ it('retries a failed upload', async () => {
   expect(await screen.findByText(POSTED_MESSAGE)).toBeOnTheScreen();
 });
 
-it('announces that an upload has failed', async () => {
+test('announces that an upload has failed', async () => {
   mockApiError('post', '/media', 'network');
   await renderDrafts({ status: 'queued', fix: buildFix() });
   await screen.findByRole('button', { name: 'Retry' });
   expect(listAnnouncements()).toContain('Couldn’t get through. Retrying…');
 });
 
-it('says that editing takes a draft out of the queue', async () => {
+test('says that editing takes a draft out of the queue', async () => {
   mockPendingApi('post', '/media');
   const { press } = await renderDrafts({ status: 'queued', fix: buildFix() });
   await press('Edit');
   expect(await screen.findByText(/^Upload stopped/)).toBeOnTheScreen();
 });
 
-it('allows no edit while the post may already exist', async () => {
+test('allows no edit while the post may already exist', async () => {
   mockPendingApi('post', '/posts');
   await renderDrafts({ status: 'queued', fix: buildFix() });
   await screen.findByText('Dropping your pin…');
   expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
 });
 
-it('says that an unreadable draft was kept', async () => {
+test('says that an unreadable draft was kept', async () => {
   await AsyncStorage.setItem(`drafts/${DRAFT_OWNER_ID}/newer`, '{"version":9}');
   await renderDrafts({});
   expect(await screen.findByText('1 draft can’t be opened')).toBeOnTheScreen();
 });
 
-it('loads the drafts again after a failed load', async () => {
+test('loads the drafts again after a failed load', async () => {
   const platform = createFakePlatform();
   const { fileSystem } = platform;
   await addPhotoDraft(await loadStore(fileSystem), fileSystem, {

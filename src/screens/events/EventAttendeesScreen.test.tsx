@@ -6,7 +6,7 @@ import { mockApi } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/render';
 import { EventAttendeesScreen } from './EventAttendeesScreen';
 
-it("opens an attendee's profile", async () => {
+test("opens an attendee's profile", async () => {
   const event = buildEvent();
   mockApi('get', '/events/{id}', event);
   mockApi(

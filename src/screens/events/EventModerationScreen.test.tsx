@@ -32,7 +32,7 @@ async function renderModeration(tab = 'People') {
   return { ...result, event, listRequests, pressButton };
 }
 
-it('bans an attendee and deletes their messages in one action', async () => {
+test('bans an attendee and deletes their messages in one action', async () => {
   const banRequests = mockApi('put', '/events/{id}/bans/{userId}');
   const deleteRequests = mockApi(
     'delete',
@@ -47,7 +47,7 @@ it('bans an attendee and deletes their messages in one action', async () => {
   expect(deleteRequests[0]?.path.senderId).toBe(troll.id);
 });
 
-it('searches the attendees on the server', async () => {
+test('searches the attendees on the server', async () => {
   const { user, listRequests } = await renderModeration();
   await user.paste(screen.getByLabelText('Search by name or handle'), ' tro ');
   await waitFor(() =>
@@ -55,7 +55,7 @@ it('searches the attendees on the server', async () => {
   );
 });
 
-it('unbans from the Banned tab', async () => {
+test('unbans from the Banned tab', async () => {
   mockApi('delete', '/events/{id}/bans/{userId}');
   const { user, pressButton } = await renderModeration('Banned');
   await pressButton('Unban @troll');
@@ -64,7 +64,7 @@ it('unbans from the Banned tab', async () => {
   expect(await screen.findByText('@troll can join again')).toBeOnTheScreen();
 });
 
-it('removes a redacted post', async () => {
+test('removes a redacted post', async () => {
   const row = {
     id: createId(),
     author: troll,
@@ -82,7 +82,7 @@ it('removes a redacted post', async () => {
   expect(requests[0]?.path.postId).toBe(row.id);
 });
 
-it('restores slow mode when the change fails', async () => {
+test('restores slow mode when the change fails', async () => {
   mockApiError('patch', '/events/{id}', 'service_unavailable', 503);
   const { user } = await renderModeration('Settings');
   await user.press(screen.getByRole('radio', { name: /^30\ss/ }));
@@ -92,7 +92,7 @@ it('restores slow mode when the change fails', async () => {
   ).toBeOnTheScreen();
 });
 
-it('saves edited rules', async () => {
+test('saves edited rules', async () => {
   const { user, event, pressButton } = await renderModeration('Settings');
   const requests = mockApi('patch', '/events/{id}', {
     ...event,
@@ -104,7 +104,7 @@ it('saves edited rules', async () => {
   expect(requests[0]?.body).toEqual({ rules: 'No litter' });
 });
 
-it('asks before unsaved rules are lost, from any tab', async () => {
+test('asks before unsaved rules are lost, from any tab', async () => {
   const { user, pressButton } = await renderModeration('Settings');
   await user.paste(screen.getByLabelText('Rules'), 'No litter');
   await user.press(getTab('People'));

@@ -142,7 +142,7 @@ describe('invites', () => {
   });
 });
 
-it('hands the pin to the maps app', async () => {
+test('hands the pin to the maps app', async () => {
   const { user, platform, event } = await renderEvent();
   await user.press(getButton('Directions'));
   expect(platform.links.destinations).toEqual([
@@ -150,14 +150,14 @@ it('hands the pin to the maps app', async () => {
   ]);
 });
 
-it('shows the rules instead of the posts', async () => {
+test('shows the rules instead of the posts', async () => {
   const { user } = await renderEvent({ rules: 'No drones\nNo litter' });
   await user.press(getTab('Rules'));
   expect(await screen.findByText('No drones')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Photo by/ })).toBeNull();
 });
 
-it('lists replays under Streams', async () => {
+test('lists replays under Streams', async () => {
   mockApi(
     'get',
     '/events/{id}/streams',
@@ -168,7 +168,7 @@ it('lists replays under Streams', async () => {
   expect(await findButton(/^Replay by/)).toBeOnTheScreen();
 });
 
-it('reports the event from its menu', async () => {
+test('reports the event from its menu', async () => {
   const requests = mockApi('post', '/reports');
   const { user, event } = await renderEvent();
   await user.press(getButton('More options'));
@@ -182,7 +182,7 @@ it('reports the event from its menu', async () => {
   });
 });
 
-it('lets the organizer end an ongoing event', async () => {
+test('lets the organizer end an ongoing event', async () => {
   const { user, event } = await renderEvent({
     isOrganizer: true,
     attendanceState: 'joined',
@@ -195,7 +195,7 @@ it('lets the organizer end an ongoing event', async () => {
   expect(await screen.findByText('Ended')).toBeOnTheScreen();
 });
 
-it('drops an event that the viewer may no longer see', async () => {
+test('drops an event that the viewer may no longer see', async () => {
   const { queryClient } = await renderEvent();
   mockApiError('get', '/events/{id}', 'not_found', 404);
   await act(() => queryClient.invalidateQueries({ queryKey: eventKeys.all }));

@@ -7,7 +7,7 @@ import { mockApi, mockApiError } from '../../../test/mockApi';
 import { renderComponent } from '../../../test/render';
 import { EventsScreen } from './EventsScreen';
 
-it('lists nearby events under their state', async () => {
+test('lists nearby events under their state', async () => {
   mockApi(
     'get',
     '/events/nearby',
@@ -24,7 +24,7 @@ it('lists nearby events under their state', async () => {
   expect(screen.getAllByRole('heading', { name: 'Upcoming' })).toHaveLength(1);
 });
 
-it('opens an event from its card', async () => {
+test('opens an event from its card', async () => {
   const event = buildEvent();
   mockApi('get', '/events/nearby', buildPage([event]));
   const { user, navigations } = await renderComponent(<EventsScreen />);
@@ -34,7 +34,7 @@ it('opens an event from its card', async () => {
   ]);
 });
 
-it('offers to create an event when none is nearby', async () => {
+test('offers to create an event when none is nearby', async () => {
   mockApi('get', '/events/nearby', buildPage([]));
   const { user, navigations } = await renderComponent(<EventsScreen />);
   await user.press(
@@ -43,7 +43,7 @@ it('offers to create an event when none is nearby', async () => {
   expect(navigations).toEqual([{ name: 'EditEvent' }]);
 });
 
-it('offers a retry when the list fails to load', async () => {
+test('offers a retry when the list fails to load', async () => {
   mockApiError('get', '/events/nearby', 'service_unavailable', 503);
   await renderComponent(<EventsScreen />);
   expect(

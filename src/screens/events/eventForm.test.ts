@@ -11,30 +11,30 @@ const values = createFormValues(
   Date.parse('2030-01-15T19:20:00-08:00'),
 );
 
-it('starts a new event at the next full hour', () => {
+test('starts a new event at the next full hour', () => {
   expect(values.startAt).toEqual(new Date('2030-01-15T20:00:00-08:00'));
 });
 
-it('keeps the clock time when the pin moves to another zone', () => {
+test('keeps the clock time when the pin moves to another zone', () => {
   expect(moveToTimeZone(values, 'Europe/Berlin').startAt).toEqual(
     new Date('2030-01-15T20:00:00+01:00'),
   );
 });
 
-it('keeps the clock time when the date crosses a daylight saving change', () => {
+test('keeps the clock time when the date crosses a daylight saving change', () => {
   const time = new Date('2030-01-15T20:00:00+01:00');
   expect(
     combineDateAndTime(new Date('2030-07-10T12:00:00Z'), time, 'Europe/Berlin'),
   ).toEqual(new Date('2030-07-10T18:00:00Z'));
 });
 
-it('keeps the duration when the start moves', () => {
+test('keeps the duration when the start moves', () => {
   expect(moveStart(values, new Date('2030-02-01T10:00:00Z')).endAt).toEqual(
     new Date('2030-02-01T12:00:00Z'),
   );
 });
 
-it.each([
+test.each([
   [0.001, 'The bandstand'],
   [0.1, null],
 ])('names a venue moved by %d degrees %p', (lat, expectedName) => {

@@ -4,7 +4,7 @@ import { advanceEventState } from './eventRules';
 const startAt = '2030-07-10T18:00:00Z';
 const endAt = '2030-07-10T20:00:00Z';
 
-it.each([
+test.each([
   ['upcoming', '2030-07-10T17:59:59Z', 'upcoming'],
   ['upcoming', startAt, 'ongoing'],
   ['upcoming', endAt, 'ended'],
@@ -20,7 +20,7 @@ it.each([
   },
 );
 
-it('never ends an event without an end', () => {
+test('never ends an event without an end', () => {
   const event = buildEvent({ startAt, endAt: null });
   expect(advanceEventState(event, Date.parse(endAt)).state).toBe('ongoing');
 });

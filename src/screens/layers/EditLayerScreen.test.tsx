@@ -41,7 +41,7 @@ async function drawBoundary(...points: [lat: number, lng: number][]) {
 
 const drawBowTie = () => drawBoundary([10, 10], [11, 11], [10, 11], [11, 10]);
 
-it.each([
+test.each([
   ['name', 'Give your Layer a name.'],
   ['theme', /^Pick a theme/],
   ['boundary', /draw at least three points/],
@@ -52,7 +52,7 @@ it.each([
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
 
-it('creates a regional Layer with the drawn boundary', async () => {
+test('creates a regional Layer with the drawn boundary', async () => {
   const requests = mockApi('post', '/layers', buildLayer());
   const { pressButton } = await drawBoundary([0, 1], [0, 2], [1, 2]);
   await pressButton('Use this boundary');
@@ -78,34 +78,34 @@ it('creates a regional Layer with the drawn boundary', async () => {
   });
 });
 
-it('flags crossing edges while drawing', async () => {
+test('flags crossing edges while drawing', async () => {
   await drawBowTie();
   expect(screen.getByRole('alert')).toHaveTextContent(/Two edges cross/);
 });
 
-it('flags collinear points while drawing', async () => {
+test('flags collinear points while drawing', async () => {
   await drawBoundary([10, 10], [10, 11], [10, 12]);
   expect(screen.getByRole('alert')).toHaveTextContent(/all in one line/);
 });
 
-it('does not accept a boundary with crossing edges', async () => {
+test('does not accept a boundary with crossing edges', async () => {
   await drawBowTie();
   expect(getButton('Use this boundary')).toBeDisabled();
 });
 
-it('undoes the point that made edges cross', async () => {
+test('undoes the point that made edges cross', async () => {
   const { pressButton } = await drawBowTie();
   await pressButton('Undo');
   expect(getButton('Use this boundary')).toBeEnabled();
 });
 
-it('resolves a crossing when a point is dragged', async () => {
+test('resolves a crossing when a point is dragged', async () => {
   await drawBowTie();
   fireEvent(getButton('Point 2'), 'dragEnd', { lat: 9, lng: 11 });
   expect(getButton('Use this boundary')).toBeEnabled();
 });
 
-it('shows a searched region of several parts without points to drag', async () => {
+test('shows a searched region of several parts without points to drag', async () => {
   const ring = [
     [0, 0],
     [1, 0],
@@ -128,7 +128,7 @@ it('shows a searched region of several parts without points to drag', async () =
   expect(screen.queryByRole('button', { name: /^Point/ })).toBeNull();
 });
 
-it('leaves an unchanged boundary out of an update', async () => {
+test('leaves an unchanged boundary out of an update', async () => {
   const layer = buildRegionalLayer();
   const requests = mockApi('patch', '/layers/{id}', layer);
   const { pressButton } = await renderForm(layer);
@@ -137,7 +137,7 @@ it('leaves an unchanged boundary out of an update', async () => {
   expect(requests[0]?.body).not.toHaveProperty('boundary');
 });
 
-it('removes the boundary of a Layer that becomes thematic', async () => {
+test('removes the boundary of a Layer that becomes thematic', async () => {
   const requests = mockApi('patch', '/layers/{id}', buildLayer());
   const { pressButton, pressRadio } = await renderForm(buildRegionalLayer());
   await pressRadio('Thematic');
@@ -146,7 +146,7 @@ it('removes the boundary of a Layer that becomes thematic', async () => {
   expect(requests[0]?.body.boundary).toBeNull();
 });
 
-it('keeps the entries when saving fails', async () => {
+test('keeps the entries when saving fails', async () => {
   mockApiError('post', '/layers', 'network');
   const { pressButton } = await renderFilledForm();
   await pressButton('Create Layer');
@@ -154,7 +154,7 @@ it('keeps the entries when saving fails', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Benches');
 });
 
-it('asks before discarding entries', async () => {
+test('asks before discarding entries', async () => {
   const { pressButton } = await renderFilledForm();
   await pressButton('Close');
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();

@@ -195,7 +195,7 @@ describe('the pending queue', () => {
   });
 });
 
-it('removes an approved post after a confirmation', async () => {
+test('removes an approved post after a confirmation', async () => {
   const requests = mockDecisions();
   const { pressButton, openTab } = await renderModeration(buildItems(2));
   await openTab('Approved');
@@ -205,7 +205,7 @@ it('removes an approved post after a confirmation', async () => {
   expect(requests[0]?.body.state).toBe('removed');
 });
 
-it('shows no queue to someone who is not a moderator', async () => {
+test('shows no queue to someone who is not a moderator', async () => {
   await renderModeration([], null);
   expect(await screen.findByText('For moderators only')).toBeOnTheScreen();
 });

@@ -22,19 +22,19 @@ async function renderLayer(layer = buildLayer()) {
   return { ...result, pressButton };
 }
 
-it('shows a new Layer with its rules and an empty list', async () => {
+test('shows a new Layer with its rules and an empty list', async () => {
   await renderLayer();
   expect(screen.getByText('The last hour of light only.')).toBeOnTheScreen();
 });
 
-it('draws the boundary on the map of its posts', async () => {
+test('draws the boundary on the map of its posts', async () => {
   mockApi('get', '/map', buildMapContent());
   const { pressButton } = await renderLayer(buildRegionalLayer());
   await pressButton('Map view');
   expect(await screen.findByTestId('map-polygon')).toBeOnTheScreen();
 });
 
-it('opens Create with the Layer chosen', async () => {
+test('opens Create with the Layer chosen', async () => {
   const { pressButton, navigations } = await renderLayer();
   await pressButton('Post here');
   expect(navigations).toMatchObject([
@@ -42,32 +42,32 @@ it('opens Create with the Layer chosen', async () => {
   ]);
 });
 
-it('shares its link', async () => {
+test('shares its link', async () => {
   const { pressButton, platform } = await renderLayer();
   await pressButton('Share');
   expect(platform.sharing.sharedLinks[0]?.url).toMatch(/\/l\/layer-1$/);
 });
 
-it('lets a visitor report it', async () => {
+test('lets a visitor report it', async () => {
   const { pressButton } = await renderLayer();
   await pressButton('More options');
   await pressButton('Report');
   expect(await screen.findByRole('radio', { name: /^Spam/ })).toBeOnTheScreen();
 });
 
-it('shows a moderator how many posts are waiting', async () => {
+test('shows a moderator how many posts are waiting', async () => {
   await renderLayer(buildLayer({ viewerRole: 'co', pendingCount: 3 }));
   expect(
     screen.getByRole('button', { name: 'Moderate, 3 posts waiting' }),
   ).toBeOnTheScreen();
 });
 
-it('offers a visitor no moderation', async () => {
+test('offers a visitor no moderation', async () => {
   await renderLayer();
   expect(screen.queryByRole('button', { name: /^Moderate/ })).toBeNull();
 });
 
-it('leaves the screen after the owner deletes the Layer', async () => {
+test('leaves the screen after the owner deletes the Layer', async () => {
   mockApi('delete', '/layers/{id}');
   const { pressButton, hasGoneBack } = await renderLayer(
     buildLayer({ viewerRole: 'owner' }),
@@ -79,7 +79,7 @@ it('leaves the screen after the owner deletes the Layer', async () => {
   expect(hasGoneBack()).toBe(true);
 });
 
-it.each([
+test.each([
   ['deletion', 'delete', '/layers/{id}', 'owner', /^Delete/, /was deleted/],
   ['block', 'put', '/users/{id}/block', null, /^Block/, /blocked/],
 ] as const)(
@@ -108,7 +108,7 @@ it.each([
   },
 );
 
-it('says when the Layer is not found', async () => {
+test('says when the Layer is not found', async () => {
   mockApiError('get', '/layers/{id}', 'not_found', 404);
   await renderScreen(LayerScreen, options);
   expect(await screen.findByText('This isn’t available')).toBeOnTheScreen();

@@ -16,7 +16,7 @@ beforeEach(() => {
   mockApi('get', '/me/layer-invitations', buildPage([]));
 });
 
-it('opens a nearby Layer', async () => {
+test('opens a nearby Layer', async () => {
   mockLayers([buildLayer({ postCount: 214, followerCount: 1250 })]);
   const { user, navigations } = await renderComponent(<LayersScreen />);
   await user.press(
@@ -27,7 +27,7 @@ it('opens a nearby Layer', async () => {
   ]);
 });
 
-it('follows a Layer from its card', async () => {
+test('follows a Layer from its card', async () => {
   mockLayers();
   mockApi('put', '/layers/{id}/follow');
   const { user } = await renderComponent(<LayersScreen />);
@@ -35,14 +35,14 @@ it('follows a Layer from its card', async () => {
   expect(await findButton('Following Golden hour')).toBeOnTheScreen();
 });
 
-it('leads a moderator from the card to the queue', async () => {
+test('leads a moderator from the card to the queue', async () => {
   mockLayers([buildLayer({ viewerRole: 'co', pendingCount: 200 })]);
   const { user, navigations } = await renderComponent(<LayersScreen />);
   await user.press(await findButton('Review 200 waiting in Golden hour'));
   expect(navigations).toMatchObject([{ name: 'LayerModeration' }]);
 });
 
-it('filters by a theme that a listed Layer has', async () => {
+test('filters by a theme that a listed Layer has', async () => {
   const requests = mockLayers([buildLayer({ theme: 'Benches' })]);
   const { user } = await renderComponent(<LayersScreen />);
   await user.press(await findButton('Theme'));
@@ -55,7 +55,7 @@ it('filters by a theme that a listed Layer has', async () => {
   );
 });
 
-it('searches all Layers', async () => {
+test('searches all Layers', async () => {
   const requests = mockLayers([]);
   const { user } = await renderComponent(<LayersScreen />);
   await user.press(await findButton('Search Layers'));
@@ -68,7 +68,7 @@ it('searches all Layers', async () => {
   );
 });
 
-it('lists Layers from everywhere when location is denied', async () => {
+test('lists Layers from everywhere when location is denied', async () => {
   const requests = mockLayers();
   const platform = createFakePlatform();
   platform.permissions.setStatus('location', 'blocked');
@@ -78,7 +78,7 @@ it('lists Layers from everywhere when location is denied', async () => {
   expect(requests.at(-1)?.query.list).toBe('all');
 });
 
-it('offers a retry when the list fails to load', async () => {
+test('offers a retry when the list fails to load', async () => {
   mockApiError('get', '/layers', 'network');
   await renderComponent(<LayersScreen />);
   expect(await findButton('Try again')).toBeOnTheScreen();

@@ -33,18 +33,18 @@ const triangleRing = [
   [0, 0],
 ];
 
-it('finds where the edges of a bow tie cross', () => {
+test('finds where the edges of a bow tie cross', () => {
   const bowTie = buildOutline([10, 10], [11, 11], [10, 11], [11, 10]);
   expect(findCrossings(bowTie)).toEqual([{ lat: 10.5, lng: 10.5 }]);
 });
 
-it('needs three vertices', () => {
+test('needs three vertices', () => {
   expect(findBoundaryProblem(buildOutline([0, 0], [1, 1]))).toBe(
     'tooFewVertices',
   );
 });
 
-it.each([
+test.each([
   ['a parallel', buildOutline([5, 0], [5, 1], [5, 3], [5, 2])],
   ['a diagonal', buildOutline([10.1, 20.1], [10.2, 20.3], [10.4, 20.7])],
   ['a line across 180°', buildOutline([0, 179], [1, -179], [2, -177])],
@@ -52,16 +52,16 @@ it.each([
   expect(findBoundaryProblem(outline)).toBe('collinear');
 });
 
-it('accepts a triangle with sides of one metre', () => {
+test('accepts a triangle with sides of one metre', () => {
   const triangle = buildOutline([50, 8], [50.00001, 8], [50, 8.00001]);
   expect(findBoundaryProblem(triangle)).toBeNull();
 });
 
-it('accepts a simple outline across the antimeridian', () => {
+test('accepts a simple outline across the antimeridian', () => {
   expect(findBoundaryProblem(antimeridianOutline)).toBeNull();
 });
 
-it('sends a closed ring with continuous longitudes', () => {
+test('sends a closed ring with continuous longitudes', () => {
   expect(
     convertToGeoJson(buildOutline([0, 179], [0, -179], [1, -179])),
   ).toEqual({
@@ -77,19 +77,19 @@ it('sends a closed ring with continuous longitudes', () => {
   });
 });
 
-it('inserts a vertex after the selected one', () => {
+test('inserts a vertex after the selected one', () => {
   const vertex = { lat: -1, lng: 1 };
   const { vertices } = insertVertex({ ...square, selectedIndex: 0 }, vertex);
   expect(vertices.indexOf(vertex)).toBe(1);
 });
 
-it('selects the last vertex after the first is removed', () => {
+test('selects the last vertex after the first is removed', () => {
   expect(removeSelectedVertex({ ...square, selectedIndex: 0 })).toEqual(
     buildOutline([0, 2], [2, 2], [2, 0]),
   );
 });
 
-it('makes one small ring editable, without its closing vertex', () => {
+test('makes one small ring editable, without its closing vertex', () => {
   expect(
     createBoundaryDraft({
       type: 'MultiPolygon',
@@ -98,7 +98,7 @@ it('makes one small ring editable, without its closing vertex', () => {
   ).toEqual(buildOutline([0, 0], [0, 1], [1, 1]));
 });
 
-it('finds no crossing at a repeated position', () => {
+test('finds no crossing at a repeated position', () => {
   const ring = [
     [0, 0],
     [1, 0],
@@ -114,7 +114,7 @@ it('finds no crossing at a repeated position', () => {
   expect(findBoundaryProblem(draft)).toBeNull();
 });
 
-it.each([
+test.each([
   ['several parts', [[triangleRing], [triangleRing]]],
   ['a hole', [[triangleRing, triangleRing]]],
   [

@@ -51,18 +51,18 @@ async function renderBroadcaster(overrides: Partial<Stream> = {}) {
 
 afterEach(() => act(() => focusManager.setFocused(undefined)));
 
-it('records for the length that the server names', async () => {
+test('records for the length that the server names', async () => {
   const { platform } = await renderBroadcaster({ segmentDurationMs: 1500 });
   expect(platform.segmentRecorder.requestedDurationsMs).toEqual([1500]);
 });
 
-it('shows the elapsed time', async () => {
+test('shows the elapsed time', async () => {
   const startedAt = new Date(Date.now() - 125_000).toISOString();
   await renderBroadcaster({ startedAt });
   expect(screen.getByText(/^2:\d\d$/)).toBeOnTheScreen();
 });
 
-it('keeps the screen awake until the stream stops', async () => {
+test('keeps the screen awake until the stream stops', async () => {
   const { platform, stopOnServer } = await renderBroadcaster();
   expect(platform.keepAwake.isScreenKeptAwake).toBe(true);
   stopOnServer({ state: 'ended', endReason: 'timeout' });
@@ -70,7 +70,7 @@ it('keeps the screen awake until the stream stops', async () => {
   expect(platform.keepAwake.isScreenKeptAwake).toBe(false);
 });
 
-it('flips the camera and continues recording', async () => {
+test('flips the camera and continues recording', async () => {
   const { user, platform, finishSegment } = await renderBroadcaster();
   await user.press(screen.getByRole('button', { name: 'Flip camera' }));
   await finishSegment();
@@ -78,7 +78,7 @@ it('flips the camera and continues recording', async () => {
   expect(platform.segmentRecorder.isRecording).toBe(true);
 });
 
-it('records only in the foreground', async () => {
+test('records only in the foreground', async () => {
   const { platform, finishSegment } = await renderBroadcaster();
   act(() => focusManager.setFocused(false));
   await finishSegment();
@@ -87,7 +87,7 @@ it('records only in the foreground', async () => {
   expect(platform.segmentRecorder.isRecording).toBe(true);
 });
 
-it('offers no profile in the chat menu, since that screen would stop the camera', async () => {
+test('offers no profile in the chat menu, since that screen would stop the camera', async () => {
   const { user, realtime, stream } = await renderBroadcaster();
   const room = { roomType: 'stream', roomId: stream.id } as const;
   const message = buildChatMessage(room, { sequence: 1, text: 'Nice kite' });
@@ -170,14 +170,14 @@ describe('End', () => {
   });
 });
 
-it('announces that the server has stopped the stream', async () => {
+test('announces that the server has stopped the stream', async () => {
   const { stopOnServer } = await renderBroadcaster();
   stopOnServer({ state: 'ended', endReason: 'organizer' });
   await screen.findByText('The organizer ended your stream');
   expect(listAnnouncements().at(-1)).toBe('The organizer ended your stream');
 });
 
-it.each([
+test.each([
   ['ended', 'organizer', 'The organizer ended your stream'],
   ['ended', 'editor', 'Your stream was removed'],
   ['ended', 'duration_limit', 'That was a full hour'],

@@ -23,33 +23,33 @@ async function renderWithPin() {
 }
 
 describe('scope', () => {
-  test('starts as Local around the user', async () => {
+  it('starts as Local around the user', async () => {
     const { expectQuery } = await renderWithPin();
     await expectQuery({ scope: 'local', ...DEFAULT_POSITION });
   });
 
-  test('Global zooms out to the top posts', async () => {
+  it('Global zooms out to the top posts', async () => {
     const { user, expectQuery } = await renderWithPin();
     await user.press(screen.getByRole('radio', { name: 'Global' }));
     await expectQuery({ scope: 'global' });
     expect(screen.getByText('Top posts')).toBeOnTheScreen();
   });
 
-  test('"Explore here" is not offered within 25 km', async () => {
+  it('"Explore here" is not offered within 25 km', async () => {
     const { platform, expectQuery } = await renderWithPin();
     panMap(platform, 0.22);
     await expectQuery({ bbox: expect.stringContaining('37.98') });
     expect(screen.queryByText('Explore here')).toBeNull();
   });
 
-  test('"Explore here" moves Local to a view beyond 25 km', async () => {
+  it('"Explore here" moves Local to a view beyond 25 km', async () => {
     const { user, platform, expectQuery } = await renderWithPin();
     panMap(platform, 0.23);
     await user.press(await findButton('Explore here'));
     await expectQuery({ scope: 'local', lat: DEFAULT_POSITION.lat + 0.23 });
   });
 
-  test('recentring returns the camera and Local to the user', async () => {
+  it('recentring returns the camera and Local to the user', async () => {
     const { user, platform, expectQuery } = await renderWithPin();
     panMap(platform, 1);
     await user.press(await findButton('Explore here'));
@@ -64,7 +64,7 @@ describe('chips', () => {
     buildLayer({ id: createId(), name }),
   );
 
-  test('combine', async () => {
+  it('combine', async () => {
     const { user, expectQuery } = await renderWithPin();
     for (const name of ['Following', 'Picks', 'Today']) {
       await user.press(await findCheckbox(name));
@@ -73,7 +73,7 @@ describe('chips', () => {
     await expectQuery({ following: true, picks: true, since });
   });
 
-  test('Layers can show every followed Layer', async () => {
+  it('Layers can show every followed Layer', async () => {
     mockApi('get', '/layers', buildPage(layers));
     const { user, expectQuery } = await renderWithPin();
     await user.press(await findCheckbox('Layers'));
@@ -81,7 +81,7 @@ describe('chips', () => {
     await expectQuery({ followedLayers: true });
   });
 
-  test('Layers can show chosen Layers', async () => {
+  it('Layers can show chosen Layers', async () => {
     mockApi('get', '/layers', buildPage(layers));
     const { user, expectQuery } = await renderWithPin();
     await user.press(await findCheckbox('Layers'));
@@ -90,7 +90,7 @@ describe('chips', () => {
     await expectQuery({ layerIds: layers.map(({ id }) => id).join() });
   });
 
-  test('Layers leads to the Layers tab when none is followed', async () => {
+  it('Layers leads to the Layers tab when none is followed', async () => {
     mockApi('get', '/layers', buildPage([]));
     const { user, navigationRef } = await renderWithPin();
     await user.press(await findCheckbox('Layers'));

@@ -120,14 +120,14 @@ describe('refreshing', () => {
     return { ...result, requests };
   }
 
-  test('a stream appears while the map is in view', async () => {
+  it('a stream appears while the map is in view', async () => {
     await renderWithPin();
     mockMap({ pins: [buildPostPin({ type: 'live' })] });
     await waitForInterval();
     expect(await findButton('Live stream pin')).toBeOnTheScreen();
   });
 
-  test('nothing is requested while another screen is on top', async () => {
+  it('nothing is requested while another screen is on top', async () => {
     const { navigationRef, requests } = await renderWithPin();
     act(() => navigationRef.navigate('LocationPrompt'));
     const requestCount = requests.length;
@@ -135,7 +135,7 @@ describe('refreshing', () => {
     expect(requests).toHaveLength(requestCount);
   });
 
-  test('a deleted post disappears when the map regains focus', async () => {
+  it('a deleted post disappears when the map regains focus', async () => {
     const { navigationRef } = await renderWithPin();
     act(() => navigationRef.navigate('LocationPrompt'));
     mockMap();

@@ -34,14 +34,14 @@ function mockPinAt(coordinate: Partial<Coordinate>) {
 }
 
 describe('requests', () => {
-  test('a slow one shows the loading pill', async () => {
+  it('a slow one shows the loading pill', async () => {
     mockMap();
     mockPendingApi('get', '/map');
     await renderMap();
     expect(await screen.findByText('Loading pins…')).toBeOnTheScreen();
   });
 
-  test('a failed one can be retried from its pill', async () => {
+  it('a failed one can be retried from its pill', async () => {
     mockMap();
     mockApiError('get', '/map', 'service_unavailable', 503);
     const { user } = await renderMap();
@@ -53,7 +53,7 @@ describe('requests', () => {
 });
 
 describe('an empty view', () => {
-  test('invites the first post when nothing is nearby', async () => {
+  it('invites the first post when nothing is nearby', async () => {
     mockMap();
     const { user, navigations } = await renderMap();
     await screen.findByText('Be the first to drop a pin here.');
@@ -61,14 +61,14 @@ describe('an empty view', () => {
     expect(navigations).toMatchObject([{ name: 'Create' }]);
   });
 
-  test('leads to the pins elsewhere in the local area', async () => {
+  it('leads to the pins elsewhere in the local area', async () => {
     mockPinAt({ lat: DEFAULT_POSITION.lat + 0.1 });
     const { user } = await renderMap();
     await user.press(await findButton('Show what’s nearby'));
     expect(await findButton('Photo pin')).toBeOnTheScreen();
   });
 
-  test('leads to the matching pins elsewhere in the local area', async () => {
+  it('leads to the matching pins elsewhere in the local area', async () => {
     mockPinAt({ lat: DEFAULT_POSITION.lat + 0.1 });
     const { user } = await renderMap();
     await pressChip(user, 'Picks');
@@ -76,7 +76,7 @@ describe('an empty view', () => {
     expect(await findButton('Photo pin')).toBeOnTheScreen();
   });
 
-  test('leads from Global to the pins in another part of the world', async () => {
+  it('leads from Global to the pins in another part of the world', async () => {
     mockPinAt({ lat: 35.68, lng: 139.69 });
     const { user } = await renderMap();
     await user.press(screen.getByRole('radio', { name: 'Global' }));
@@ -84,7 +84,7 @@ describe('an empty view', () => {
     expect(await findButton('Photo pin')).toBeOnTheScreen();
   });
 
-  test('offers to clear the filters that cause it', async () => {
+  it('offers to clear the filters that cause it', async () => {
     mockMap();
     mockApi('get', '/map', ({ query }) =>
       buildMapContent(query.picks ? [] : [buildPostPin()]),
@@ -95,7 +95,7 @@ describe('an empty view', () => {
     expect(await findButton('Photo pin')).toBeOnTheScreen();
   });
 
-  test('does not invite the first post while the unfiltered pins load', async () => {
+  it('does not invite the first post while the unfiltered pins load', async () => {
     mockMap();
     mockApi('get', '/map', ({ query }) =>
       buildMapContent(query.picks ? [] : [buildPostPin()]),
@@ -110,7 +110,7 @@ describe('an empty view', () => {
     expect(screen.queryByText('Be the first to drop a pin here.')).toBeNull();
   });
 
-  test('offers Global beyond the local area, without moving the camera', async () => {
+  it('offers Global beyond the local area, without moving the camera', async () => {
     mockMap();
     const { user, platform } = await renderMap();
     panMap(platform, 1);
@@ -132,18 +132,18 @@ describe('without the location permission', () => {
     return { ...result, requests };
   }
 
-  test('the map is Global', async () => {
+  it('the map is Global', async () => {
     await renderDenied();
     expect(screen.getByRole('radio', { name: 'Global' })).toBeChecked();
   });
 
-  test('the banner leads to Settings', async () => {
+  it('the banner leads to Settings', async () => {
     const { user, platform } = await renderDenied();
     await user.press(await findButton('Turn on'));
     expect(platform.permissions.openSettingsCount).toBe(1);
   });
 
-  test('a searched place becomes the centre of Local', async () => {
+  it('a searched place becomes the centre of Local', async () => {
     const { navigationRef, requests } = await renderDenied();
     const center = { lat: 38.72, lng: -9.14 };
     act(() =>
@@ -160,7 +160,7 @@ describe('without the location permission', () => {
     );
   });
 
-  test('a searched country is shown as Global', async () => {
+  it('a searched country is shown as Global', async () => {
     const { navigationRef } = await renderDenied();
     const bounds = { west: -9.5, south: 37, east: -6.2, north: 42.1 };
     act(() =>
@@ -199,7 +199,7 @@ describe('offline', () => {
     return result;
   }
 
-  test('a new view shows the cached pins and cards', async () => {
+  it('a new view shows the cached pins and cards', async () => {
     const { platform } = await renderOffline();
     panMap(platform, 0.001);
     await screen.findByText('You’re offline. Showing saved pins.');
@@ -207,7 +207,7 @@ describe('offline', () => {
     expect(await findButton(/Last light/)).toBeOnTheScreen();
   });
 
-  test('an area that was never loaded is not called empty', async () => {
+  it('an area that was never loaded is not called empty', async () => {
     const { platform } = await renderOffline();
     panMap(platform, 0.1);
     expect(
@@ -215,7 +215,7 @@ describe('offline', () => {
     ).toBeOnTheScreen();
   });
 
-  test('a filter does not pass off unfiltered pins as its result', async () => {
+  it('a filter does not pass off unfiltered pins as its result', async () => {
     const { user } = await renderOffline();
     await pressChip(user, 'Following');
     await screen.findByText('Filters need a connection');

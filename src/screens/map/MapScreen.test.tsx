@@ -20,7 +20,7 @@ describe('pins', () => {
   const livePin = buildPostPin({ type: 'live' });
   const eventPin = buildEventPin();
 
-  test.each([
+  it.each([
     ['Photo pin', 'Post', { postId: postPin.postId }],
     ['Live stream pin', 'LiveViewer', { postId: livePin.postId }],
     ['Event pin: Kite day', 'Event', { eventId: eventPin.eventId }],
@@ -31,13 +31,13 @@ describe('pins', () => {
     expect(navigations).toEqual([{ name, params }]);
   });
 
-  test('a pick is named as one', async () => {
+  it('a pick is named as one', async () => {
     mockMap({ pins: [buildPostPin({ editorPick: true })] });
     await renderMap();
     expect(await findButton('Photo pin, Editor’s pick')).toBeOnTheScreen();
   });
 
-  test('a cluster that can separate zooms the map in', async () => {
+  it('a cluster that can separate zooms the map in', async () => {
     const bounds = {
       west: -122.4468,
       south: 37.769,
@@ -52,7 +52,7 @@ describe('pins', () => {
     expect(platform.map.viewport?.zoom).toBeGreaterThan(STREET_ZOOM + 2);
   });
 
-  test('a cluster at one coordinate lists its own posts', async () => {
+  it('a cluster at one coordinate lists its own posts', async () => {
     const pin = buildPostPin({ postCount: 2 });
     mockMap({ pins: [pin] });
     mockApi('get', '/map/posts', ({ query }) =>
@@ -67,7 +67,7 @@ describe('pins', () => {
     expect(await findButton(/Inside the cluster/)).toBeOnTheScreen();
   });
 
-  test('a cluster is listed at the deepest zoom even if it could separate', async () => {
+  it('a cluster is listed at the deepest zoom even if it could separate', async () => {
     mockMap({ pins: [buildPostPin({ postCount: 2, canSeparate: true })] });
     const { user, platform } = await renderMap();
     act(() => platform.map.setCamera({ center: DEFAULT_POSITION, zoom: 20 }));
@@ -90,7 +90,7 @@ describe('the floating card', () => {
     return result;
   }
 
-  test('saves the spot', async () => {
+  it('saves the spot', async () => {
     const requests = mockApi('put', '/posts/{id}/save');
     const { user } = await openCard();
     await user.press(await findButton('Save spot'));
@@ -98,13 +98,13 @@ describe('the floating card', () => {
     expect(requests.map(({ path }) => path.id)).toEqual([post.id]);
   });
 
-  test('gives way to the sheet when it is closed', async () => {
+  it('gives way to the sheet when it is closed', async () => {
     const { user } = await openCard();
     await user.press(await findButton('Close card'));
     expect(await findButton(/^Around you/)).toBeOnTheScreen();
   });
 
-  test('says so when its post has been deleted', async () => {
+  it('says so when its post has been deleted', async () => {
     mockMap({ pins: [buildPostPin()] });
     mockApiError('get', '/posts/{id}', 'not_found', 404);
     const { user } = await renderMap();
@@ -112,7 +112,7 @@ describe('the floating card', () => {
     expect(await screen.findByText(/may have been removed/)).toBeOnTheScreen();
   });
 
-  test('"Show on map" moves the camera and Local to a distant post', async () => {
+  it('"Show on map" moves the camera and Local to a distant post', async () => {
     const distantPost = buildPost({ lat: 38.72, lng: -9.14 });
     const { id: postId, lat, lng } = distantPost;
     const requests = mockMap();
@@ -148,20 +148,20 @@ describe('the sheet', () => {
     });
   });
 
-  test('counts what is in view', async () => {
+  it('counts what is in view', async () => {
     await renderMap();
     expect(
       await screen.findByText('67 posts · 1 live · 1 event'),
     ).toBeOnTheScreen();
   });
 
-  test('opens a live stream from its card', async () => {
+  it('opens a live stream from its card', async () => {
     const { user, navigations } = await renderMap();
     await user.press(await findButton(/Drums/));
     expect(navigations).toMatchObject([{ name: 'LiveViewer' }]);
   });
 
-  test('reaches the list of events without a drag', async () => {
+  it('reaches the list of events without a drag', async () => {
     const { user, navigations } = await renderMap();
     await user.press(await findButton(/Show list$/));
     await user.press(await findTab('Events'));
@@ -169,7 +169,7 @@ describe('the sheet', () => {
     expect(navigations).toMatchObject([{ name: 'Event' }]);
   });
 
-  test('loads the next page of its list', async () => {
+  it('loads the next page of its list', async () => {
     mockApi('get', '/map/posts', ({ query }) =>
       query.cursor
         ? buildPage([buildPost({ caption: 'Second page' })])

@@ -17,7 +17,7 @@ function openSettings(mutedTypes: string[] = []) {
   });
 }
 
-it('has a switch for every type of notification', () => {
+test('has a switch for every type of notification', () => {
   const types = TOPIC_SECTIONS.flatMap(({ topics }) =>
     topics.flatMap(topic => topic.types),
   );
@@ -27,12 +27,12 @@ it('has a switch for every type of notification', () => {
   expect(types.sort()).toEqual(describedTypes.sort());
 });
 
-it('shows a muted topic as off', async () => {
+test('shows a muted topic as off', async () => {
   await openSettings(['follow']);
   expect(await findSwitch(/New followers/)).not.toBeChecked();
 });
 
-it('mutes every type of a topic', async () => {
+test('mutes every type of a topic', async () => {
   const updates = mockApi('patch', ROUTE, { mutedTypes: [] });
   const { user } = await openSettings();
   await user.press(await findSwitch(/^Changes/));
@@ -45,7 +45,7 @@ it('mutes every type of a topic', async () => {
   );
 });
 
-it('turns a switch back when saving fails', async () => {
+test('turns a switch back when saving fails', async () => {
   mockApiError('patch', ROUTE, 'network');
   const { user } = await openSettings();
   await user.press(await findSwitch(/Reminders/));
@@ -55,7 +55,7 @@ it('turns a switch back when saving fails', async () => {
   ).toBeOnTheScreen();
 });
 
-it('leads to the system settings when alerts are refused', async () => {
+test('leads to the system settings when alerts are refused', async () => {
   const { user, platform } = await openSettings();
   platform.pushService.isAllowed = false;
   await user.press(await screen.findByRole('button', { name: /Allow alerts/ }));

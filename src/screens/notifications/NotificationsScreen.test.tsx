@@ -25,7 +25,7 @@ async function openUnreadInbox() {
   return { ...result, notifications, reads };
 }
 
-it('opens from the bell, which announces the unread count', async () => {
+test('opens from the bell, which announces the unread count', async () => {
   mockApi('get', '/notifications/unread-count', { unreadCount: 3 });
   const { user, navigations } = await renderComponent(<NotificationBell />);
   await user.press(
@@ -34,12 +34,12 @@ it('opens from the bell, which announces the unread count', async () => {
   expect(navigations).toMatchObject([{ name: 'Notifications' }]);
 });
 
-it('marks everything up to the newest notification as read', async () => {
+test('marks everything up to the newest notification as read', async () => {
   const { notifications, reads } = await openUnreadInbox();
   expect(reads).toMatchObject([{ body: { newestId: notifications[0].id } }]);
 });
 
-it('keeps notifications under New after they are marked as read', async () => {
+test('keeps notifications under New after they are marked as read', async () => {
   const { notifications, queryClient } = await openUnreadInbox();
   const older = buildNotification({ isRead: true });
   const readNotifications = notifications.map(item => ({
@@ -54,7 +54,7 @@ it('keeps notifications under New after they are marked as read', async () => {
   expect(screen.getAllByRole('button', { name: /^Unread/ })).toHaveLength(2);
 });
 
-it("opens a notification's target", async () => {
+test("opens a notification's target", async () => {
   const { user } = await openUnreadInbox();
   await user.press(
     screen.getByRole('button', { name: /started following you/ }),
@@ -62,7 +62,7 @@ it("opens a notification's target", async () => {
   expect(usePendingLinkStore.getState().url).toBe('hereabouts://u/tidewalker');
 });
 
-it('shows a notification without a target as text instead of a button', async () => {
+test('shows a notification without a target as text instead of a button', async () => {
   const notification = buildNotification({
     type: 'content_removed',
     isRead: true,
@@ -73,13 +73,13 @@ it('shows a notification without a target as text instead of a button', async ()
   expect(screen.queryByRole('button', { name: /^Content removed/ })).toBeNull();
 });
 
-it('says what will appear in an empty inbox', async () => {
+test('says what will appear in an empty inbox', async () => {
   mockApi('get', '/notifications', buildPage([]));
   await openInbox();
   expect(await screen.findByText('Nothing new yet')).toBeOnTheScreen();
 });
 
-it('offers a retry when the inbox fails to load', async () => {
+test('offers a retry when the inbox fails to load', async () => {
   mockApiError('get', '/notifications', 'internal_error', 500);
   await openInbox();
   expect(

@@ -29,14 +29,14 @@ beforeEach(() => {
 });
 
 describe('typing', () => {
-  test('sends one trimmed request for a burst of keystrokes', async () => {
+  it('sends one trimmed request for a burst of keystrokes', async () => {
     const { placeRequests } = await renderSearch();
     ['l', 'li', 'lis '].forEach(typeText);
     await findButton(/^Lisbon/);
     expect(placeRequests.map(({ query }) => query.query)).toEqual(['lis']);
   });
 
-  test('does not render the results again', async () => {
+  it('does not render the results again', async () => {
     await renderSearch();
     typeText('lis');
     await findButton(/^Lisa/);
@@ -46,14 +46,14 @@ describe('typing', () => {
     expect(row.props).toBe(props);
   });
 
-  test('a lone @ is not searched for', async () => {
+  it('a lone @ is not searched for', async () => {
     await renderSearch();
     typeText('@');
     await act(() => jest.runOnlyPendingTimersAsync());
     expect(screen.getByText('Where to?')).toBeOnTheScreen();
   });
 
-  test('a handle searches only people', async () => {
+  it('a handle searches only people', async () => {
     const { placeRequests } = await renderSearch();
     typeText('@lis');
     await findButton(/^Lisa/);
@@ -62,13 +62,13 @@ describe('typing', () => {
 });
 
 describe('results', () => {
-  test('are counted for a screen reader', async () => {
+  it('are counted for a screen reader', async () => {
     await renderSearch();
     typeText('lis');
     await waitFor(() => expect(listAnnouncements().at(-1)).toBe('2 results'));
   });
 
-  test('a place moves the map', async () => {
+  it('a place moves the map', async () => {
     const { user, navigations } = await renderSearch();
     typeText('lis');
     await user.press(await findButton(/^Lisbon/));
@@ -78,7 +78,7 @@ describe('results', () => {
     ]);
   });
 
-  test('a person opens their profile', async () => {
+  it('a person opens their profile', async () => {
     const { user, navigations } = await renderSearch();
     typeText('lis');
     await user.press(await findButton(/^Lisa/));
@@ -87,7 +87,7 @@ describe('results', () => {
     ]);
   });
 
-  test('people are still listed when the place search fails', async () => {
+  it('people are still listed when the place search fails', async () => {
     await renderSearch();
     mockApiError('get', '/places/search', 'internal_error', 500);
     typeText('lis');
@@ -95,7 +95,7 @@ describe('results', () => {
     expect(await findButton(/^Lisa/)).toBeOnTheScreen();
   });
 
-  test('a failed search can be retried', async () => {
+  it('a failed search can be retried', async () => {
     const { user } = await renderSearch();
     mockApiError('get', '/users/search', 'network');
     typeText('@lis');
@@ -105,7 +105,7 @@ describe('results', () => {
     expect(await findButton(/^Lisa/)).toBeOnTheScreen();
   });
 
-  test('offline, the screen says that search needs a connection', async () => {
+  it('offline, the screen says that search needs a connection', async () => {
     await renderSearch();
     setOnline(false);
     typeText('lis');
@@ -125,7 +125,7 @@ describe('before anything is typed', () => {
     return result;
   }
 
-  test('recent searches are listed once each, newest first', async () => {
+  it('recent searches are listed once each, newest first', async () => {
     await openResults(/^Lisbon/, /^Lisa/, /^Lisbon/);
     const titles = screen.getAllByText(/^Lis(bon|a)$/);
     expect(titles.map(title => title.props.children)).toEqual([
@@ -134,13 +134,13 @@ describe('before anything is typed', () => {
     ]);
   });
 
-  test('a recent search can be removed', async () => {
+  it('a recent search can be removed', async () => {
     const { user } = await openResults(/^Lisbon/);
     await user.press(await findButton('Remove Lisbon from recent searches'));
     expect(await screen.findByText('Where to?')).toBeOnTheScreen();
   });
 
-  test('a followed place opens its screen', async () => {
+  it('a followed place opens its screen', async () => {
     mockApi('get', '/me/followed-places', buildPage([place]));
     const { user, navigations } = await renderSearch();
     await user.press(await findButton('View Lisbon'));
