@@ -139,11 +139,12 @@ export class MapPostsRepository {
     return (row?.postCount ?? 0) >= MIN_RANK_SCAN_POST_COUNT;
   }
 
+  /** Prepares `statement`, unless its best plan depends on the values of the view's filters or regions. */
   private listCellRows<Row>(
     view: MapView,
     statement: RawBuilder<Row>,
   ): Promise<Row[]> {
-    return hasSkewedFilters(view.filters)
+    return view.regionIds.length > 0 || hasSkewedFilters(view.filters)
       ? this.listRows(statement)
       : this.database.listPreparedRows(statement);
   }
