@@ -109,8 +109,8 @@ export const common = {
   },
   time: {
     now: 'now',
-    justNow: 'just now',
-    ago: '{{age}} ago',
+    justNow: 'just\u00A0now',
+    ago: '{{age}}\u00A0ago',
     today: 'Today',
     tomorrow: 'Tomorrow',
     yesterday: 'Yesterday',
