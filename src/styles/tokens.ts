@@ -83,3 +83,6 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** In a shorter window, a full-size card or sheet would cover about half of a map. */
+export const MIN_TALL_WINDOW_HEIGHT = 600;

@@ -2,7 +2,13 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../styles/theme';
-import { radius, shadow, sizes, spacing } from '../../styles/tokens';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  radius,
+  shadow,
+  sizes,
+  spacing,
+} from '../../styles/tokens';
 import { tones, type Tone } from '../../styles/tones';
 import { AppText } from './AppText';
 import type { ButtonAction } from './Button';
@@ -18,6 +24,7 @@ interface BannerProps {
   /** `danger` is announced as an alert. */
   tone?: Tone;
   action?: ButtonAction;
+  /** For a banner over a map. It gets a shadow, and its text grows only as far as a floating chip's. */
   isFloating?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -34,6 +41,10 @@ export function Banner({
 }: BannerProps) {
   const { colors } = useTheme();
   const { fill, content } = tones[tone];
+  const textProps = {
+    color: content,
+    maxFontSizeMultiplier: isFloating ? COMPACT_MAX_FONT_SCALE : undefined,
+  };
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? [title, message].join(' ') : null);
 
@@ -49,23 +60,23 @@ export function Banner({
       <Icon name={icon} size={18} color={content} />
       <View accessible role={isAlert ? 'alert' : undefined} style={styles.text}>
         <View style={styles.titleRow}>
-          <AppText variant="label" color={content} style={styles.title}>
+          <AppText variant="label" {...textProps} style={styles.title}>
             {title}
           </AppText>
           {Boolean(detail) && (
-            <AppText variant="metadata" color={content}>
+            <AppText variant="metadata" {...textProps}>
               {detail}
             </AppText>
           )}
         </View>
         {Boolean(message) && (
-          <AppText variant="metadata" color={content}>
+          <AppText variant="metadata" {...textProps}>
             {message}
           </AppText>
         )}
       </View>
 
-      {action && <InlineAction {...action} color={content} />}
+      {action && <InlineAction {...action} {...textProps} />}
     </View>
   );
 }

@@ -1,8 +1,14 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { spacing } from '../../styles/tokens';
+import { MIN_TALL_WINDOW_HEIGHT, spacing } from '../../styles/tokens';
 import type { Tone } from '../../styles/tones';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
@@ -33,8 +39,10 @@ export function EmptyState({
   style,
 }: EmptyStateProps) {
   useAnnouncement(isAnnounced ? title : null);
-  // The icon is decorative, and large text needs its height on a small phone.
-  const hasIcon = !useIsLargeText();
+  const isLargeText = useIsLargeText();
+  const isShortWindow = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
+  // The icon is decorative. Large text needs its height, and so does the map behind a card on a short phone.
+  const hasIcon = !isLargeText && !(isCompact && isShortWindow);
   return (
     <View style={[styles.state, !isCompact && styles.spacious, style]}>
       {hasIcon && (

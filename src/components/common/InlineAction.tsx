@@ -6,15 +6,27 @@ import { AppText } from './AppText';
 import type { ButtonAction } from './Button';
 import { Touchable } from './Touchable';
 
+interface InlineActionProps extends ButtonAction {
+  color: ColorName;
+  maxFontSizeMultiplier?: number;
+}
+
 /** The underlined action at the end of a banner or toast. */
 export function InlineAction({
   label,
   onPress,
   color,
-}: ButtonAction & { color: ColorName }) {
+  maxFontSizeMultiplier,
+}: InlineActionProps) {
   return (
     <Touchable onPress={() => onPress()} style={styles.action}>
-      <AppText variant="label" color={color} align="right" style={styles.label}>
+      <AppText
+        variant="label"
+        color={color}
+        align="right"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -85,6 +85,7 @@ export function MapScreen() {
         <BottomPanel
           state={state}
           maxHeight={screenHeight - headerBottom}
+          bannerHeight={bannerHeight}
           setCoveredHeight={setPanelHeight}
         />
       </View>

@@ -17,6 +17,8 @@ interface BottomPanelProps {
   state: MapScreenState;
   /** The space beneath the chips. */
   maxHeight: number;
+  /** The part of `maxHeight` that a card must leave uncovered. */
+  bannerHeight: number;
   /** Receives how much of the map the panel covers at rest. */
   setCoveredHeight: Dispatch<SetStateAction<number>>;
 }
@@ -25,6 +27,7 @@ interface BottomPanelProps {
 export function BottomPanel({
   state,
   maxHeight,
+  bannerHeight,
   setCoveredHeight,
 }: BottomPanelProps) {
   const { selection, emptyView } = state;
@@ -63,7 +66,9 @@ export function BottomPanel({
         <Card variant="floating" style={styles.card}>
           <ScrollView
             alwaysBounceVertical={false}
-            style={{ maxHeight: maxHeight * MAX_CARD_HEIGHT_RATIO }}
+            style={{
+              maxHeight: (maxHeight - bannerHeight) * MAX_CARD_HEIGHT_RATIO,
+            }}
           >
             {cardContent}
           </ScrollView>

@@ -1,3 +1,5 @@
+import { MIN_TALL_WINDOW_HEIGHT } from '../../../../styles/tokens';
+
 const DETENTS = ['collapsed', 'cards', 'list'] as const;
 
 export type Detent = (typeof DETENTS)[number];
@@ -6,15 +8,12 @@ export type DetentHeights = Record<Detent, number>;
 /** At the default text size. Used until the first layout. */
 export const ESTIMATED_HEIGHTS = { header: 52, cards: 152 };
 
-/** On a shorter phone the cards would cover about half of the map. */
-const MIN_WINDOW_HEIGHT_FOR_CARDS = 600;
-
 /** Without pins the cards stay open, since they hold the loading, error and offline states. */
 export function getDefaultDetent(
   windowHeight: number,
   hasPins: boolean,
 ): Detent {
-  return hasPins && windowHeight < MIN_WINDOW_HEIGHT_FOR_CARDS
+  return hasPins && windowHeight < MIN_TALL_WINDOW_HEIGHT
     ? 'collapsed'
     : 'cards';
 }
