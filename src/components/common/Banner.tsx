@@ -24,7 +24,7 @@ interface BannerProps {
   /** `danger` is announced as an alert. */
   tone?: Tone;
   action?: ButtonAction;
-  /** For a banner over a map. It gets a shadow, and its text grows only as far as a floating chip's. */
+  /** For a banner over a map or video. It gets a shadow, and its text grows only as far as a floating chip's. */
   isFloating?: boolean;
   style?: StyleProp<ViewStyle>;
 }

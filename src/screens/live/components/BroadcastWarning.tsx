@@ -51,6 +51,7 @@ export function BroadcastWarning({
     warning &&
     title && (
       <Banner
+        isFloating
         tone="warning"
         icon={WARNING_ICONS[warning]}
         title={title}

@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    columnGap: spacing.xs,
     paddingHorizontal: spacing.screen,
     paddingBottom: spacing.xs,
   },
