@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { usePrivacyZones, type PrivacyZone } from '../../api/privacyZonesApi';
-import { FormFooter } from '../../components/common/FormFooter';
 import { FieldError } from '../../components/common/FieldError';
+import { FormFooter } from '../../components/common/FormFooter';
 import { IconButton } from '../../components/common/IconButton';
 import { TextField } from '../../components/common/TextField';
 import { FormScreen } from '../../components/layout/FormScreen';

@@ -13,8 +13,8 @@ import {
 } from '../../../api/eventsApi';
 import { useReversePlaceName } from '../../../api/placesApi';
 import { showToast } from '../../../components/common/toast';
-import { useCloseScreen } from '../../../navigation/useCloseScreen';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useCloseScreen } from '../../../navigation/useCloseScreen';
 import { useEnableEventNotifications } from '../../../notifications/useEnableEventNotifications';
 import { usePlatform } from '../../../platform/PlatformContext';
 import type { Coordinate } from '../../../utils/geoTypes';

@@ -5,8 +5,8 @@ import { shallow } from 'zustand/shallow';
 
 import { useSaveLayer, type Layer } from '../../../api/layersApi';
 import { showToast } from '../../../components/common/toast';
-import { useCloseScreen } from '../../../navigation/useCloseScreen';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useCloseScreen } from '../../../navigation/useCloseScreen';
 import {
   convertToGeoJson,
   createBoundaryDraft,

@@ -6,8 +6,8 @@ import { findHandleProblem, normalizeHandle } from '../../../auth/handle';
 import { useCurrentUser } from '../../../auth/useCurrentUser';
 import { showToast } from '../../../components/common/toast';
 import { LIMITS } from '../../../config/limits';
-import { useCloseScreen } from '../../../navigation/useCloseScreen';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useCloseScreen } from '../../../navigation/useCloseScreen';
 import { countGraphemes } from '../../../utils/text';
 
 const FIELD_NAMES = ['displayName', 'handle', 'bio'] as const;

@@ -9,9 +9,9 @@ import {
 import { confirmAction } from '../../../components/common/confirmAction';
 import { showErrorToast, showToast } from '../../../components/common/toast';
 import { LIMITS } from '../../../config/limits';
-import { useCloseScreen } from '../../../navigation/useCloseScreen';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useCurrentPosition } from '../../../location/position';
+import { useCloseScreen } from '../../../navigation/useCloseScreen';
 import { wrapLongitude } from '../../../utils/geo';
 import type { Coordinate } from '../../../utils/geoTypes';
 import { countGraphemes } from '../../../utils/text';
